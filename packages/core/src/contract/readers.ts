@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { id, line, name, text, wholeNumber } from './fields';
+import type { RouteTable } from './route';
+import { byId, done } from './shapes';
+
+/** A reader as devices see it: never with its key. */
+export const readerSchema = z.object({
+  id: z.string(),
+  centerId: z.string(),
+  name: z.string(),
+  poiId: z.string(),
+  connected: z.boolean(),
+  busy: z.boolean(),
+  /** Why it is not connected. */
+  problem: z.string().nullable(),
+});
+export type Reader = z.infer<typeof readerSchema>;
+
+const required = (maxLength: number): z.ZodString => line(maxLength).min(1, 'Cannot be empty');
+
+export const newReader = z.object({
+  id: id.optional(),
+  centerId: id,
+  name,
+  host: required(253),
+  port: wholeNumber(1, 65_535).default(8443),
+  poiId: required(60),
+  environment: z.enum(['test', 'live']).default('live'),
+  rootCertificate: text(20_000).min(1, 'Cannot be empty'),
+  keyIdentifier: required(120),
+  keyVersion: wholeNumber(0, 9_999).default(1),
+  passphrase: text(200).min(1, 'Cannot be empty'),
+});
+
+export const readerRoutes = {
+  getReaderStatus: {
+    method: 'GET',
+    path: '/readers/status',
+    summary: 'The readers of a center, and whether each answers',
+    access: 'staff',
+    entities: ['reader'],
+    query: z.object({ centerId: id.optional() }),
+    response: z.object({ connected: z.boolean(), readers: z.array(readerSchema) }),
+  },
+  addReader: {
+    method: 'POST',
+    path: '/readers',
+    summary: 'Pair a card terminal on the network of a center',
+    access: 'manage',
+    entities: ['reader'],
+    creates: true,
+    body: newReader,
+    response: readerSchema,
+  },
+  removeReader: {
+    method: 'DELETE',
+    path: '/readers/{id}',
+    summary: 'Unpair a card terminal',
+    access: 'manage',
+    entities: ['reader'],
+    params: byId,
+    response: done,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,31 @@
+import { AsYouType, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+function isInternational(phone: string): boolean {
+  return /^[\s(]*(\+|00)/.test(phone.normalize('NFKC'));
+}
+
+/**
+ * The digit strings that a phone number, or the start of one, may be written as: as typed,
+ * international, national, and national without its trunk prefix.
+ */
+export function phoneForms(phone: string): string[] {
+  const digits = parseDigits(phone.replace(/\s*(ext\.?|x|#)\s*\d+\s*$/i, ''));
+  const significant = digits.replace(/^0+/, '');
+  const forms = [digits];
+  const whole = parsePhoneNumberFromString(`+${significant}`);
+  if (isInternational(phone) || (digits === significant && whole?.isValid())) {
+    const typing = new AsYouType();
+    typing.input(`+${significant}`);
+    forms.push(significant, whole?.nationalNumber ?? typing.getNumber()?.nationalNumber ?? '');
+    if (whole?.isPossible()) forms.push(parseDigits(whole.formatNational()));
+  } else if (significant.length > 4) {
+    forms.push(significant);
+  }
+  return [...new Set(forms)].filter(Boolean);
+}
+
+/** Whether two numbers reach the same phone, however each is written. */
+export function samePhone(a: string, b: string): boolean {
+  const forms = phoneForms(a);
+  return phoneForms(b).some((form) => forms.includes(form));
+}

@@ -1,0 +1,32 @@
+/** Every size limit of the product. Each sits well above real use. */
+export const limits = {
+  amountMinor: 100_000_000_000,
+  nameLength: 120,
+  reasonLength: 500,
+  notesLength: 10_000,
+  searchLength: 100,
+  tags: 30,
+  pageSize: 200,
+  centersPerEmployee: 100,
+  passwordMinLength: 8,
+  passwordMaxLength: 200,
+  serviceMinutes: 12 * 60,
+  jsonBodyBytes: 2 * 1024 * 1024,
+
+  lineQuantity: 99,
+  invoiceLines: 200,
+
+  visitAppointments: 20,
+  standingVisits: 12,
+  rebookWeeks: 104,
+
+  signatureStrokes: 500,
+  strokePoints: 5_000,
+
+  noteHtmlLength: 100_000,
+  photoMarks: 500,
+  photoBytes: 25 * 1024 * 1024,
+  photoPixels: 50_000_000,
+
+  formFields: 100,
+} as const;

@@ -1,0 +1,50 @@
+import { useStore } from 'zustand';
+import { useAccount } from '@/context/workplace';
+import { newId } from '@/lib/ids';
+import type { Account } from '@/offline/account';
+import type { RowKind } from '@/offline/effect';
+import {
+  filePathsOf,
+  LOCAL_PATH,
+  type LocalFile,
+  type PendingChange,
+} from '@/offline/pending-change';
+
+/** The one write path for edits that may happen offline. */
+export function useOutbox(): Pick<Account, 'save'> {
+  return { save: useAccount().save };
+}
+
+/** A file for a change's `input.files`. Put its `path` in the effect's `…Path` field. */
+export function localFile(bytes: Uint8Array, type: string): LocalFile {
+  return { bytes, type, path: LOCAL_PATH + newId() };
+}
+
+export function usePendingChanges(): readonly PendingChange[] {
+  return useStore(useAccount().outbox.state, (state) => state.changes);
+}
+
+export type RowState = 'waiting' | 'review' | null;
+
+/** Whether a record, or an item put within one, has a change that the server has not taken. */
+export function useRowState(entity: RowKind, id: string): RowState {
+  return useStore(useAccount().outbox.state, ({ changes }) => {
+    const own = changes.filter(({ effects }) =>
+      effects.some(
+        (effect) =>
+          effect.entity === entity &&
+          [effect, ...Object.values(effect.within ?? {}).flat()].some((row) => row.id === id),
+      ),
+    );
+    if (own.length === 0) return null;
+    return own.some((change) => change.refusal) ? 'review' : 'waiting';
+  });
+}
+
+/** How much of a waiting file's upload is done, from 0 to 1, or null when it is not being sent. */
+export function useUploadProgress(path: string): number | null {
+  const carrier = usePendingChanges().find((change) => filePathsOf(change).includes(path));
+  return useStore(useAccount().sender.upload, ({ changeId, share }) =>
+    carrier && changeId === carrier.id ? share : null,
+  );
+}

@@ -1,0 +1,162 @@
+import { hashKey, QueryClient, type Query } from '@tanstack/react-query';
+import type { EntityKind } from '@salon/core/contract/route';
+import { routes } from '@salon/core/contract/routes';
+import type { Page } from '@salon/core/contract/shapes';
+import { isPassing } from '@/services/errors';
+import type { AnyInput, ReadName } from '@/services/route-types';
+import type { Call } from '@/services/transport';
+import type { Effect, Row, RowKind } from './effect';
+import { overlay, rowsIn, viewOf, type ReadRequest } from './overlay';
+import type { Profile } from './view';
+
+/** Notices come in bursts: one payment changes an invoice, a visit and earnings. */
+const COALESCE_MS = 60;
+/** Notices keep answers fresh. This only bounds the harm of a missed one. */
+const FRESH_MS = 30_000;
+const READ_RETRIES = 2;
+
+type ReadKey = readonly [ReadName, AnyInput];
+
+export const keyOf = ({ name, input }: ReadRequest): ReadKey => [name, input];
+
+export function requestOf(query: Query): ReadRequest {
+  const [name, input] = query.queryKey as ReadKey;
+  return { name, input };
+}
+
+/** The server's answers, as last heard. Waiting changes are never written into it. */
+export class ReadCache {
+  readonly client = new QueryClient({
+    defaultOptions: {
+      queries: {
+        queryFn: ({ queryKey: [name, input] }) => this.load({ name, input } as ReadRequest),
+        staleTime: FRESH_MS,
+        gcTime: Infinity,
+        retry: (failures, error) => isPassing(error) && failures < READ_RETRIES,
+      },
+    },
+  });
+  /** For each read under way, what was confirmed since it was asked. */
+  private readonly underWay = new Set<Effect[]>();
+  private readonly pagesShown = new Map<string, number>();
+  private readonly known = new Map<RowKind, Map<string, Row>>();
+  private readonly stale = new Set<Query>();
+  private timer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly call: Call,
+    private readonly profile: () => Profile,
+  ) {
+    this.client.getQueryCache().subscribe((event) => {
+      const hasNewData = event.type === 'updated' && event.action.type === 'success';
+      const entity = viewOf(requestOf(event.query).name)?.entity;
+      if (entity && (hasNewData || event.type === 'removed')) this.known.delete(entity);
+    });
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) =>
+    this.client.getQueryCache().subscribe((event) => event.type === 'updated' && listener());
+
+  queries(): Query[] {
+    return this.client.getQueryCache().getAll();
+  }
+
+  put(request: ReadRequest, answer: unknown, updatedAt?: number): void {
+    this.client.setQueryData(keyOf(request), answer, { updatedAt });
+  }
+
+  /** Writes what the server has confirmed into every answer that it concerns. */
+  confirm(effects: Effect[]): void {
+    for (const late of this.underWay) late.push(...effects);
+    for (const query of this.queries()) {
+      const { data, dataUpdatedAt, isInvalidated } = query.state;
+      const next = overlay(requestOf(query), data, effects, this.profile());
+      if (next === data) continue;
+      this.put(requestOf(query), next, dataUpdatedAt || undefined);
+      if (isInvalidated) query.invalidate();
+    }
+  }
+
+  /** Refetches what is on screen and depends on these kinds, or on any; the rest when next shown. */
+  invalidate(kinds?: readonly EntityKind[]): void {
+    for (const query of this.queries()) {
+      const { entities } = routes[requestOf(query).name];
+      if (entities.some((kind) => kinds?.includes(kind) ?? true)) this.stale.add(query);
+    }
+    this.timer ??= setTimeout(() => this.refetchStale(), COALESCE_MS);
+  }
+
+  /** Every record of a kind that the device holds, each from the newest answer that has it. */
+  knownRows(entity: RowKind): ReadonlyMap<string, Row> {
+    let rows = this.known.get(entity);
+    if (rows) return rows;
+    this.known.set(entity, (rows = new Map()));
+    const oldestFirst = this.queries().sort(
+      (a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt,
+    );
+    for (const query of oldestFirst) {
+      const view = viewOf(requestOf(query).name);
+      if (view?.entity !== entity || view.list?.abridged || !query.state.data) continue;
+      for (const row of rowsIn(view, query.state.data)) rows.set(row.id, row);
+    }
+    return rows;
+  }
+
+  /** Adds the next page to a list. From then on a refetch loads as many pages. */
+  async loadMore(request: ReadRequest): Promise<void> {
+    const key = keyOf(request);
+    const shown = this.client.getQueryData<Page<Row>>(key);
+    if (!shown?.nextCursor) return;
+    this.pagesShown.set(hashKey(key), (this.pagesShown.get(hashKey(key)) ?? 1) + 1);
+    const longer = await this.withLateEffects(request, () => this.extend(request, shown));
+    if (this.client.getQueryData(key) === shown) this.put(request, longer);
+    else await this.client.refetchQueries({ queryKey: key, exact: true });
+  }
+
+  close(): void {
+    clearTimeout(this.timer);
+    this.client.clear();
+  }
+
+  private load(request: ReadRequest): Promise<unknown> {
+    return this.withLateEffects(request, async () => {
+      let answer = await this.call(request.name, request.input);
+      const pages = this.pagesShown.get(hashKey(keyOf(request))) ?? 1;
+      for (let page = 1; page < pages && (answer as Page<Row>).nextCursor; page++) {
+        answer = await this.extend(request, answer as Page<Row>);
+      }
+      return answer;
+    });
+  }
+
+  private async extend({ name, input }: ReadRequest, list: Page<Row>): Promise<Page<Row>> {
+    const query = { ...input.query, cursor: list.nextCursor };
+    const next = (await this.call(name, { ...input, query })) as Page<Row>;
+    const ids = new Set(next.items.map((row) => row.id));
+    const earlier = list.items.filter((row) => !row.id || !ids.has(row.id));
+    return { ...next, items: [...earlier, ...next.items] };
+  }
+
+  /** An answer can be older than a change that was confirmed while it travelled. */
+  private async withLateEffects(
+    request: ReadRequest,
+    ask: () => Promise<unknown>,
+  ): Promise<unknown> {
+    const late: Effect[] = [];
+    this.underWay.add(late);
+    try {
+      return overlay(request, await ask(), late, this.profile());
+    } finally {
+      this.underWay.delete(late);
+    }
+  }
+
+  private refetchStale(): void {
+    this.timer = undefined;
+    // A read under way is left to finish, then asked again: cancelling could starve a busy screen.
+    const idle = new Set([...this.stale].filter((query) => query.state.fetchStatus !== 'fetching'));
+    for (const query of idle) this.stale.delete(query);
+    void this.client.invalidateQueries({ predicate: (query) => idle.has(query) });
+    if (this.stale.size > 0) this.invalidate([]);
+  }
+}

@@ -1,0 +1,14 @@
+import type { Views } from '../view';
+import { appointmentViews } from './appointments';
+import { catalogViews } from './catalog';
+import { guestViews } from './guests';
+import { invoiceViews } from './invoices';
+import { treatmentViews } from './treatments';
+
+export const views: Views = {
+  ...guestViews,
+  ...appointmentViews,
+  ...catalogViews,
+  ...invoiceViews,
+  ...treatmentViews,
+};

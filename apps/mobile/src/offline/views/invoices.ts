@@ -1,0 +1,5 @@
+import { one, type Views } from '../view';
+
+export const invoiceViews: Views = {
+  getInvoice: one('invoice'),
+};

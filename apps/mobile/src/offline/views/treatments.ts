@@ -1,0 +1,13 @@
+import { listOf, one, type Views } from '../view';
+
+export const treatmentViews: Views = {
+  getTreatmentRecord: one('treatmentRecord'),
+  listGuestTreatments: listOf('treatmentRecord', {
+    belongs:
+      ({ params }) =>
+      (record) =>
+        record.guestId === params.id,
+    order: () => 0,
+    answerOffline: true,
+  }),
+};

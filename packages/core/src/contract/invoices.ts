@@ -181,6 +181,7 @@ export const invoiceRoutes = {
     method: 'POST',
     path: '/appointments/{id}/upgrades',
     summary: 'Add a chair-side upgrade to the invoice of a visit',
+    offline: true,
     entities: ['invoice', 'appointment'],
     creates: true,
     params: byId,

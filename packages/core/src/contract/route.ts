@@ -41,6 +41,8 @@ export interface Route {
   entities: readonly EntityKind[];
   /** Answers 201, or 200 when the same create arrives again. */
   creates?: true;
+  /** May wait in a device's outbox, and so may be sent by a manager on its author's behalf. */
+  offline?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -14,6 +14,8 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
+const collator = new Intl.Collator('en');
+
 /** Text without case, accents or apostrophes, for comparing and sorting. */
 export function fold(text: string): string {
   return text
@@ -41,4 +43,8 @@ export function nameTerms(name: string): string[] {
 export function nameMatches(name: string, query: string): boolean {
   const terms = nameTerms(name);
   return foldedWords(query).every((word) => terms.some((term) => term.startsWith(word)));
+}
+
+export function byName(a: { name: string }, b: { name: string }): number {
+  return collator.compare(a.name, b.name);
 }

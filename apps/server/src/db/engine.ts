@@ -1,0 +1,27 @@
+import type { Kysely } from 'kysely';
+import type { ColumnTypes } from './columns';
+import type { Tables } from './tables';
+
+export type Connection = Kysely<Tables>;
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  root: Connection;
+  columnTypes: ColumnTypes;
+  /** Runs on one snapshot. */
+  read<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
+  /** Commits durably, or changes nothing. */
+  write<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
+  /** Holds a named lock until the write ends. */
+  lock(connection: Connection, name: string): Promise<void>;
+  failureOf(error: unknown): Failure | null;
+}
+
+export type Failure = 'duplicate' | 'deadlock' | 'full' | 'unavailable';
+
+/** Lists and objects are stored as JSON. */
+export function encodeJson(parameter: unknown): unknown {
+  return typeof parameter === 'object' && parameter !== null
+    ? JSON.stringify(parameter)
+    : parameter;
+}

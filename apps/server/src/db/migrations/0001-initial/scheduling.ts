@@ -1,0 +1,30 @@
+import type { Schema } from '../../columns';
+
+export async function createSchedulingTables(schema: Schema): Promise<void> {
+  await schema.businessTable('appointments', {
+    id: 'text',
+    centerId: 'centers.id',
+    guestId: 'guests.id',
+    providerId: 'employees.id',
+    serviceId: 'catalogItems.id',
+    visitId: 'text',
+    kind: 'text',
+    leadId: 'text?',
+    start: 'text',
+    end: 'text',
+    status: 'text',
+    notes: 'text',
+    rebookedFromId: 'text?',
+    invoiceId: 'text?',
+    cancelReason: 'text?',
+    returnInWeeks: 'integer?',
+    createdAt: 'text',
+    checkedInAt: 'text?',
+    startedAt: 'text?',
+    closedAt: 'text?',
+  });
+  await schema.index('appointments', ['centerId', 'start']);
+  await schema.index('appointments', ['providerId', 'start']);
+  await schema.index('appointments', ['guestId', 'start']);
+  await schema.index('appointments', ['visitId']);
+}

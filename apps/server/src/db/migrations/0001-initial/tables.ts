@@ -1,0 +1,12 @@
+import type { Schema } from '../../columns';
+import { createBusinessTables } from './business';
+import { createGuestTables } from './guests';
+import { createSchedulingTables } from './scheduling';
+
+// Index by the narrowest owner (center, guest, provider) rather than by business: every query
+// names its business, and SQLite would be drawn to such an index for all of them.
+export async function createInitialTables(schema: Schema): Promise<void> {
+  await createBusinessTables(schema);
+  await createGuestTables(schema);
+  await createSchedulingTables(schema);
+}

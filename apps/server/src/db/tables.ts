@@ -1,0 +1,20 @@
+import type { AuditTables } from '../audit/tables';
+import type { AuthTables } from '../auth/tables';
+import type { BusinessTables } from '../business/tables';
+import type { CatalogTables } from '../catalog/tables';
+import type { EmployeeTables } from '../employees/tables';
+import type { GuestTables } from '../guests/tables';
+import type { HttpTables } from '../http/tables';
+import type { SchedulingTables } from '../scheduling/tables';
+
+/** A row that belongs to one business. */
+export type Owned<Row> = Row & { businessId: string };
+
+export type Tables = AuditTables &
+  AuthTables &
+  BusinessTables &
+  CatalogTables &
+  EmployeeTables &
+  GuestTables &
+  HttpTables &
+  SchedulingTables;

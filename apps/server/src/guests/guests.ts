@@ -1,0 +1,42 @@
+import type { Guest } from '@salon/core/contract/guests';
+import type { Page } from '@salon/core/contract/shapes';
+import { notFound } from '@salon/core/refusal';
+import type { Instant } from '@salon/core/time/calendar';
+import type { Reading, Writing } from '../db/database';
+import { pageFrom, pastCursor } from '../db/paging';
+import type { Args } from '../http/handler';
+import type { GuestRow } from './tables';
+
+export async function getGuest({ db }: Reading, id: string): Promise<GuestRow> {
+  const guest = await db.find('guests', id);
+  if (!guest) throw notFound('Guest');
+  return guest;
+}
+
+export async function listGuestsBy(
+  { db }: Reading,
+  column: 'sortName' | 'activeAt',
+  order: 'asc' | 'desc',
+  { cursor, limit }: Args<'listRecentGuests'>['query'],
+): Promise<Page<Guest>> {
+  const guests = await db
+    .from('guests')
+    .selectAll()
+    .where(pastCursor(cursor, [column, 'id'], order))
+    .orderBy(column, order)
+    .orderBy('id', order)
+    .limit(limit + 1)
+    .execute();
+  return pageFrom(guests, limit, (guest) => [guest[column], guest.id]);
+}
+
+/** Notes a completed appointment that began at `start`. */
+export async function recordVisit(scope: Writing, guestId: string, start: Instant): Promise<void> {
+  await scope.lock('guest', guestId);
+  const { lastVisitAt } = await getGuest(scope, guestId);
+  await scope.db.change('guests', guestId, {
+    lastVisitAt: lastVisitAt && lastVisitAt > start ? lastVisitAt : start,
+    activeAt: scope.now,
+  });
+  scope.announce('guest', guestId);
+}

@@ -1,0 +1,15 @@
+import type { Routes } from '@salon/core/contract/routes';
+import { authHandlers } from '../auth/routes';
+import { businessHandlers } from '../business/routes';
+import { catalogHandlers } from '../catalog/routes';
+import { employeeHandlers } from '../employees/routes';
+import { guestHandlers } from '../guests/routes';
+import type { Handlers } from './handler';
+
+export const handlers: Partial<Handlers<Routes>> = {
+  ...authHandlers,
+  ...businessHandlers,
+  ...catalogHandlers,
+  ...employeeHandlers,
+  ...guestHandlers,
+};

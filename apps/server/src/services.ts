@@ -1,0 +1,40 @@
+import type { Instant } from '@salon/core/time/calendar';
+import type { FastifyBaseLogger } from 'fastify';
+import { GuessGuard } from './auth/guess-guard';
+import type { Config } from './config';
+import type { Database } from './db/database';
+import { openDatabase } from './db/open';
+
+/** The outside world, as handlers and workers reach it. */
+export interface Services {
+  config: Config;
+  log: FastifyBaseLogger;
+  database: Database;
+  guesses: GuessGuard;
+  close(): Promise<void>;
+}
+
+export interface ServiceOptions {
+  /** The clock, for tests and for writing the sample salon's past. */
+  now?: () => Instant;
+}
+
+export async function openServices(
+  config: Config,
+  log: FastifyBaseLogger,
+  options: ServiceOptions,
+): Promise<Services> {
+  const database = await openDatabase(config, {
+    now: options.now,
+    onConnectionLost: (error) => log.warn({ reason: error.message }, 'database connection lost'),
+  });
+  return {
+    config,
+    log,
+    database,
+    guesses: new GuessGuard(),
+    close: async () => {
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { toInstant, type Instant } from '@salon/core/time/calendar';
+import { readConfig, type Environment } from '@salon/server/config';
+import { startServer, type RunningServer, type ServerOptions } from '@salon/server/server';
+import { scratchStorage } from './scratch-storage';
+
+export interface TestServer extends RunningServer {
+  /** Sets the server's clock, which then runs on from there. */
+  travelTo(instant: Instant): void;
+  /** Stops and starts again on the same data and port. */
+  restart(): Promise<void>;
+}
+
+/** The real server on loopback, over storage that is removed when it closes. */
+export async function startTestServer(
+  options: ServerOptions = {},
+  environment: Environment = {},
+): Promise<TestServer> {
+  const storage = await scratchStorage();
+  let clockOffsetMs = 0;
+  const start = (PORT: string): Promise<RunningServer> =>
+    startServer(readConfig({ ...storage.environment, ...environment, PORT }), {
+      now: () => toInstant(Date.now() + clockOffsetMs),
+      ...options,
+    });
+  let running = await start('0');
+  return {
+    url: running.url,
+    get services() {
+      return running.services;
+    },
+    travelTo: (instant) => {
+      clockOffsetMs = Date.parse(instant) - Date.now();
+    },
+    restart: async () => {
+      await running.close();
+      running = await start(new URL(running.url).port);
+    },
+    close: async () => {
+      await running.close();
+      await storage.remove();
+    },
+  };
+}

@@ -8,6 +8,10 @@ import { whenStale } from './stale.mjs';
 
 const SHARED_INPUTS = ['package-lock.json', 'scripts/lib/prepare.mjs', 'packages/core/src'];
 
+/** What bundled CommonJS libraries expect to find. */
+const COMMONJS_GLOBALS = `import { createRequire as requireFor } from 'node:module';
+const require = requireFor(import.meta.url), __dirname = import.meta.dirname;`;
+
 /** @returns {Promise<void>} */
 export function install() {
   return whenStale('node_modules', ['package-lock.json'], () => {
@@ -31,11 +35,11 @@ export function buildServer() {
       format: 'esm',
       platform: 'node',
       target: 'node20',
-      packages: 'external',
-      alias: {
-        '@salon/core': './packages/core/src',
-        '@salon/server': './apps/server/src',
-      },
+      // Only native modules stay outside, as the package's dependencies. One bundle starts faster.
+      external: Object.keys(
+        JSON.parse(readFileSync(path.join(root, 'package.json'), 'utf8')).dependencies,
+      ),
+      banner: { js: COMMONJS_GLOBALS },
     });
   });
 }

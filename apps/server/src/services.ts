@@ -1,15 +1,18 @@
+import path from 'node:path';
 import type { Instant } from '@salon/core/time/calendar';
 import type { FastifyBaseLogger } from 'fastify';
 import { GuessGuard } from './auth/guess-guard';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
+import { FileStore } from './files/file-store';
 
 /** The outside world, as handlers and workers reach it. */
 export interface Services {
   config: Config;
   log: FastifyBaseLogger;
   database: Database;
+  files: FileStore;
   guesses: GuessGuard;
   close(): Promise<void>;
 }
@@ -32,6 +35,7 @@ export async function openServices(
     config,
     log,
     database,
+    files: new FileStore(path.join(config.DATA_DIR, 'files')),
     guesses: new GuessGuard(),
     close: async () => {
       await database.close();

@@ -3,6 +3,7 @@ import type { AuthTables } from '../auth/tables';
 import type { BusinessTables } from '../business/tables';
 import type { CatalogTables } from '../catalog/tables';
 import type { EmployeeTables } from '../employees/tables';
+import type { FileTables } from '../files/tables';
 import type { GuestTables } from '../guests/tables';
 import type { HttpTables } from '../http/tables';
 import type { SchedulingTables } from '../scheduling/tables';
@@ -15,6 +16,7 @@ export type Tables = AuditTables &
   BusinessTables &
   CatalogTables &
   EmployeeTables &
+  FileTables &
   GuestTables &
   HttpTables &
   SchedulingTables;

@@ -3,6 +3,7 @@ import { authHandlers } from '../auth/routes';
 import { businessHandlers } from '../business/routes';
 import { catalogHandlers } from '../catalog/routes';
 import { employeeHandlers } from '../employees/routes';
+import { fileHandlers } from '../files/routes';
 import { guestHandlers } from '../guests/routes';
 import type { Handlers } from './handler';
 
@@ -11,5 +12,6 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...businessHandlers,
   ...catalogHandlers,
   ...employeeHandlers,
+  ...fileHandlers,
   ...guestHandlers,
 };

@@ -1,5 +1,6 @@
 import type { Schema } from '../../columns';
 import { createBusinessTables } from './business';
+import { createFileTables } from './files';
 import { createGuestTables } from './guests';
 import { createSchedulingTables } from './scheduling';
 
@@ -7,6 +8,7 @@ import { createSchedulingTables } from './scheduling';
 // names its business, and SQLite would be drawn to such an index for all of them.
 export async function createInitialTables(schema: Schema): Promise<void> {
   await createBusinessTables(schema);
+  await createFileTables(schema);
   await createGuestTables(schema);
   await createSchedulingTables(schema);
 }

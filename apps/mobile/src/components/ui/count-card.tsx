@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { classNames } from '@/lib/class-names';
+import { IconCircle, type IconName } from './icon';
+import { Text } from './text';
+import { Touch } from './touch';
+
+interface CountCardProps {
+  icon: IconName;
+  label: string;
+  /** The figure, and what it counts: "3", "waiting to pay". */
+  value: string;
+  unit: string;
+  /** Fills the card. For the one thing that needs someone now. */
+  urgent?: boolean;
+  onPress: () => void;
+}
+
+/** Shares a wrapping row with its fellows: two across on a phone. */
+export function CountCard({
+  icon,
+  label,
+  value,
+  unit,
+  urgent,
+  onPress,
+}: CountCardProps): ReactElement {
+  const color = urgent ? 'card' : undefined;
+  return (
+    <Touch
+      label={`${label}, ${value} ${unit}`}
+      onPress={onPress}
+      className={classNames(
+        'min-w-[140px] grow basis-[30%] rounded-card p-4',
+        urgent ? 'bg-accent-deep' : 'bg-card',
+      )}
+    >
+      <IconCircle name={icon} size={36} />
+      <Text variant="strong" color={color} className="mt-2">
+        {label}
+      </Text>
+      <Text variant="figure" color={color}>
+        {value}
+      </Text>
+      <Text variant="caption" color={color}>
+        {unit}
+      </Text>
+    </Touch>
+  );
+}

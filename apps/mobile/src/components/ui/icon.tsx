@@ -1,0 +1,35 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { colors, tones, type ColorName, type Tone } from '@/constants/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decoration only: the control or the text beside it carries the meaning. */
+export function Icon({ name, size = 20, color = 'ink-soft' }: IconProps): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}
+
+interface IconCircleProps {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconCircle({ name, tone = 'accent', size = 40 }: IconCircleProps): ReactElement {
+  const { color, tint } = tones[tone];
+  return (
+    <View
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size, backgroundColor: colors[tint] }}
+    >
+      <Icon name={name} size={size / 2} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, IconCircle, type IconName } from './icon';
+import { Text } from './text';
+import { Touch } from './touch';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** In place of an icon, such as an `Avatar`. */
+  leading?: ReactNode;
+  /** An amount or other short text, at the right. */
+  value?: string;
+  /** A badge, or a button if the row has no `onPress`. */
+  trailing?: ReactNode;
+  /** Goes under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+const ROW = 'min-h-[60px] flex-row items-center gap-3 rounded-card bg-card px-4 py-3';
+
+/** A card of its own in a `List`, or one line of a `RowGroup`. */
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, icon, leading, value, trailing, children, onPress } = props;
+  const content = (
+    <>
+      {icon ? <IconCircle name={icon} /> : leading}
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {children}
+      </View>
+      {value ? <Text variant="strong">{value}</Text> : null}
+      {trailing ? <View>{trailing}</View> : null}
+    </>
+  );
+  if (!onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Touch label={null} className={ROW} onPress={onPress}>
+      {content}
+      <Icon name="chevron-forward" size={18} color="outline" />
+    </Touch>
+  );
+}

@@ -1,0 +1,44 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { sizes } from '@/constants/theme';
+
+/** Lets the last row scroll clear of a floating button and the home bar. */
+const PADDING = { paddingHorizontal: sizes.gutter, paddingTop: 12, paddingBottom: 112 };
+const FROM_THE_TOP = { disabled: true };
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  empty?: ReactElement | null;
+  onEndReached?: () => void;
+}
+
+function Gap(): ReactElement {
+  return <View className="h-2" />;
+}
+
+/** A long list. It fills a `<Screen scroll={false}>` or a `<Sheet tall>`. */
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  const { items, keyOf, renderItem, header, footer, empty, onEndReached } = props;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderItem(item)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
+      ListFooterComponent={footer && <View className="gap-3 pt-3">{footer}</View>}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={PADDING}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+
+/** Room under the focused field for its error and for a pinned footer. */
+const FIELD_CLEARANCE = 120;
+
+export function KeyboardRoot({ children }: { children: ReactNode }): ReactElement {
+  return <KeyboardProvider>{children}</KeyboardProvider>;
+}
+
+/** Scrolls the focused field into view. */
+export function KeyboardScroll(props: ScrollViewProps): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FIELD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+/** Rides on top of the keyboard. */
+export function KeyboardSticky({ children }: { children: ReactNode }): ReactElement {
+  return <KeyboardStickyView>{children}</KeyboardStickyView>;
+}
+
+/** Fills the window, less the keyboard. */
+export function KeyboardClear({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,6 @@
+/** Makes the browser ask before the tab closes or reloads, until the result is called. */
+export function warnBeforeUnload(): () => void {
+  const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

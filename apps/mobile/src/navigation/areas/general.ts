@@ -1,0 +1,13 @@
+import type { ScreenTable } from '../screen-table';
+
+export type GeneralParams = {
+  Home: undefined;
+  Earnings: { employeeId?: string; date?: string } | undefined;
+  Settings: undefined;
+};
+
+export const generalScreens: ScreenTable<GeneralParams> = {
+  Home: { title: 'Home', path: 'home' },
+  Earnings: { title: 'My earnings', path: 'earnings' },
+  Settings: { title: 'Settings', path: 'settings' },
+};

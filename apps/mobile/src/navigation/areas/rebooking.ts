@@ -1,0 +1,12 @@
+import type { ScreenTable } from '../screen-table';
+
+export type RebookingParams = {
+  DueBack: undefined;
+};
+
+export const rebookingScreens: ScreenTable<RebookingParams> = {
+  DueBack: {
+    title: 'Due back',
+    path: 'due-back',
+  },
+};

@@ -27,4 +27,33 @@ export async function createSchedulingTables(schema: Schema): Promise<void> {
   await schema.index('appointments', ['providerId', 'start']);
   await schema.index('appointments', ['guestId', 'start']);
   await schema.index('appointments', ['visitId']);
+
+  await schema.businessTable(
+    'weeklyHours',
+    { centerId: 'centers.id', providerId: 'employees.id', shifts: 'json' },
+    ['centerId', 'providerId'],
+  );
+  await schema.businessTable('timeOff', {
+    id: 'text',
+    providerId: 'employees.id',
+    start: 'text',
+    end: 'text',
+    label: 'text',
+  });
+  await schema.index('timeOff', ['providerId', 'end']);
+
+  await schema.businessTable(
+    'expectedReturns',
+    {
+      guestId: 'guests.id',
+      appointmentId: 'appointments.id',
+      centerId: 'centers.id',
+      weeks: 'integer',
+      basis: 'text',
+      dueAt: 'text',
+      listedAt: 'text',
+    },
+    ['guestId'],
+  );
+  await schema.index('expectedReturns', ['centerId', 'listedAt', 'guestId']);
 }

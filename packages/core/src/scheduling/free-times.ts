@@ -1,0 +1,108 @@
+import type { FreeStart, ProviderHours } from '../contract/availability';
+import { addMinutes, minutesBetween, type Instant } from '../time/calendar';
+import type { Span } from '../time/zone';
+import { findConflict, holdsSlot, type Held } from './conflict';
+import { nextSlot, snapUp, type Grid } from './grid';
+import { openSpansAround } from './hours';
+import { layOutVisit, providersOf, type Placement, type VisitStep } from './layout';
+import { byStart, covers, later, overlaps, subtractSpans } from './spans';
+
+/** What is known of the providers' time: from the database, or from a device's cache. */
+export interface Diary {
+  grid: Grid;
+  busy: readonly Held[];
+  hours: readonly ProviderHours[];
+}
+
+export interface Opening extends FreeStart {
+  /** How many stretches it would leave that are too short to sell. */
+  uselessGaps: number;
+}
+
+const SHORTEST_USEFUL_GAP_MINUTES = 30;
+
+/** The time whose bookings decide which starts within `range` are free. */
+export function diaryRange(steps: readonly VisitStep[], range: Span, grid: Grid): Span {
+  const longest = steps.reduce(
+    (sum, { minutes, followOn, alongsideAtMinute = 0 }) =>
+      sum +
+      alongsideAtMinute +
+      minutes +
+      (followOn ? followOn.gapMinutes + followOn.minutes : 0) +
+      4 * grid.slotMinutes,
+    0,
+  );
+  return {
+    start: addMinutes(range.start, -SHORTEST_USEFUL_GAP_MINUTES),
+    end: addMinutes(range.end, longest + SHORTEST_USEFUL_GAP_MINUTES),
+  };
+}
+
+function freeSpans({ grid, busy, hours }: Diary, providerId: string, range: Span): Span[] {
+  const own = hours.find((each) => each.providerId === providerId);
+  const taken = busy.filter(
+    (held) => held.providerId === providerId && holdsSlot(held) && overlaps(held, range),
+  );
+  return subtractSpans(openSpansAround(own, range, grid.timezone), taken);
+}
+
+/** Null when the visit does not fit. Less than a slot cannot be helped, so it does not count. */
+function uselessGapsOf(
+  placements: readonly Placement[],
+  free: ReadonlyMap<string, Span[]>,
+  grid: Grid,
+): number | null {
+  let count = 0;
+  for (const placement of placements) {
+    const room = free.get(placement.providerId)?.find((span) => covers(span, placement));
+    if (!room) return null;
+    count += [
+      minutesBetween(room.start, placement.start),
+      minutesBetween(placement.end, room.end),
+    ].filter((gap) => gap >= grid.slotMinutes && gap < SHORTEST_USEFUL_GAP_MINUTES).length;
+  }
+  return placements.length > 1 && findConflict(placements, []) ? null : count;
+}
+
+/** The starts within `range`, in order, at which a whole visit is free and within hours. */
+export function openingsIn(
+  diary: Diary,
+  steps: readonly VisitStep[],
+  range: Span,
+  limit = Infinity,
+): Opening[] {
+  const { grid } = diary;
+  const [first] = steps;
+  if (!first) return [];
+  const around = diaryRange(steps, range, grid);
+  const free = new Map(providersOf(steps).map((id) => [id, freeSpans(diary, id, around)]));
+  const openings: Opening[] = [];
+  for (const room of free.get(first.providerId) ?? []) {
+    if (!overlaps(room, range)) continue;
+    const lastStart = addMinutes(room.end, -first.minutes);
+    let start = snapUp(later(room.start, range.start), grid);
+    for (; start <= lastStart && start < range.end; start = nextSlot(start, grid)) {
+      const uselessGaps = uselessGapsOf(layOutVisit(steps, start, grid), free, grid);
+      if (uselessGaps !== null) openings.push({ start, providerId: first.providerId, uselessGaps });
+      if (openings.length >= limit) return openings;
+    }
+  }
+  return openings;
+}
+
+/** "First available": the earliest starts of any of `plans`, such as one for each provider. */
+export function firstFreeStarts(
+  diary: Diary,
+  plans: readonly (readonly VisitStep[])[],
+  range: Span,
+  limit: number,
+): FreeStart[] {
+  let best: Opening[] = [];
+  for (const steps of plans) {
+    // Once the list is full, only an earlier start can get onto it.
+    const end: Instant = best[limit - 1]?.start ?? range.end;
+    const openings = openingsIn(diary, steps, { start: range.start, end }, limit);
+    best = [...best, ...openings].sort(byStart).slice(0, limit);
+  }
+  return best.map(({ start, providerId }) => ({ start, providerId }));
+}

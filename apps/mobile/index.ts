@@ -1,3 +1,4 @@
+import '@/lib/intl-polyfills';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app';

@@ -31,3 +31,6 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screen
 export function useAppNavigation(): NativeStackNavigationProp<ScreenParams> {
   return useNavigation<NativeStackNavigationProp<ScreenParams>>();
 }
+
+/** The screens of someone who is signed out. */
+export type EntryParams = { SignIn: undefined; Setup: { code?: string } | undefined };

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { sizes } from '@/constants/theme';
 
@@ -16,6 +16,8 @@ interface ListProps<Item> {
   footer?: ReactElement | null;
   empty?: ReactElement | null;
   onEndReached?: () => void;
+  /** The list goes back to its top when this changes: the search text, for one. */
+  topKey?: string;
 }
 
 function Gap(): ReactElement {
@@ -24,9 +26,12 @@ function Gap(): ReactElement {
 
 /** A long list. It fills a `<Screen scroll={false}>` or a `<Sheet tall>`. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
-  const { items, keyOf, renderItem, header, footer, empty, onEndReached } = props;
+  const { items, keyOf, renderItem, header, footer, empty, onEndReached, topKey } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [topKey]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}

@@ -63,6 +63,7 @@ export function OptionSheet<Value extends string | number | null>(
         items={options.filter(({ label, detail = '' }) => nameMatches(`${label} ${detail}`, query))}
         keyOf={(option) => String(option.value)}
         renderItem={row}
+        topKey={query}
         empty={<EmptyState icon="search" message="Nothing matches" />}
       />
     </Sheet>

@@ -1,3 +1,4 @@
+import { HomeScreen } from '@/screens/home/home-screen';
 import type { ScreenTable } from '../screen-table';
 
 export type GeneralParams = {
@@ -7,7 +8,7 @@ export type GeneralParams = {
 };
 
 export const generalScreens: ScreenTable<GeneralParams> = {
-  Home: { title: 'Home', path: 'home' },
+  Home: { title: 'Home', path: 'home', component: HomeScreen },
   Earnings: { title: 'My earnings', path: 'earnings' },
   Settings: { title: 'Settings', path: 'settings' },
 };

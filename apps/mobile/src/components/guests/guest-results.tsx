@@ -1,0 +1,79 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import type { Guest } from '@salon/core/contract/guests';
+import { fullName } from '@salon/core/guests/name';
+import { formatDate } from '@salon/core/time/display';
+import { localDateOf } from '@salon/core/time/zone';
+import { Avatar } from '@/components/ui/avatar';
+import { Spinner, type EmptyStateProps } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/list-row';
+import { LoadState } from '@/components/ui/load-state';
+import { Text } from '@/components/ui/text';
+import { useWorkplace } from '@/context/workplace';
+import { useGuestSearch } from '@/hooks/use-guests';
+
+function GuestRow({
+  guest,
+  onPick,
+}: {
+  guest: Guest;
+  onPick: (guest: Guest) => void;
+}): ReactElement {
+  const { timezone } = useWorkplace().center;
+  const name = fullName(guest);
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={guest.phone}
+      onPress={() => onPick(guest)}
+    >
+      <Text variant="secondary">
+        {guest.lastVisitAt
+          ? `Last visit ${formatDate(localDateOf(guest.lastVisitAt, timezone))}`
+          : 'No visits yet'}
+      </Text>
+    </ListRow>
+  );
+}
+
+function emptyState(search: string, partial: boolean): EmptyStateProps {
+  if (partial) {
+    return {
+      icon: 'cloud-offline-outline',
+      message: 'No such guest on this device',
+      hint: 'All guests can be searched when the connection returns.',
+    };
+  }
+  return search
+    ? {
+        icon: 'search',
+        message: 'No guests found',
+        hint: 'Try the start of a name, or the last digits of a phone.',
+      }
+    : { icon: 'people-outline', message: 'Add your first guest' };
+}
+
+interface GuestResultsProps {
+  search: string;
+  onPick: (guest: Guest) => void;
+}
+
+export function GuestResults({ search, onPick }: GuestResultsProps): ReactElement {
+  const query = useDeferredValue(search.trim());
+  const guests = useGuestSearch(query);
+  return (
+    <LoadState read={guests} empty={emptyState(query, guests.partial)}>
+      {({ items }) => (
+        <List
+          items={items}
+          keyOf={(guest) => guest.id}
+          renderItem={(guest) => <GuestRow guest={guest} onPick={onPick} />}
+          onEndReached={guests.loadMore}
+          footer={guests.loadingMore ? <Spinner /> : null}
+          topKey={query}
+        />
+      )}
+    </LoadState>
+  );
+}

@@ -25,6 +25,8 @@ export const limits = {
 
   noteHtmlLength: 100_000,
   photoMarks: 500,
+  labelLength: 60,
+  annotatedEdge: 2_560,
   photoBytes: 25 * 1024 * 1024,
   photoPixels: 50_000_000,
 

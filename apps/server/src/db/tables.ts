@@ -7,6 +7,7 @@ import type { FileTables } from '../files/tables';
 import type { GuestTables } from '../guests/tables';
 import type { HttpTables } from '../http/tables';
 import type { SchedulingTables } from '../scheduling/tables';
+import type { TreatmentTables } from '../treatments/tables';
 
 /** A row that belongs to one business. */
 export type Owned<Row> = Row & { businessId: string };
@@ -17,6 +18,7 @@ export type Tables = AuditTables &
   CatalogTables &
   EmployeeTables &
   FileTables &
+  TreatmentTables &
   GuestTables &
   HttpTables &
   SchedulingTables;

@@ -5,6 +5,7 @@ import { catalogHandlers } from '../catalog/routes';
 import { employeeHandlers } from '../employees/routes';
 import { fileHandlers } from '../files/routes';
 import { guestHandlers } from '../guests/routes';
+import { treatmentHandlers } from '../treatments/routes';
 import type { Handlers } from './handler';
 
 export const handlers: Partial<Handlers<Routes>> = {
@@ -14,4 +15,5 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...employeeHandlers,
   ...fileHandlers,
   ...guestHandlers,
+  ...treatmentHandlers,
 };

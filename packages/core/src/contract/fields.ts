@@ -89,3 +89,17 @@ export function queryNumber(
     .number<number>(`Must be a whole number from ${min} to ${max}`)
     .pipe(wholeNumber(min, max));
 }
+
+/** A structured value in a multipart field, where it travels as JSON text. */
+export function jsonField<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodType<z.output<Schema>, z.input<Schema>> {
+  return z.preprocess((value, context) => {
+    try {
+      return typeof value === 'string' ? (JSON.parse(value) as unknown) : value;
+    } catch {
+      context.addIssue({ code: 'custom', message: 'Must be valid JSON' });
+      return z.NEVER;
+    }
+  }, schema) as never;
+}

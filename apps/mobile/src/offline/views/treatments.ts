@@ -1,4 +1,4 @@
-import { listOf, one, type Views } from '../view';
+import { descending, listOf, one, type Views } from '../view';
 
 export const treatmentViews: Views = {
   getTreatmentRecord: one('treatmentRecord'),
@@ -7,7 +7,7 @@ export const treatmentViews: Views = {
       ({ params }) =>
       (record) =>
         record.guestId === params.id,
-    order: () => 0,
+    order: descending((record) => record.start),
     answerOffline: true,
   }),
 };

@@ -3,6 +3,7 @@ import { createBusinessTables } from './business';
 import { createFileTables } from './files';
 import { createGuestTables } from './guests';
 import { createSchedulingTables } from './scheduling';
+import { createTreatmentTables } from './treatments';
 
 // Index by the narrowest owner (center, guest, provider) rather than by business: every query
 // names its business, and SQLite would be drawn to such an index for all of them.
@@ -11,4 +12,5 @@ export async function createInitialTables(schema: Schema): Promise<void> {
   await createFileTables(schema);
   await createGuestTables(schema);
   await createSchedulingTables(schema);
+  await createTreatmentTables(schema);
 }

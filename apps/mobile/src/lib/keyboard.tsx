@@ -5,6 +5,7 @@ import {
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 
 /** Room under the focused field for its error and for a pinned footer. */
@@ -37,4 +38,8 @@ export function KeyboardClear({ children }: { children: ReactNode }): ReactEleme
       {children}
     </KeyboardAvoidingView>
   );
+}
+
+export function useKeyboardHeight(): number {
+  return useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 }

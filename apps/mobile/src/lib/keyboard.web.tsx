@@ -17,3 +17,7 @@ export const KeyboardSticky = KeyboardRoot;
 export function KeyboardClear({ children }: { children: ReactNode }): ReactElement {
   return <View className="flex-1">{children}</View>;
 }
+
+export function useKeyboardHeight(): number {
+  return 0;
+}

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import mark from '@/constants/brand-mark.json';
 import { colors, type ColorName } from '@/constants/theme';
+import { useWideLayout } from '@/hooks/use-wide-layout';
 import { KeyboardScroll } from '@/lib/keyboard';
 
 function BrandMark(): ReactElement {
@@ -28,24 +30,22 @@ interface EntryFrameProps {
 
 /** The frame of the screens before Home: a white sheet over a gradient. On a desk it is a card. */
 export function EntryFrame({ title, subtitle, children }: EntryFrameProps): ReactElement {
+  const wide = useWideLayout();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View role="main" className="flex-1 bg-ink" style={{ paddingTop: top }}>
+    <View role="main" className="flex-1 bg-accent-tint" style={{ paddingTop: top }}>
+      <StatusBar style="dark" />
       <LinearGradient
-        colors={[colors.ink, colors['accent-deep'], colors.accent]}
-        locations={[0.02, 0.45, 1]}
+        colors={[colors['accent-tint'], colors['accent-soft'], colors.accent]}
+        locations={wide ? [0, 0.5, 1] : [0, 0.14, 0.28]}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardScroll contentContainerStyle={{ flexGrow: 1 }}>
         <View className="w-full grow self-center sm:max-w-[480px] sm:justify-center sm:pb-16">
           <View className="gap-1 px-6 pb-8 pt-10">
             <BrandMark />
-            <Text variant="display" color="card">
-              Salon POS
-            </Text>
-            <Text variant="strong" color="card">
-              From arrival to checkout
-            </Text>
+            <Text variant="display">Salon POS</Text>
+            <Text variant="strong">From arrival to checkout</Text>
           </View>
           <View className="grow gap-4 rounded-t-header bg-card p-6 sm:grow-0 sm:rounded-header">
             <View className="gap-1">

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { classNames } from '@/lib/class-names';
 import { IconCircle, type IconName } from './icon';
 import { Text } from './text';
@@ -34,12 +35,14 @@ export function CountCard({
         urgent ? 'bg-accent-deep' : 'bg-card',
       )}
     >
-      <IconCircle name={icon} size={36} />
-      <Text variant="strong" color={color} className="mt-2">
+      <View className="mb-2 flex-row flex-wrap items-center justify-between gap-x-2">
+        <IconCircle name={icon} size={36} />
+        <Text variant="figure" color={color}>
+          {value}
+        </Text>
+      </View>
+      <Text variant="strong" color={color}>
         {label}
-      </Text>
-      <Text variant="figure" color={color}>
-        {value}
       </Text>
       <Text variant="caption" color={color}>
         {unit}

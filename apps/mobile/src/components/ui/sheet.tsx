@@ -4,6 +4,7 @@ import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-n
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/constants/theme';
+import { useKeyboardHeight } from '@/lib/keyboard';
 import { DiscardDialog } from './confirm-dialog';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -12,6 +13,7 @@ const TALL = ['100%'];
 const SLIDE = { duration: 180 };
 /** How much of the screen behind always stays in view. */
 const TOP_GAP = 56;
+const HANDLE_HEIGHT = 24;
 
 interface SheetProps {
   title: string;
@@ -27,7 +29,10 @@ interface SheetProps {
 
 function Handle(): ReactElement {
   return (
-    <View className="items-center rounded-t-header bg-page pb-2 pt-3">
+    <View
+      className="items-center justify-center rounded-t-header bg-page"
+      style={{ height: HANDLE_HEIGHT }}
+    >
       <View className="h-1 w-10 rounded-full bg-outline" />
     </View>
   );
@@ -45,8 +50,10 @@ export function Sheet({
   unsaved,
   children,
 }: SheetProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + TOP_GAP;
   const [asking, setAsking] = useState(false);
   const close = (): void => (unsaved ? setAsking(true) : onClose());
 
@@ -85,22 +92,26 @@ export function Sheet({
           backgroundComponent={null}
           handleComponent={Handle}
           containerStyle={{ marginHorizontal: Math.max(0, (width - sizes.sheet) / 2) }}
-          topInset={insets.top + TOP_GAP}
+          topInset={topInset}
           snapPoints={tall ? TALL : undefined}
           enableDynamicSizing={!tall}
           // Only the handle drags, so that lists, signatures and text selection keep their gestures.
           enableContentPanningGesture={false}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!unsaved}
           keyboardBlurBehavior="restore"
           onClose={onClose}
         >
           <View className="flex-1 bg-page">
             {tall ? (
-              <>
+              // The sheet has no height until it is measured, and an unbounded list renders every row.
+              <View
+                style={{ height: height - topInset - HANDLE_HEIGHT, paddingBottom: keyboardHeight }}
+              >
                 {top}
                 {children}
-              </>
+              </View>
             ) : (
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 {top}

@@ -5,6 +5,7 @@ import { GuessGuard } from './auth/guess-guard';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
+import { openVault, type Vault } from './secrets/vault';
 import { FileStore } from './files/file-store';
 
 /** The outside world, as handlers and workers reach it. */
@@ -14,6 +15,7 @@ export interface Services {
   database: Database;
   files: FileStore;
   guesses: GuessGuard;
+  vault: Vault;
   close(): Promise<void>;
 }
 
@@ -31,12 +33,14 @@ export async function openServices(
     now: options.now,
     onConnectionLost: (error) => log.warn({ reason: error.message }, 'database connection lost'),
   });
+  const vault = openVault(config.DATA_DIR);
   return {
     config,
     log,
     database,
     files: new FileStore(path.join(config.DATA_DIR, 'files')),
     guesses: new GuessGuard(),
+    vault,
     close: async () => {
       await database.close();
     },

@@ -1,3 +1,4 @@
+import type { demoRoutes } from '@salon/core/contract/demo';
 import type { Routes } from '@salon/core/contract/routes';
 import { authHandlers } from '../auth/routes';
 import { businessHandlers } from '../business/routes';
@@ -8,7 +9,7 @@ import { guestHandlers } from '../guests/routes';
 import { treatmentHandlers } from '../treatments/routes';
 import type { Handlers } from './handler';
 
-export const handlers: Partial<Handlers<Routes>> = {
+export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> = {
   ...authHandlers,
   ...businessHandlers,
   ...catalogHandlers,

@@ -13,6 +13,8 @@ export const readerSchema = z.object({
   busy: z.boolean(),
   /** Why it is not connected. */
   problem: z.string().nullable(),
+  /** The demo's terminal, whose guest is played through `playCard`. It moves no money. */
+  standIn: z.boolean(),
 });
 export type Reader = z.infer<typeof readerSchema>;
 
@@ -45,7 +47,7 @@ export const readerRoutes = {
   addReader: {
     method: 'POST',
     path: '/readers',
-    summary: 'Pair a card terminal on the network of a center',
+    summary: 'Pair a card terminal. Pairing the same one again renews its address and key',
     access: 'manage',
     entities: ['reader'],
     creates: true,

@@ -3,6 +3,7 @@ import { authRoutes } from './auth';
 import { availabilityRoutes } from './availability';
 import { businessRoutes } from './business';
 import { catalogRoutes } from './catalog';
+import { demoRoutes } from './demo';
 import { earningRoutes } from './earnings';
 import { employeeRoutes } from './employees';
 import { fileRoutes } from './files';
@@ -37,6 +38,7 @@ export const routes = {
   ...treatmentRoutes,
   ...formRoutes,
   ...fileRoutes,
+  ...demoRoutes,
 };
 
 export type Routes = typeof routes;

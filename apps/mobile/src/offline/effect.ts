@@ -1,7 +1,7 @@
 import type { Appointment } from '@salon/core/contract/appointments';
 import type { CatalogItem } from '@salon/core/contract/catalog';
 import type { Guest } from '@salon/core/contract/guests';
-import type { Invoice } from '@salon/core/contract/invoices';
+import type { Invoice, InvoiceItem } from '@salon/core/contract/invoices';
 import type { TreatmentRecord } from '@salon/core/contract/treatments';
 
 /** The records that changes and views speak of. */
@@ -10,6 +10,8 @@ export interface Rows {
   appointment: Appointment;
   catalogItem: CatalogItem;
   invoice: Invoice;
+  /** A line on its way to the invoice of a visit, which may not exist yet. */
+  upgrade: InvoiceItem & Pick<Appointment, 'visitId'>;
   treatmentRecord: TreatmentRecord;
 }
 export type RowKind = keyof Rows;

@@ -13,6 +13,8 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   onChange: (text: string) => void;
+  /** Called for Enter. The field keeps the focus. */
+  onSubmit?: () => void;
   autoFocus?: boolean;
 }
 
@@ -20,6 +22,7 @@ export function SearchField({
   label,
   placeholder,
   onChange,
+  onSubmit,
   ...input
 }: SearchFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
@@ -44,6 +47,8 @@ export function SearchField({
         maxLength={limits.searchLength}
         style={inputStyles.line}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        blurOnSubmit={!onSubmit}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
       />

@@ -2,7 +2,8 @@ import type { ScreenTable } from '../screen-table';
 
 export type CheckoutParams = {
   CheckoutQueue: undefined;
-  Invoice: { invoiceId: string };
+  /** `providerId` is who performs the services that are added, unless changed. */
+  Invoice: { invoiceId: string; providerId?: string };
   Payment: { invoiceId: string };
   Signature: { invoiceId: string; paymentId: string };
   Receipt: { invoiceId: string };

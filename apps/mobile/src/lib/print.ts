@@ -1,0 +1,25 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+
+/** Points. iOS takes its margins from here, and Android from the page's own `@page` rule. */
+const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+/** Opens the system's print dialog for a whole HTML document. */
+export async function printHtml(html: string): Promise<void> {
+  try {
+    await printAsync({ html, margins: MARGINS });
+  } catch (error) {
+    // iOS reports closing the dialog as a failure.
+    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
+}
+
+/** A whole HTML document as the bytes of a PDF. No file stays on the device. */
+export async function pdfOf(html: string): Promise<Uint8Array> {
+  const file = new File((await printToFileAsync({ html, margins: MARGINS })).uri);
+  try {
+    return await file.bytes();
+  } finally {
+    file.delete();
+  }
+}

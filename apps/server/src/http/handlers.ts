@@ -7,6 +7,7 @@ import { employeeHandlers } from '../employees/routes';
 import { fileHandlers } from '../files/routes';
 import { guestHandlers } from '../guests/routes';
 import { treatmentHandlers } from '../treatments/routes';
+import { schedulingHandlers } from '../scheduling/routes';
 import type { Handlers } from './handler';
 
 export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> = {
@@ -17,4 +18,5 @@ export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> 
   ...fileHandlers,
   ...guestHandlers,
   ...treatmentHandlers,
+  ...schedulingHandlers,
 };

@@ -1,4 +1,5 @@
 import type { Shift, TimeOff } from '@salon/core/contract/availability';
+import type { DueGuest } from '@salon/core/contract/rebooking';
 import type { AppointmentRecord } from '@salon/core/scheduling/booking';
 import type { Owned } from '../db/tables';
 
@@ -11,7 +12,7 @@ export type ExpectedReturnRow = Owned<{
   appointmentId: string;
   centerId: string;
   weeks: number;
-  basis: 'advice' | 'rhythm';
+  basis: DueGuest['basis'];
   dueAt: string;
   /** When Due back starts to list them: `dueAt`, or the end of their last booking if later. */
   listedAt: string;

@@ -1,6 +1,35 @@
+import { assertCan, can } from '@salon/core/access/permissions';
+import { conflict, forbidden, notFound, type Refusal } from '@salon/core/refusal';
 import type { AppointmentRecord } from '@salon/core/scheduling/booking';
+import { isOpen } from '@salon/core/scheduling/status';
+import { assertWorksAt } from '../business/centers';
 import type { Reading, Writing } from '../db/database';
+import type { ReadScope, WriteScope } from '../http/handler';
 import type { AppointmentRow } from './tables';
+
+export async function getAppointmentRow({ db }: Reading, id: string): Promise<AppointmentRow> {
+  const appointment = await db.find('appointments', id);
+  if (!appointment) throw notFound('Appointment');
+  return appointment;
+}
+
+export function idInUse(): Refusal {
+  return conflict('already_exists', 'That id is already in use');
+}
+
+export function assertOwn(scope: ReadScope, appointment: AppointmentRecord): void {
+  assertWorksAt(scope, appointment.centerId);
+  assertCan(scope.actor, 'appointments', [appointment.providerId]);
+}
+
+/** A visit that is over is the guest's history, which all staff may read and rebook from. */
+export function assertMaySeeVisit(scope: ReadScope, visit: readonly AppointmentRecord[]): void {
+  const open = visit.find(isOpen);
+  if (!open) return;
+  assertWorksAt(scope, open.centerId);
+  const providerIds = visit.map(({ providerId }) => providerId);
+  if (!can(scope.actor, 'appointments', providerIds)) throw forbidden();
+}
 
 /** The linked appointments of a visit, by start, cancelled ones included. */
 export async function appointmentsOfVisit(
@@ -26,4 +55,17 @@ export async function changeAppointments(
     await scope.db.change('appointments', id, fields);
     scope.announce('appointment', id, centerId);
   }
+}
+
+/** An appointment that the caller may change, and its visit, as they stand under the lock. */
+export async function lockAppointment(
+  scope: WriteScope,
+  id: string,
+): Promise<{ appointment: AppointmentRow; visit: AppointmentRow[] }> {
+  const found = await getAppointmentRow(scope, id);
+  await scope.lock('visit', found.visitId);
+  const visit = await appointmentsOfVisit(scope, found.visitId);
+  const appointment = visit.find((row) => row.id === id) ?? found;
+  assertOwn(scope, appointment);
+  return { appointment, visit };
 }

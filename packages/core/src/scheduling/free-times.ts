@@ -90,7 +90,7 @@ export function openingsIn(
   return openings;
 }
 
-/** "First available": the earliest starts of any of `plans`, such as one for each provider. */
+/** "First available": the earliest starts, each with the first of `plans` that is free then. */
 export function firstFreeStarts(
   diary: Diary,
   plans: readonly (readonly VisitStep[])[],
@@ -101,7 +101,10 @@ export function firstFreeStarts(
   for (const steps of plans) {
     // Once the list is full, only an earlier start can get onto it.
     const end: Instant = best[limit - 1]?.start ?? range.end;
-    const openings = openingsIn(diary, steps, { start: range.start, end }, limit);
+    const listed = new Set(best.map(({ start }) => start));
+    const openings = openingsIn(diary, steps, { start: range.start, end }, limit).filter(
+      ({ start }) => !listed.has(start),
+    );
     best = [...best, ...openings].sort(byStart).slice(0, limit);
   }
   return best.map(({ start, providerId }) => ({ start, providerId }));

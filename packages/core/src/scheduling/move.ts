@@ -1,4 +1,5 @@
 import type { Appointment } from '../contract/appointments';
+import { brokenRule } from '../refusal';
 import { addMinutes, minutesBetween, type Instant } from '../time/calendar';
 import type { Span } from '../time/zone';
 import { snapUp, type Grid } from './grid';
@@ -64,4 +65,16 @@ export function planMove<Row extends Movable>(
     row.providerId === chosen.providerId ? { ...row, providerId: to.providerId } : row,
   );
   return withExtraTimeAttached(moved);
+}
+
+/** A follow-on can be moved by itself, but never ahead of the service that it finishes. */
+export function assertFollowOnsFollow(visit: readonly Movable[]): void {
+  const open = visit.filter(isOpen);
+  const isEarly = ({ kind, leadId, start }: Movable): boolean =>
+    kind === 'follow_on' && open.some(({ id, end }) => id === leadId && start < end);
+  if (open.some(isEarly)) {
+    throw brokenRule('follow_on_too_early', 'A follow-on cannot start before its service ends', {
+      field: 'start',
+    });
+  }
 }

@@ -46,7 +46,8 @@ function closestService(gone: Service, catalog: readonly Service[]): Service | u
     .sort((a, b) => shared(b) - shared(a) || lengthOff(a) - lengthOff(b) || byName(a, b))[0];
 }
 
-export function standInsOf({ center, employees }: Offer): Provider[] {
+/** Who can be booked at a center: its default provider, then the others by name. */
+export function standInsOf({ center, employees }: Omit<Offer, 'catalog'>): Provider[] {
   const isDefault = ({ id }: Provider): number => Number(id === center.defaultProviderId);
   return employees
     .filter((employee) => isBookableAt(employee, center.id))

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { brokenRule, Refusal } from '@salon/core/refusal';
+import { STEP_PASSED } from '@salon/core/scheduling/status';
 import { hasStatus, isPassing } from '@/services/errors';
 import type { AnyInput, FileBytes } from '@/services/route-types';
 import type { Call } from '@/services/transport';
@@ -107,6 +108,10 @@ export class Sender {
         headers: { 'Idempotency-Key': change.id },
         onProgress: (share) => this.upload.setState({ changeId: change.id, share }),
       });
+    } catch (error) {
+      // A check-in that the desk has overtaken meanwhile has nothing left to do.
+      if (error instanceof Refusal && error.code === STEP_PASSED) return error.details?.current;
+      throw error;
     } finally {
       if (change.payload.files) this.upload.setState({ changeId: undefined, share: 0 });
     }

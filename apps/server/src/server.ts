@@ -2,13 +2,17 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { StartupError, type Config } from './config';
 import { createApp, serveApi } from './http/app';
+import { assertNoClearText, clearTextGuard } from './http/secure-transport';
 import { serveWebApp } from './http/web-app';
 import { serveLiveUpdates } from './live/live-updates';
+import { startHousekeeping } from './operations/housekeeping';
 import { openServices, type ServiceOptions, type Services } from './services';
 
 export interface ServerOptions extends ServiceOptions {
   /** The folder of the app's web build. Without it, only the API is served. */
   webDir?: string;
+  /** For the demo, whose data is made up, so that a phone can reach it without a certificate. */
+  allowClearText?: boolean;
   /** Adds to the server before it listens, as the demo does. */
   extend?: (app: FastifyInstance, services: Services) => Promise<void>;
 }
@@ -20,7 +24,7 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function listen(app: FastifyInstance, { HOST, PORT }: Config): Promise<string> {
+async function listen(app: FastifyInstance, { HOST, PORT, TLS_CERT }: Config): Promise<string> {
   try {
     await app.listen({ host: HOST, port: PORT });
   } catch (error) {
@@ -33,20 +37,24 @@ async function listen(app: FastifyInstance, { HOST, PORT }: Config): Promise<str
     );
   }
   const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
-  return `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+  return `${TLS_CERT ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
 }
 
 export async function startServer(
   config: Config,
   options: ServerOptions = {},
 ): Promise<RunningServer> {
+  if (!options.allowClearText) assertNoClearText(config);
+  const refusalFor = options.allowClearText ? () => null : clearTextGuard(config);
   const app = createApp(config);
   const services = await openServices(config, app.log, options);
-  app.addHook('onClose', () => services.close());
+  const stopHousekeeping = startHousekeeping(services);
+  app.addHook('onClose', () => stopHousekeeping().then(() => services.close()));
+  app.addHook('onRequest', (request, _, done) => done(refusalFor(request.raw) ?? undefined));
   try {
     await serveApi(app, services);
     if (options.webDir) await serveWebApp(app, options.webDir);
-    serveLiveUpdates(app, services);
+    await serveLiveUpdates(app, services, (request) => !refusalFor(request));
     await options.extend?.(app, services);
     return { url: await listen(app, config), services, close: () => app.close() };
   } catch (error) {

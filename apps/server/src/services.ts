@@ -7,6 +7,7 @@ import type { Database } from './db/database';
 import { openDatabase } from './db/open';
 import { openVault, type Vault } from './secrets/vault';
 import { FileStore } from './files/file-store';
+import { FILES_FOLDER } from './operations/data-folder';
 
 /** The outside world, as handlers and workers reach it. */
 export interface Services {
@@ -38,7 +39,7 @@ export async function openServices(
     config,
     log,
     database,
-    files: new FileStore(path.join(config.DATA_DIR, 'files')),
+    files: new FileStore(path.join(config.DATA_DIR, FILES_FOLDER)),
     guesses: new GuessGuard(),
     vault,
     close: async () => {

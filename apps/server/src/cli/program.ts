@@ -1,8 +1,11 @@
+import path from 'node:path';
+import { Refusal } from '@salon/core/refusal';
 import { Command } from 'commander';
 import { issueSetupCode } from '../auth/set-up';
 import { readConfig, StartupError, type Config } from '../config';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
+import { backUp, moveToPostgres, restore } from '../operations/backup';
 import { listBusinesses, resetPassword, setBusinessEnabled } from './accounts';
 import { serve, setupLink } from './serve';
 
@@ -19,6 +22,11 @@ async function admin(
   } finally {
     await database.close();
   }
+}
+
+/** npm runs a script in the package's folder, which is not always where the path was typed. */
+function typedPath(typed: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', typed);
 }
 
 export function createProgram(webDir: string): Command {
@@ -68,6 +76,39 @@ export function createProgram(webDir: string): Command {
     .action((username: string) =>
       admin(async (database) => `New password: ${await resetPassword(database, username)}`),
     );
+  const OVERWRITE = [
+    '--overwrite',
+    'replace the data that is there, after keeping a copy of it',
+  ] as const;
+  program
+    .command('backup <folder>')
+    .description('back up the database and files, while the server runs')
+    .action((folder: string) =>
+      admin(async (database, config) => {
+        await backUp(database, config, typedPath(folder));
+        return `Backed up to ${typedPath(folder)}`;
+      }),
+    );
+  program
+    .command('restore <backup>')
+    .description("restore a backup's folder, or one of the daily copies of the database")
+    .option(...OVERWRITE, false)
+    .action((backup: string, { overwrite }: { overwrite: boolean }) =>
+      admin(async (database, config) => {
+        await restore(database, config, typedPath(backup), overwrite);
+        return 'Restored. Start the server again';
+      }),
+    );
+  program
+    .command('move-to-postgres')
+    .description('copy the SQLite database in DATA_DIR to the PostgreSQL at DATABASE_URL')
+    .option(...OVERWRITE, false)
+    .action(({ overwrite }: { overwrite: boolean }) =>
+      admin(async (database, config) => {
+        await moveToPostgres(database, config, overwrite);
+        return 'Moved. From now on start the server with this DATABASE_URL';
+      }),
+    );
   return program;
 }
 
@@ -75,7 +116,8 @@ export async function runProgram(program: Command): Promise<void> {
   try {
     await program.parseAsync();
   } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
+    const isFromSystem = error instanceof Error && 'syscall' in error;
+    if (!(error instanceof StartupError || error instanceof Refusal || isFromSystem)) throw error;
     console.error(error.message);
     process.exitCode = 1;
   }

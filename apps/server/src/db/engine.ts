@@ -1,11 +1,15 @@
 import type { Kysely } from 'kysely';
+import type { Pool } from 'pg';
 import type { ColumnTypes } from './columns';
 import type { Tables } from './tables';
 
 export type Connection = Kysely<Tables>;
 
 /** All that differs between SQLite and PostgreSQL. */
-export interface Engine {
+export type Engine = Operations &
+  ({ kind: 'sqlite'; filePath: string } | { kind: 'postgres'; pool: Pool });
+
+interface Operations {
   root: Connection;
   columnTypes: ColumnTypes;
   /** Runs on one snapshot. */

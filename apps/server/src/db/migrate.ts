@@ -5,7 +5,7 @@ import type { Engine } from './engine';
 import { createInitialTables } from './migrations/0001-initial/tables';
 
 /** In order. A released migration never changes: add another. */
-const migrations: ((schema: Schema) => Promise<void>)[] = [createInitialTables];
+export const migrations: ((schema: Schema) => Promise<void>)[] = [createInitialTables];
 
 type VersionTable = { schemaVersions: { version: number } };
 
@@ -13,7 +13,7 @@ type VersionTable = { schemaVersions: { version: number } };
  * Applies the missing migrations, all or none. Kysely's own migrator uses no transaction on
  * SQLite, where a crash would then leave half a migration behind.
  */
-export function migrate(engine: Engine): Promise<void> {
+export function migrate(engine: Engine, beforeUpgrade?: () => Promise<void>): Promise<void> {
   return engine.write(async (connection) => {
     await engine.lock(connection, 'migrations');
     const db = connection as unknown as Kysely<VersionTable>;
@@ -26,6 +26,7 @@ export function migrate(engine: Engine): Promise<void> {
     if (applied > migrations.length) {
       throw new StartupError('The database was written by a newer Salon POS. Upgrade this server');
     }
+    if (applied > 0 && applied < migrations.length) await beforeUpgrade?.();
     const schema = new Schema(connection as Kysely<unknown>, engine.columnTypes);
     for (const [index, migration] of migrations.entries()) {
       if (index < applied) continue;

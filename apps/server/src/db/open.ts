@@ -1,10 +1,12 @@
 import { mkdirSync } from 'node:fs';
-import path from 'node:path';
 import { toInstant, type Instant } from '@salon/core/time/calendar';
-import type { Config } from '../config';
+import { StartupError, type Config } from '../config';
+import { databaseFile, safetyCopyFile } from '../operations/data-folder';
 import { Database } from './database';
+import type { Engine } from './engine';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
+import { writeSnapshot } from './snapshot';
 import { openSqlite } from './sqlite';
 
 export interface OpenOptions {
@@ -13,17 +15,29 @@ export interface OpenOptions {
 }
 
 /** Opens the configured database and brings its tables up to date. */
-export async function openDatabase(config: Config, options: OpenOptions): Promise<Database> {
-  mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
-  const engine = config.DATABASE_URL
-    ? openPostgres(config.DATABASE_URL, options.onConnectionLost)
-    : openSqlite(path.join(config.DATA_DIR, 'salon.sqlite'));
-  const database = new Database(engine, options.now ?? (() => toInstant(Date.now())));
+export async function openDatabase(
+  config: Config,
+  { now = () => toInstant(Date.now()), onConnectionLost }: OpenOptions,
+): Promise<Database> {
+  let engine: Engine | undefined;
   try {
-    await migrate(engine);
+    mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+    const opened = config.DATABASE_URL
+      ? openPostgres(config.DATABASE_URL, onConnectionLost)
+      : openSqlite(databaseFile(config));
+    engine = opened;
+    await migrate(opened, async () => {
+      if (opened.kind === 'sqlite')
+        await writeSnapshot(opened, safetyCopyFile(config, 'migration', now()));
+    });
+    return new Database(opened, now);
   } catch (error) {
-    await database.close();
-    throw error;
+    await engine?.root.destroy();
+    if (error instanceof StartupError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    const place = config.DATABASE_URL ? 'at DATABASE_URL' : `in ${config.DATA_DIR}`;
+    throw new StartupError(`Cannot open the database ${place}: ${message || code}`, {
+      cause: error,
+    });
   }
-  return database;
 }

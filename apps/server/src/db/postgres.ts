@@ -46,6 +46,8 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
   pool.on('connect', (client) => client.on('error', onConnectionLost));
   const root = new Kysely<Tables>({ dialect: new Dialect({ pool }) });
   return {
+    kind: 'postgres',
+    pool,
     root,
     columnTypes: {
       // Byte order, as in SQLite: prefix ranges and page cursors depend on it.

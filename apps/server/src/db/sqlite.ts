@@ -1,3 +1,4 @@
+import { existsSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -90,6 +91,8 @@ function failureOf(error: unknown): Failure | null {
 }
 
 export function openSqlite(filePath: string): Engine {
+  // Made here so that only its owner can read it. SQLite gives its side files the same mode.
+  if (!existsSync(filePath)) writeFileSync(filePath, '', { flag: 'a', mode: 0o600 });
   const file = new Sqlite(filePath);
   file.pragma('journal_mode = WAL');
   // With NORMAL, a power cut can lose rows that were acknowledged.
@@ -97,6 +100,8 @@ export function openSqlite(filePath: string): Engine {
   file.pragma('foreign_keys = ON');
   const root = new Kysely<Tables>({ dialect: dialectFor(file) });
   return {
+    kind: 'sqlite',
+    filePath,
     root,
     columnTypes: {
       text: sql`text`,

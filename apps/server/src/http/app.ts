@@ -9,6 +9,25 @@ import type { Config } from '../config';
 import type { Services } from '../services';
 import { bindRoutes } from './bind-routes';
 import { sendError } from './errors';
+import { certificateOf, proxyTrust } from './secure-transport';
+
+const SLOWEST_UPLOAD_MS = 10 * 60_000;
+
+/** The desk loads nothing from elsewhere. Its styles are made at run time, and photos shown from memory. */
+const contentSecurityPolicy = {
+  useDefaults: false,
+  directives: {
+    'default-src': ["'self'"],
+    'style-src': ["'self'", "'unsafe-inline'"],
+    'img-src': ["'self'", 'data:', 'blob:'],
+    'connect-src': ["'self'", 'data:', 'blob:'],
+    'frame-src': ["'self'", 'blob:'],
+    'object-src': ['blob:'],
+    'base-uri': ["'self'"],
+    'form-action': ["'self'"],
+    'frame-ancestors': ["'none'"],
+  },
+};
 
 export function createApp(config: Config): FastifyInstance {
   const app = fastify({
@@ -17,6 +36,11 @@ export function createApp(config: Config): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBodyBytes,
     frameworkErrors: sendError,
+    https: certificateOf(config),
+    trustProxy: proxyTrust(config),
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    // While the server stops, a request on an open connection is answered like any other.
+    return503OnClosing: false,
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('Route'), request, reply));
@@ -34,7 +58,7 @@ export function createApp(config: Config): FastifyInstance {
 }
 
 export async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
-  await app.register(helmet, { contentSecurityPolicy: false });
+  await app.register(helmet, { contentSecurityPolicy });
   await app.register(multipart);
   await app.register(swagger, {
     openapi: {

@@ -1,9 +1,11 @@
+import type { IncomingMessage } from 'node:http';
 import { CHANGED_EVENT, type ChangeNotice } from '@salon/core/contract/route';
 import type { FastifyInstance } from 'fastify';
 import { Server, type DefaultEventsMap } from 'socket.io';
 import { authenticate, type Actor } from '../auth/actor';
 import type { Announcement } from '../db/database';
 import type { Services } from '../services';
+import { shareAcrossProcesses } from './across-processes';
 
 type Sockets = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, { actor: Actor }>;
 
@@ -24,12 +26,19 @@ function relay(sockets: Sockets, announcements: Announcement[]): void {
 }
 
 /** Tells each signed-in device what has changed at its centers, so that it can refetch. */
-export function serveLiveUpdates(app: FastifyInstance, { database }: Services): void {
+export async function serveLiveUpdates(
+  app: FastifyInstance,
+  services: Services,
+  mayConnect: (request: IncomingMessage) => boolean,
+): Promise<void> {
+  const { database } = services;
   const sockets: Sockets = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
+    allowRequest: (request, answer) => answer(null, mayConnect(request)),
     maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
   });
+  await shareAcrossProcesses(sockets, services);
   sockets.use((socket, next) => {
     authenticate(database, String(socket.handshake.auth.token)).then((actor) => {
       socket.data.actor = actor;
@@ -52,5 +61,6 @@ export function serveLiveUpdates(app: FastifyInstance, { database }: Services): 
   database.onCommit((announcements) => relay(sockets, announcements));
   app.addHook('preClose', async () => {
     sockets.engine.close();
+    await sockets.of('/').adapter.close();
   });
 }

@@ -1,0 +1,56 @@
+import { sql, type Kysely } from 'kysely';
+import type { Connection } from './engine';
+
+type AnyDatabase = Kysely<Record<string, Record<string, unknown>>>;
+
+export interface TableLayout {
+  name: string;
+  primaryKey: string[];
+}
+
+/** Few enough that the widest table stays within both databases' limits on parameters. */
+const ROWS_AT_ONCE = 500;
+
+/** The tables of a SQLite database, each after those that it refers to. */
+export async function layoutOf(sqlite: Connection): Promise<TableLayout[]> {
+  const { rows } = await sql<{ name: string; primaryKey: string }>`
+    select name, (select group_concat(name) from (select name from pragma_table_info(tables.name) where pk > 0 order by pk)) as primaryKey
+    from sqlite_master as tables
+    where type = 'table' and name not like 'sqlite_%' and name <> 'schemaVersions'
+    order by rowid`.execute(sqlite);
+  return rows.map(({ name, primaryKey }) => ({ name, primaryKey: primaryKey.split(',') }));
+}
+
+/** Every row of a table in the order of its key, a batch at a time. */
+export async function* batchesOf(
+  connection: Connection,
+  { name, primaryKey }: TableLayout,
+): AsyncGenerator<Record<string, unknown>[]> {
+  const key = sql.join(primaryKey.map((column) => sql.ref(column)));
+  const ordered = (connection as unknown as AnyDatabase)
+    .selectFrom(name)
+    .selectAll()
+    .orderBy(key)
+    .limit(ROWS_AT_ONCE);
+  let rows = await ordered.execute();
+  for (let last = rows.at(-1); last; last = rows.at(-1)) {
+    yield rows;
+    rows = await ordered
+      .where(sql<boolean>`(${key}) > (${sql.join(primaryKey.map((column) => last[column]))})`)
+      .execute();
+  }
+}
+
+/** Makes one database hold exactly the rows of another. Give it a transaction of each. */
+export async function copyTables(
+  from: Connection,
+  to: Connection,
+  layout: TableLayout[],
+): Promise<void> {
+  const target = to as unknown as AnyDatabase;
+  for (const { name } of layout.toReversed()) await target.deleteFrom(name).execute();
+  for (const table of layout) {
+    for await (const rows of batchesOf(from, table))
+      await target.insertInto(table.name).values(rows).execute();
+  }
+}

@@ -1,0 +1,74 @@
+import { chmod, mkdir, open, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { copyTables, layoutOf } from './copy-tables';
+import type { Engine } from './engine';
+import { migrate } from './migrate';
+import { openSqlite } from './sqlite';
+
+/** Opens a SQLite file at this release's format for as long as `work` runs. */
+export async function withSqlite<T>(
+  file: string,
+  work: (engine: Engine) => Promise<T>,
+): Promise<T> {
+  const engine = openSqlite(file);
+  try {
+    await migrate(engine);
+    return await work(engine);
+  } finally {
+    await engine.root.destroy();
+  }
+}
+
+async function copyPages(source: string, target: string): Promise<void> {
+  const reader = new Sqlite(source, { readonly: true });
+  try {
+    // Without a snapshot of its own, the copy would start over after each write of the server.
+    reader.exec('begin; select count(*) from sqlite_master');
+    await reader.backup(target);
+  } finally {
+    reader.close();
+  }
+}
+
+/** Writes one moment of either database as a SQLite file, which appears whole or not at all. */
+export async function writeSnapshot(engine: Engine, file: string): Promise<void> {
+  const partial = `${file}.partial`;
+  await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+  await rm(partial, { force: true });
+  try {
+    if (engine.kind === 'sqlite') await copyPages(engine.filePath, partial);
+    else
+      await withSqlite(partial, (copy) =>
+        engine.read((from) => copy.write(async (to) => copyTables(from, to, await layoutOf(to)))),
+      );
+    await chmod(partial, 0o600);
+    const written = await open(partial, 'r+');
+    await written.sync().finally(() => written.close());
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+export function isSoundSnapshot(file: string): boolean {
+  const snapshot = new Sqlite(file);
+  try {
+    return (
+      snapshot.pragma('quick_check', { simple: true }) === 'ok' &&
+      snapshot.prepare('select 1 from businesses').get() !== undefined
+    );
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError) return false;
+    throw error;
+  } finally {
+    snapshot.close();
+  }
+}
+
+/** Replaces all that a database holds with the rows of a SQLite file, in one transaction. */
+export function loadSnapshot(engine: Engine, file: string): Promise<void> {
+  return withSqlite(file, (source) =>
+    source.read((from) => engine.write(async (to) => copyTables(from, to, await layoutOf(from)))),
+  );
+}

@@ -1,0 +1,93 @@
+import { constants, existsSync, statSync } from 'node:fs';
+import { copyFile, cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { hasBusiness } from '../auth/set-up';
+import { StartupError, type Config } from '../config';
+import type { Database } from '../db/database';
+import { isSoundSnapshot, loadSnapshot, writeSnapshot } from '../db/snapshot';
+import { KEY_FILE } from '../secrets/vault';
+import { DATABASE_FILE, databaseFile, FILES_FOLDER, safetyCopyFile } from './data-folder';
+
+// A backup is a data folder: a SQLite database, whichever kind it was taken from, the stored
+// files, and the key to the credentials in the database.
+
+async function copyStoredFiles(from: string, to: string): Promise<void> {
+  const copy = async (name: string, force: boolean): Promise<void> => {
+    if (existsSync(path.join(from, name)))
+      await cp(path.join(from, name), path.join(to, name), { recursive: true, force });
+  };
+  // Stored files never change, so one that is there already is left alone.
+  await copy(FILES_FOLDER, false);
+  await copy(KEY_FILE, true);
+}
+
+export async function backUp(database: Database, config: Config, folder: string): Promise<void> {
+  if (!(await hasBusiness(database)))
+    throw new StartupError(
+      `There is no business to back up. Is DATA_DIR (${config.DATA_DIR}) right?`,
+    );
+  if (existsSync(folder) && (await readdir(folder)).length > 0)
+    throw new StartupError(`${folder} is not empty. Name a new folder`);
+  await mkdir(path.dirname(folder), { recursive: true });
+  const partial = await mkdtemp(`${folder}.partial-`);
+  try {
+    // Before the database, for files that are replaced meanwhile; after it, for those added.
+    await copyStoredFiles(config.DATA_DIR, partial);
+    await writeSnapshot(database.engine, path.join(partial, DATABASE_FILE));
+    await copyStoredFiles(config.DATA_DIR, partial);
+    await rename(partial, folder);
+  } finally {
+    await rm(partial, { recursive: true, force: true });
+  }
+}
+
+async function assertMayReplace(
+  database: Database,
+  config: Config,
+  overwrite: boolean,
+): Promise<void> {
+  if (!(await hasBusiness(database))) return;
+  if (!overwrite)
+    throw new StartupError('The database already holds a business. Add --overwrite to replace it');
+  await writeSnapshot(database.engine, safetyCopyFile(config, 'restore', database.now()));
+}
+
+/** `source` is a backup's folder, or one of the server's own copies of the database. */
+export async function restore(
+  database: Database,
+  config: Config,
+  source: string,
+  overwrite: boolean,
+): Promise<void> {
+  const isFolder = statSync(source, { throwIfNoEntry: false })?.isDirectory();
+  const snapshot = isFolder ? path.join(source, DATABASE_FILE) : source;
+  if (!existsSync(snapshot)) throw new StartupError(`There is no backup at ${source}`);
+  await assertMayReplace(database, config, overwrite);
+
+  // A backup from an earlier release is migrated, so it is opened through a copy.
+  const scratch = await mkdtemp(path.join(config.DATA_DIR, 'restoring-'));
+  try {
+    const copy = path.join(scratch, DATABASE_FILE);
+    await copyFile(snapshot, copy, constants.COPYFILE_FICLONE);
+    if (!isSoundSnapshot(copy))
+      throw new StartupError(`${source} is damaged, or is not a Salon POS backup`);
+    if (isFolder) await copyStoredFiles(source, config.DATA_DIR);
+    await loadSnapshot(database.engine, copy);
+  } finally {
+    await rm(scratch, { recursive: true });
+  }
+}
+
+/** Fills the database at DATABASE_URL from the SQLite file in DATA_DIR, which stays as it is. */
+export async function moveToPostgres(
+  database: Database,
+  config: Config,
+  overwrite: boolean,
+): Promise<void> {
+  if (!config.DATABASE_URL)
+    throw new StartupError('Set DATABASE_URL to the PostgreSQL database to move to');
+  if (!existsSync(databaseFile(config)))
+    throw new StartupError(`There is no SQLite database in ${config.DATA_DIR}`);
+  await assertMayReplace(database, config, overwrite);
+  await loadSnapshot(database.engine, databaseFile(config));
+}

@@ -1,0 +1,146 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import {
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedStyle,
+  useScrollOffset,
+} from 'react-native-reanimated';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Scroller {
+  offset(): Point;
+  scrollTo(offset: Point): void;
+}
+
+/** Its points count from the corner of the part in view, so they hold still while that scrolls. */
+export interface DragListener {
+  holdMs: number;
+  /** Whether there is something to pick up at the point. */
+  pickUp(point: Point): boolean;
+  move(point: Point): void;
+  /** `dropped` is false when the drag was interrupted. */
+  release(dropped: boolean): void;
+}
+
+export interface PinnedScrollProps {
+  ref: Ref<Scroller>;
+  label: string;
+  content: Size;
+  /** The width of `left` and the height of `top`. */
+  corner: Size;
+  top: ReactNode;
+  left: ReactNode;
+  /** Under the children. Taps on it go to `onTap`. */
+  backdrop: ReactNode;
+  children: ReactNode;
+  initialOffset: Point;
+  /** These two give a point of the content. Only a mouse hovers. */
+  onTap(point: Point): void;
+  onHover(point: Point | null): void;
+  drag: DragListener;
+}
+
+/** Content that scrolls both ways under a pinned top row and left column. */
+export function PinnedScroll(props: PinnedScrollProps): ReactElement {
+  const { ref, label, content, corner, top, left, backdrop, children, onTap, drag } = props;
+  const [start] = useState(props.initialOffset);
+  const [dragging, setDragging] = useState(false);
+  const across = useAnimatedRef<Animated.ScrollView>();
+  const down = useAnimatedRef<Animated.ScrollView>();
+  const x = useScrollOffset(across);
+  const y = useScrollOffset(down);
+  const followsAcross = useAnimatedStyle(() => ({ transform: [{ translateX: -x.get() }] }));
+
+  useImperativeHandle(ref, () => ({
+    offset: () => ({ x: x.get(), y: y.get() }),
+    scrollTo(offset) {
+      across.current?.scrollTo({ x: offset.x, animated: false });
+      down.current?.scrollTo({ y: offset.y, animated: false });
+    },
+  }));
+
+  const inView = (touch: Point): Point => ({ x: touch.x - corner.width, y: touch.y });
+  const hold = Gesture.Pan()
+    .withTestId('hold-and-drag')
+    .runOnJS(true)
+    .maxPointers(1)
+    .activateAfterLongPress(drag.holdMs)
+    .onStart((touch) => {
+      if (!drag.pickUp(inView(touch))) return;
+      setDragging(true);
+      void impactAsync(ImpactFeedbackStyle.Medium);
+    })
+    .onUpdate((touch) => drag.move(inView(touch)))
+    .onEnd((_touch, finished) => {
+      setDragging(false);
+      drag.release(finished);
+    });
+
+  return (
+    <View aria-label={label} className="flex-1">
+      <View
+        className="overflow-hidden"
+        style={{ marginLeft: corner.width, height: corner.height }}
+      >
+        <Animated.View style={[{ width: content.width, height: corner.height }, followsAcross]}>
+          {top}
+        </Animated.View>
+      </View>
+      <GestureDetector gesture={hold}>
+        <View collapsable={false} className="flex-1">
+          <Animated.ScrollView
+            ref={down}
+            scrollEnabled={!dragging}
+            // A starting offset sends no scroll event, so the first scroll is asked for instead.
+            onContentSizeChange={() =>
+              y.get() === 0 && down.current?.scrollTo({ y: start.y, animated: false })
+            }
+          >
+            <View className="flex-row" style={{ height: content.height }}>
+              <View style={{ width: corner.width }}>{left}</View>
+              <Animated.ScrollView
+                ref={across}
+                horizontal
+                bounces={false}
+                scrollEnabled={!dragging}
+                onContentSizeChange={() =>
+                  x.get() === 0 && across.current?.scrollTo({ x: start.x, animated: false })
+                }
+              >
+                <View style={content}>
+                  {backdrop}
+                  <Pressable
+                    testID="backdrop"
+                    accessible={false}
+                    style={StyleSheet.absoluteFill}
+                    onPress={({ nativeEvent }) =>
+                      onTap({ x: nativeEvent.locationX, y: nativeEvent.locationY })
+                    }
+                  />
+                  {children}
+                </View>
+              </Animated.ScrollView>
+            </View>
+          </Animated.ScrollView>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

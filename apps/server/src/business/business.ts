@@ -1,6 +1,7 @@
 import type { Business } from '@salon/core/contract/business';
 import { changesOf } from '@salon/core/edits/edit';
 import { brokenRule } from '@salon/core/refusal';
+import { hasInvoices } from '../checkout/invoices';
 import type { Args, WriteScope } from '../http/handler';
 
 export function assertKnownCurrency(currency: string, field: string): void {
@@ -17,6 +18,11 @@ export async function updateBusiness(
   const business = await scope.db.business();
   const changes = changesOf(business, body);
   if (changes.currency) assertKnownCurrency(changes.currency, 'currency');
+  if (changes.currency && (await hasInvoices(scope))) {
+    throw brokenRule('currency_fixed', 'The currency cannot change once there is an invoice', {
+      field: 'currency',
+    });
+  }
   await scope.db.changeBusiness(changes);
   scope.announce('business', business.id);
   return { ...business, ...changes };

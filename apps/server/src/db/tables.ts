@@ -2,11 +2,16 @@ import type { AuditTables } from '../audit/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BusinessTables } from '../business/tables';
 import type { CatalogTables } from '../catalog/tables';
+import type { CheckoutTables } from '../checkout/tables';
+import type { EarningTables } from '../earnings/tables';
 import type { EmployeeTables } from '../employees/tables';
 import type { FileTables } from '../files/tables';
 import type { GuestTables } from '../guests/tables';
 import type { HttpTables } from '../http/tables';
+import type { MembershipTables } from '../memberships/tables';
+import type { MessagingTables } from '../messaging/tables';
 import type { SchedulingTables } from '../scheduling/tables';
+import type { SignatureTables } from '../signatures/tables';
 import type { TreatmentTables } from '../treatments/tables';
 
 /** A row that belongs to one business. */
@@ -16,9 +21,14 @@ export type Tables = AuditTables &
   AuthTables &
   BusinessTables &
   CatalogTables &
+  CheckoutTables &
+  EarningTables &
   EmployeeTables &
   FileTables &
   TreatmentTables &
   GuestTables &
   HttpTables &
-  SchedulingTables;
+  MembershipTables &
+  MessagingTables &
+  SchedulingTables &
+  SignatureTables;

@@ -3,9 +3,12 @@ import type { Routes } from '@salon/core/contract/routes';
 import { authHandlers } from '../auth/routes';
 import { businessHandlers } from '../business/routes';
 import { catalogHandlers } from '../catalog/routes';
+import { invoiceHandlers, paymentHandlers } from '../checkout/routes';
+import { earningHandlers } from '../earnings/routes';
 import { employeeHandlers } from '../employees/routes';
 import { fileHandlers } from '../files/routes';
 import { guestHandlers } from '../guests/routes';
+import { membershipHandlers } from '../memberships/routes';
 import { treatmentHandlers } from '../treatments/routes';
 import { schedulingHandlers } from '../scheduling/routes';
 import type { Handlers } from './handler';
@@ -14,9 +17,13 @@ export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> 
   ...authHandlers,
   ...businessHandlers,
   ...catalogHandlers,
+  ...earningHandlers,
   ...employeeHandlers,
   ...fileHandlers,
   ...guestHandlers,
+  ...invoiceHandlers,
+  ...membershipHandlers,
+  ...paymentHandlers,
   ...treatmentHandlers,
   ...schedulingHandlers,
 };

@@ -1,5 +1,6 @@
 import type { Schema } from '../../columns';
 import { createBusinessTables } from './business';
+import { createCheckoutTables } from './checkout';
 import { createFileTables } from './files';
 import { createGuestTables } from './guests';
 import { createSchedulingTables } from './scheduling';
@@ -12,5 +13,6 @@ export async function createInitialTables(schema: Schema): Promise<void> {
   await createFileTables(schema);
   await createGuestTables(schema);
   await createSchedulingTables(schema);
+  await createCheckoutTables(schema);
   await createTreatmentTables(schema);
 }

@@ -1,0 +1,127 @@
+import type { Center } from '@salon/core/contract/business';
+import type { DaySummary } from '@salon/core/contract/earnings';
+import { earningTotals } from '@salon/core/earnings/invoice-earnings';
+import { fullName } from '@salon/core/guests/name';
+import { sum } from '@salon/core/money/shares';
+import { byName } from '@salon/core/text/fold';
+import { addDays, type LocalDate } from '@salon/core/time/calendar';
+import { daySpan, localDateOf } from '@salon/core/time/zone';
+import { getOwnCenter } from '../business/centers';
+import { openInvoicesAt } from '../checkout/invoices';
+import type { DayBookRow } from '../checkout/tables';
+import type { Reading } from '../db/database';
+import type { Args, ReadScope } from '../http/handler';
+
+/** A terminal can answer days late, so a disagreement stays on the summaries that follow. */
+const DISAGREEMENT_DAYS = 7;
+
+type Entry = Pick<DayBookRow, 'invoiceId' | 'kind' | 'amount' | 'tax' | 'tip'> & {
+  number: number;
+  guestName: string | null;
+};
+
+async function dayBookOf({ db }: Reading, centerId: string, date: LocalDate): Promise<Entry[]> {
+  const rows = await db
+    .from('dayBook')
+    .innerJoin('invoices', 'invoices.id', 'dayBook.invoiceId')
+    .leftJoin('guests', 'guests.id', 'invoices.guestId')
+    .select(['invoiceId', 'kind', 'amount', 'dayBook.tax', 'dayBook.tip'])
+    .select(['number', 'firstName', 'lastName'])
+    .where('dayBook.centerId', '=', centerId)
+    .where('date', '=', date)
+    .execute();
+  return rows.map(({ firstName, lastName, ...entry }) => ({
+    ...entry,
+    guestName: firstName && fullName({ firstName, lastName: lastName ?? '' }),
+  }));
+}
+
+/** What each invoice came to that day. One that was paid and reopened within it is left out. */
+function paidInvoicesIn(sales: readonly Entry[]): DaySummary['paidInvoices'] {
+  const invoices = new Map<string, DaySummary['paidInvoices'][number]>();
+  const closedFree = new Set<string>();
+  for (const { invoiceId: id, number, guestName, amount } of sales) {
+    invoices.set(id, { id, number, guestName, amount: (invoices.get(id)?.amount ?? 0) + amount });
+    if (amount === 0) closedFree.add(id);
+  }
+  return [...invoices.values()]
+    .filter(({ id, amount }) => amount > 0 || closedFree.has(id))
+    .sort((a, b) => a.number - b.number);
+}
+
+async function providersOf(
+  { db }: Reading,
+  centerId: string,
+  date: LocalDate,
+): Promise<DaySummary['providers']> {
+  const lines = await db
+    .from('earningLines')
+    .select(({ fn }) => ['employeeId', 'kind', fn.sum<number>('amount').as('amount')])
+    .where('centerId', '=', centerId)
+    .where('date', '=', date)
+    .groupBy(['employeeId', 'kind'])
+    .execute();
+  const employees = await db.findAll('employees', [
+    ...new Set(lines.map(({ employeeId }) => employeeId)),
+  ]);
+  return employees.sort(byName).map(({ id, name }) => ({
+    employeeId: id,
+    name,
+    ...earningTotals(lines.filter(({ employeeId }) => employeeId === id)),
+  }));
+}
+
+async function disagreementsUpTo(
+  { db }: Reading,
+  { id, timezone }: Center,
+  date: LocalDate,
+): Promise<DaySummary['disagreements']> {
+  const byHand = await db
+    .from('payments')
+    .select(['id', 'invoiceId', 'disagreement'])
+    .where('centerId', '=', id)
+    .where('settledByHand', '=', true)
+    .where('createdAt', '>=', daySpan(addDays(date, -DISAGREEMENT_DAYS), timezone).start)
+    .where('createdAt', '<', daySpan(date, timezone).end)
+    .orderBy('createdAt')
+    .execute();
+  return byHand.flatMap(({ id: paymentId, invoiceId, disagreement: text }) =>
+    text ? { paymentId, invoiceId, text } : [],
+  );
+}
+
+export async function getDaySummary(
+  scope: ReadScope,
+  { params, query }: Args<'getDaySummary'>,
+): Promise<DaySummary> {
+  const center = await getOwnCenter(scope, params.id);
+  const date = query.date ?? localDateOf(scope.now, center.timezone);
+  const entries = await dayBookOf(scope, center.id, date);
+  const ofKind = (kind: Entry['kind']): Entry[] => entries.filter((entry) => entry.kind === kind);
+  const totalOf = (some: Entry[]): number => sum(some.map(({ amount }) => amount));
+
+  const sales = ofKind('sale');
+  const payments = entries.filter(({ kind }) => kind !== 'sale');
+  const voids = payments.filter(({ amount }) => amount < 0);
+  const cash = totalOf(ofKind('cash'));
+  const { end } = daySpan(date, center.timezone);
+  return {
+    date,
+    takings: {
+      card: totalOf(ofKind('card')),
+      wallet: totalOf(ofKind('wallet')),
+      cash,
+      total: totalOf(payments),
+    },
+    tax: sum(sales.map(({ tax }) => tax)),
+    tips: sum(sales.map(({ tip }) => tip)),
+    voids: { count: voids.length, total: Math.abs(totalOf(voids)) },
+    cashExpected: cash,
+    providers: await providersOf(scope, center.id, date),
+    paidInvoices: paidInvoicesIn(sales),
+    openInvoices: (await openInvoicesAt(scope, center.id))
+      .filter(({ createdAt }) => createdAt < end)
+      .map(({ id, number, guestName, balance }) => ({ id, number, guestName, amount: balance })),
+    disagreements: await disagreementsUpTo(scope, center, date),
+  };
+}

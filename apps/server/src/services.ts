@@ -5,6 +5,8 @@ import { GuessGuard } from './auth/guess-guard';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
+import { startReaderService, type ReaderService } from './readers/reader-service';
+import type { Timings } from './readers/timings';
 import { openVault, type Vault } from './secrets/vault';
 import { FileStore } from './files/file-store';
 import { FILES_FOLDER } from './operations/data-folder';
@@ -17,12 +19,14 @@ export interface Services {
   files: FileStore;
   guesses: GuessGuard;
   vault: Vault;
+  readers: ReaderService;
   close(): Promise<void>;
 }
 
 export interface ServiceOptions {
   /** The clock, for tests and for writing the sample salon's past. */
   now?: () => Instant;
+  readerTimings?: Partial<Timings>;
 }
 
 export async function openServices(
@@ -35,6 +39,7 @@ export async function openServices(
     onConnectionLost: (error) => log.warn({ reason: error.message }, 'database connection lost'),
   });
   const vault = openVault(config.DATA_DIR);
+  const readers = startReaderService({ database, vault, log }, options.readerTimings);
   return {
     config,
     log,
@@ -42,7 +47,9 @@ export async function openServices(
     files: new FileStore(path.join(config.DATA_DIR, FILES_FOLDER)),
     guesses: new GuessGuard(),
     vault,
+    readers,
     close: async () => {
+      await readers.close();
       await database.close();
     },
   };

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { toInstant, type Instant } from '@salon/core/time/calendar';
 import { readConfig, type Environment } from '@salon/server/config';
 import { startServer, type RunningServer, type ServerOptions } from '@salon/server/server';
@@ -10,6 +11,9 @@ export interface TestServer extends RunningServer {
   restart(): Promise<void>;
 }
 
+/** Tests see a reader as it is now, however slow the machine. */
+const PROMPT_READERS = { pollMs: 250, statusFreshMs: 0, statusWaitMs: 30_000, watchMs: 0 };
+
 /** The real server on loopback, over storage that is removed when it closes. */
 export async function startTestServer(
   options: ServerOptions = {},
@@ -21,6 +25,7 @@ export async function startTestServer(
     startServer(readConfig({ ...storage.environment, ...environment, PORT }), {
       now: () => toInstant(Date.now() + clockOffsetMs),
       ...options,
+      readerTimings: { ...PROMPT_READERS, ...options.readerTimings },
     });
   let running = await start('0');
   return {
@@ -34,6 +39,9 @@ export async function startTestServer(
     restart: async () => {
       await running.close();
       running = await start(new URL(running.url).port);
+      // Two turns of the event loop, in which `fetch` sees that its kept connections have closed.
+      await setImmediate();
+      await setImmediate();
     },
     close: async () => {
       await running.close();

@@ -10,6 +10,7 @@ import type { GuestTables } from '../guests/tables';
 import type { HttpTables } from '../http/tables';
 import type { MembershipTables } from '../memberships/tables';
 import type { MessagingTables } from '../messaging/tables';
+import type { ReaderTables } from '../readers/tables';
 import type { SchedulingTables } from '../scheduling/tables';
 import type { SignatureTables } from '../signatures/tables';
 import type { TreatmentTables } from '../treatments/tables';
@@ -30,5 +31,6 @@ export type Tables = AuditTables &
   HttpTables &
   MembershipTables &
   MessagingTables &
+  ReaderTables &
   SchedulingTables &
   SignatureTables;

@@ -1,12 +1,12 @@
 import { assertCan } from '@salon/core/access/permissions';
 import type { Route } from '@salon/core/contract/route';
-import { routes, type RouteName } from '@salon/core/contract/routes';
+import { routes, type RouteName, type Routes } from '@salon/core/contract/routes';
 import { errorSchema } from '@salon/core/contract/shapes';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { actingFor, authenticate, type Actor } from '../auth/actor';
 import type { Services } from '../services';
-import type { PublicCall, ServedFile } from './handler';
+import type { Handler, PublicCall, ServedFile } from './handler';
 import { handlers } from './handlers';
 import { requestKeyOf } from './idempotency';
 import { readArgs, type AnyArgs } from './read-args';
@@ -63,13 +63,14 @@ async function admit(
   return actor;
 }
 
-function bindRoute(
+export function bindRoute<Name extends RouteName>(
   app: FastifyInstance,
   services: Services,
-  name: string,
-  route: Route,
-  handle: AnyHandler,
+  name: Name,
+  handler: Handler<Routes[Name]>,
 ): void {
+  const route: Route = routes[name];
+  const handle = handler as unknown as AnyHandler;
   app.route({
     method: route.method,
     url: route.path.replace(/\{(\w+)\}/g, ':$1'),
@@ -103,6 +104,6 @@ export function bindRoutes(app: FastifyInstance, services: Services): void {
   // `readArgs` validates instead: it also reads multipart fields, and names the field at fault.
   app.setValidatorCompiler(() => () => true);
   for (const [name, handle] of Object.entries(handlers)) {
-    bindRoute(app, services, name, routes[name as RouteName], handle as unknown as AnyHandler);
+    bindRoute(app, services, name as RouteName, handle as never);
   }
 }

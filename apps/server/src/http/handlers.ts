@@ -11,6 +11,7 @@ import { guestHandlers } from '../guests/routes';
 import { membershipHandlers } from '../memberships/routes';
 import { treatmentHandlers } from '../treatments/routes';
 import { schedulingHandlers } from '../scheduling/routes';
+import { readerHandlers } from '../readers/routes';
 import type { Handlers } from './handler';
 
 export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> = {
@@ -24,6 +25,7 @@ export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> 
   ...invoiceHandlers,
   ...membershipHandlers,
   ...paymentHandlers,
+  ...readerHandlers,
   ...treatmentHandlers,
   ...schedulingHandlers,
 };

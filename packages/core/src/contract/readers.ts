@@ -3,6 +3,8 @@ import { id, line, name, text, wholeNumber } from './fields';
 import type { RouteTable } from './route';
 import { byId, done } from './shapes';
 
+export const READER_NOT_CONNECTED = 'Reader not connected';
+
 /** A reader as devices see it: never with its key. */
 export const readerSchema = z.object({
   id: z.string(),
@@ -31,7 +33,10 @@ export const newReader = z.object({
   rootCertificate: text(20_000).min(1, 'Cannot be empty'),
   keyIdentifier: required(120),
   keyVersion: wholeNumber(0, 9_999).default(1),
-  passphrase: text(200).min(1, 'Cannot be empty'),
+  /** Makers' own libraries disagree on how other letters become a key. */
+  passphrase: text(200)
+    .min(1, 'Cannot be empty')
+    .regex(/^[ -~]*$/, 'Use only unaccented letters, digits and punctuation'),
 });
 
 export const readerRoutes = {

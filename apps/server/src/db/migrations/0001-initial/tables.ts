@@ -3,6 +3,7 @@ import { createBusinessTables } from './business';
 import { createCheckoutTables } from './checkout';
 import { createFileTables } from './files';
 import { createGuestTables } from './guests';
+import { createReaderTables } from './readers';
 import { createSchedulingTables } from './scheduling';
 import { createTreatmentTables } from './treatments';
 
@@ -12,6 +13,7 @@ export async function createInitialTables(schema: Schema): Promise<void> {
   await createBusinessTables(schema);
   await createFileTables(schema);
   await createGuestTables(schema);
+  await createReaderTables(schema);
   await createSchedulingTables(schema);
   await createCheckoutTables(schema);
   await createTreatmentTables(schema);

@@ -38,3 +38,10 @@ export function formatMoney(minor: number, currency: string): string {
   // `|| 0` turns negative zero, which would show as "-$0.00", into zero.
   return formatterFor(currency).format(minor / 10 ** currencyDecimals(currency) || 0);
 }
+
+/** Whole units in a few characters, for a chart: 42050 → "421", 1250000 → "13k". */
+export function briefAmount(minor: number, currency: string): string {
+  const units = minor / 10 ** currencyDecimals(currency);
+  if (Math.abs(units) >= 999_500) return `${(units / 1_000_000).toFixed(1)}M`;
+  return Math.abs(units) >= 9_999.5 ? `${Math.round(units / 1_000)}k` : String(Math.round(units));
+}

@@ -10,6 +10,8 @@ interface ListRowProps {
   icon?: IconName;
   /** In place of an icon, such as an `Avatar`. */
   leading?: ReactNode;
+  /** Goes beside the title, or under it when there is no room. */
+  badge?: ReactNode;
   /** An amount or other short text, at the right. */
   value?: string;
   /** A badge, or a button if the row has no `onPress`. */
@@ -23,12 +25,21 @@ const ROW = 'min-h-[60px] flex-row items-center gap-3 rounded-card bg-card px-4 
 
 /** A card of its own in a `List`, or one line of a `RowGroup`. */
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, icon, leading, value, trailing, children, onPress } = props;
+  const { title, subtitle, icon, leading, badge, value, trailing, children, onPress } = props;
   const content = (
     <>
       {icon ? <IconCircle name={icon} /> : leading}
       <View className="flex-1">
-        <Text variant="strong">{title}</Text>
+        {badge ? (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="strong" className="shrink">
+              {title}
+            </Text>
+            {badge}
+          </View>
+        ) : (
+          <Text variant="strong">{title}</Text>
+        )}
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
       </View>

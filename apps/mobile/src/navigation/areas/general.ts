@@ -1,3 +1,5 @@
+import { EarningsScreen } from '@/screens/earnings/earnings-screen';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import type { ScreenTable } from '../screen-table';
 
@@ -9,6 +11,6 @@ export type GeneralParams = {
 
 export const generalScreens: ScreenTable<GeneralParams> = {
   Home: { title: 'Home', path: 'home', component: HomeScreen },
-  Earnings: { title: 'My earnings', path: 'earnings' },
-  Settings: { title: 'Settings', path: 'settings' },
+  Earnings: { title: 'My earnings', path: 'earnings', component: EarningsScreen },
+  Settings: { title: 'Settings', path: 'settings', component: SettingsScreen },
 };

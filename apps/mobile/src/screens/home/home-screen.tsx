@@ -83,9 +83,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
                 title={guestName}
                 subtitle={`${serviceName} · ${providerName}`}
                 onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}
-              >
-                {status !== 'booked' && <StatusBadge status={status} />}
-              </ListRow>
+                badge={status !== 'booked' && <StatusBadge status={status} />}
+              />
             ))}
           </RowGroup>
         )}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Guest } from '@salon/core/contract/guests';
+import { formatDate } from '@salon/core/time/display';
+import { Badge } from '@/components/ui/badge';
+import { Card, Divider } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+function Detail({
+  icon,
+  text,
+  missing,
+}: {
+  icon: IconName;
+  text: string | null;
+  missing: string;
+}): ReactElement {
+  return (
+    <View className="flex-row gap-3">
+      <View className="pt-0.5">
+        <Icon name={icon} color="accent-deep" />
+      </View>
+      <Text selectable color={text ? 'ink' : 'ink-soft'} className="flex-1">
+        {text || missing}
+      </Text>
+    </View>
+  );
+}
+
+/** Contact details, notes and tags. */
+export function GuestSummary({ guest }: { guest: Guest }): ReactElement {
+  const { phone, email, dateOfBirth, notes, tags } = guest;
+  return (
+    <Card>
+      <Detail icon="call-outline" text={phone} missing="No phone" />
+      <Detail icon="mail-outline" text={email} missing="No e-mail" />
+      <Detail
+        icon="gift-outline"
+        text={dateOfBirth && formatDate(dateOfBirth)}
+        missing="No date of birth"
+      />
+      <Divider />
+      <Detail icon="document-text-outline" text={notes} missing="No notes" />
+      {tags.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {tags.map((tag) => (
+            <Badge key={tag} tone="accent" label={tag} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

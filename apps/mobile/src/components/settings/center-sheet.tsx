@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import { centerFields, type Center } from '@salon/core/contract/business';
+import { editBetween } from '@salon/core/edits/edit';
+import { FormField } from '@/components/ui/form-field';
+import { SaveBar } from '@/components/ui/save-bar';
+import { Select } from '@/components/ui/select';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { showToast } from '@/components/ui/toast';
+import { useWorkplace } from '@/context/workplace';
+import { useForm } from '@/hooks/use-form';
+import { useWrite } from '@/hooks/use-write';
+import { newId } from '@/lib/ids';
+import { zoneOptions } from '@/lib/regions';
+
+const schema = z.object(centerFields).pick({ name: true, address: true, timezone: true });
+
+/** Edits `center`, or adds one. */
+export function CenterSheet({
+  center,
+  onClose,
+}: {
+  center?: Center;
+  onClose: () => void;
+}): ReactElement {
+  const { write } = useWrite();
+  const { timezone } = useWorkplace().center;
+  const [original] = useState(center);
+  const [id] = useState(newId);
+  const form = useForm({
+    schema,
+    initial: { name: original?.name ?? '', address: original?.address ?? '', timezone },
+    onSubmit: async (values) => {
+      if (original) {
+        const body = editBetween(original, values);
+        if (body) await write('updateCenter', { params: { id: original.id }, body });
+      } else {
+        await write('createCenter', { body: { ...values, id } });
+      }
+      showToast(original ? 'Center saved' : 'Center added. Make it the active center to set it up');
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={original ? 'Center details' : 'New center'}
+      unsaved={form.unsaved}
+      onClose={onClose}
+    >
+      <FormField form={form} name="name" as={TextField} kind="name" label="Center name" />
+      <FormField
+        form={form}
+        name="address"
+        as={TextField}
+        kind="name"
+        label="Address"
+        hint="Printed on receipts."
+      />
+      <FormField
+        form={form}
+        name="timezone"
+        as={Select}
+        label="Time zone"
+        hint={original && 'Changing it shifts the clock time of every booking.'}
+        options={zoneOptions(timezone)}
+      />
+      <SaveBar form={form} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { fullName } from '@salon/core/guests/name';
+import { GuestPurchases, GuestVisits } from '@/components/guests/guest-history';
+import { GuestMemberships } from '@/components/guests/guest-memberships';
+import { GuestSummary } from '@/components/guests/guest-summary';
+import { Button } from '@/components/ui/button';
+import { PendingScreen } from '@/components/ui/pending-screen';
+import { Screen } from '@/components/ui/screen';
+import { useGuest } from '@/hooks/use-guests';
+import type { ScreenProps } from '@/navigation/params';
+
+export function GuestProfileScreen({
+  route,
+  navigation,
+}: ScreenProps<'GuestProfile'>): ReactElement {
+  const { guestId } = route.params;
+  const guest = useGuest(guestId);
+  if (!guest.data) return <PendingScreen title="Guest" read={guest} />;
+
+  return (
+    <Screen
+      title={fullName(guest.data)}
+      subtitle="Guest profile"
+      actions={
+        <Button
+          compact
+          variant="onDark"
+          icon="create-outline"
+          label="Edit"
+          onPress={() => navigation.navigate('GuestForm', { guestId })}
+        />
+      }
+      footer={
+        <Button
+          icon="calendar-outline"
+          label="Book appointment"
+          onPress={() => navigation.navigate('NewAppointment', { guestId })}
+        />
+      }
+    >
+      <GuestSummary guest={guest.data} />
+      <GuestVisits guestId={guestId} />
+      <GuestMemberships guestId={guestId} />
+      <GuestPurchases guestId={guestId} />
+    </Screen>
+  );
+}

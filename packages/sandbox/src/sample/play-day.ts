@@ -1,0 +1,88 @@
+import type { Appointment } from '@salon/core/contract/appointments';
+import { percentOf } from '@salon/core/money/percent';
+import { addMinutes, type Instant } from '@salon/core/time/calendar';
+import { instantAt, wallTimeOf } from '@salon/core/time/zone';
+import { chanceFrom, type Chance } from '../chance';
+import type { Act } from '../in-process';
+import type { SampleDay } from './book-day';
+import { memberships, upgrades } from './menu';
+import { employeeId, itemId } from './open-salon';
+import { providers } from './people';
+
+/** The desk at a moment of the day. */
+export type ActAt = (moment: Instant) => Act;
+
+/** However early or late the demo starts, today is shown under way, with guests in every state. */
+function reachedBy({ center, date, today }: SampleDay, now: Instant): Instant {
+  const minute =
+    date < today
+      ? 24 * 60
+      : Math.min(Math.max(wallTimeOf(now, center.timezone).minute, 11 * 60 + 10), 15 * 60 + 10);
+  return instantAt({ date, minute }, center.timezone);
+}
+
+async function addUpgrade(act: Act, lead: Appointment, chance: Chance): Promise<void> {
+  const provider = providers.find(({ username }) => employeeId(username) === lead.providerId);
+  if (!provider || !chance.percent(30)) return;
+  await act('addUpgrade', {
+    params: lead,
+    body: { catalogItemId: itemId(lead.centerId, chance.pick(upgrades[provider.craft])) },
+  });
+}
+
+async function checkOut(act: Act, lead: Appointment, chance: Chance): Promise<void> {
+  const params = await act('openInvoice', { body: { appointmentId: lead.id } });
+  const tip = Math.round(percentOf(params.subtotal, chance.pick([0, 15, 18, 20, 20])) / 100) * 100;
+  if (chance.percent(2))
+    await act('addLine', {
+      params,
+      body: { catalogItemId: itemId(lead.centerId, chance.pick(memberships).name) },
+    });
+  const { total } = await act('updateInvoice', { params, body: { tip } });
+  await act('takePayment', {
+    params,
+    body: { method: 'cash', amount: total, tendered: Math.ceil(total / 2000) * 2000 },
+  });
+}
+
+async function playVisit(
+  at: ActAt,
+  lead: Appointment,
+  end: Instant,
+  reached: Instant,
+): Promise<void> {
+  const chance = chanceFrom(`visit ${lead.guestId} ${lead.start}`);
+  const params = { id: lead.id };
+  const arrival = addMinutes(lead.start, -10);
+  if (arrival > reached) return;
+  if (chance.percent(4)) {
+    const body = chance.percent(60)
+      ? ({ status: 'cancelled', cancelReason: 'Feeling unwell' } as const)
+      : ({ status: 'no_show' } as const);
+    await at(lead.start)('updateAppointment', { params, body });
+    return;
+  }
+  await at(arrival)('updateAppointment', { params, body: { status: 'checked_in' } });
+  if (lead.start > reached) return;
+  await at(lead.start)('updateAppointment', { params, body: { status: 'in_service' } });
+  await addUpgrade(at(addMinutes(lead.start, 5)), lead, chance);
+  if (addMinutes(end, 5) <= reached) await checkOut(at(addMinutes(end, 3)), lead, chance);
+}
+
+/** Takes a day's booked guests through arrival, service and checkout, as far as the day has come. */
+export async function playDay(at: ActAt, day: SampleDay, now: Instant): Promise<void> {
+  const { items } = await at(now)('listDayAppointments', {
+    params: day.center,
+    query: { date: day.date },
+  });
+  const visits = new Map<string, { lead: Appointment; end: Instant }>();
+  for (const appointment of items) {
+    visits.set(appointment.visitId, {
+      lead: visits.get(appointment.visitId)?.lead ?? appointment,
+      end: appointment.end,
+    });
+  }
+  for (const { lead, end } of [...visits.values()].sort((a, b) => a.end.localeCompare(b.end))) {
+    if (lead.status === 'booked') await playVisit(at, lead, end, reachedBy(day, now));
+  }
+}

@@ -31,4 +31,11 @@ export const limits = {
   photoPixels: 50_000_000,
 
   formFields: 100,
+
+  /** Android gives AsyncStorage 6 MB in all and 2 MB a value; a browser gives about 5 MB. */
+  deviceCacheBytes: 3_000_000,
+  deviceValueBytes: 1_500_000,
+  /** Cached answers beyond those fetched ahead. */
+  deviceCacheAnswers: 300,
+  treatmentsFetchedAhead: 5,
 } as const;

@@ -1,8 +1,7 @@
 import { use } from 'react';
 import { session } from '@/services/app-session';
 import type { SessionState, SignInRequest } from '@/services/session';
-import { SessionContext } from './data-provider';
-import { activeCenterOf } from './workplace';
+import { activeCenterOf, SessionContext } from './contexts';
 
 export type SessionStatus = 'restoring' | 'signedOut' | 'choosingCenter' | 'signedIn';
 
@@ -10,12 +9,16 @@ export interface SessionControls {
   status: SessionStatus;
   /** Why the last session ended, for Sign-in to show. */
   notice: string | null;
+  /** Unsent changes are on the device, but not the key to them. */
+  locked: boolean;
   serverUrl: string;
   /** Whether Sign-in asks for the server address: on a phone, not in a browser. */
   asksForServer: boolean;
   setServerUrl(typed: string): Promise<void>;
   signIn(request: SignInRequest): Promise<void>;
+  /** First tries briefly to send what waits. */
   signOut(): Promise<void>;
+  eraseDevice(): Promise<void>;
   chooseCenter(centerId: string): Promise<void>;
 }
 
@@ -30,11 +33,13 @@ export function useSession(): SessionControls {
   return {
     status: statusOf(state),
     notice: state.notice,
+    locked: state.locked,
     serverUrl: state.serverUrl,
     asksForServer: session.server.editable,
     setServerUrl: session.setServerUrl,
     signIn: session.signIn,
     signOut: session.signOut,
+    eraseDevice: session.eraseDevice,
     chooseCenter: session.chooseCenter,
   };
 }

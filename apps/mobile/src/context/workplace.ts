@@ -2,18 +2,10 @@ import { use } from 'react';
 import type { Center } from '@salon/core/contract/business';
 import type { Account } from '@/offline/account';
 import type { Profile } from '@/offline/view';
-import type { SessionState } from '@/services/session';
-import { UserContext } from './data-provider';
+import { activeCenterOf, UserContext, type User } from './contexts';
 
 export interface Workplace extends Profile {
   center: Center;
-}
-
-type User = NonNullable<SessionState['user']>;
-
-/** The chosen center, or the only one. */
-export function activeCenterOf({ profile: { centers }, centerId }: User): Center | undefined {
-  return centers.length === 1 ? centers[0] : centers.find((center) => center.id === centerId);
 }
 
 function useUser(): User {
@@ -28,6 +20,10 @@ export function useWorkplace(): Workplace {
   const center = activeCenterOf(user) ?? user.profile.centers[0];
   if (!center) throw new Error('The employee belongs to no center');
   return { ...user.profile, center };
+}
+
+export function useProfile(): Profile {
+  return useUser().profile;
 }
 
 /** For the generic hooks. Screens use those instead. */

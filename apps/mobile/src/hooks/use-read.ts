@@ -3,11 +3,11 @@ import { useMemo, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Page } from '@salon/core/contract/shapes';
-import { useAccount } from '@/context/workplace';
+import { useAccount, useProfile } from '@/context/workplace';
 import { isCreation } from '@/offline/effect';
 import { answerFrom, overlay, viewOf, type ReadRequest } from '@/offline/overlay';
 import { keyOf } from '@/offline/read-cache';
-import { isPassing } from '@/services/errors';
+import { hasStatus } from '@/services/errors';
 import type { AnyInput, Input, Output, PagedName, ReadName } from '@/services/route-types';
 import { useOnline } from './use-online';
 
@@ -35,7 +35,9 @@ export function useRead<Name extends ReadName>(
   input: Input<Name> | null,
   { keepPrevious = false, pollMs = false }: ReadOptions = {},
 ): Read<Output<Name>> {
-  const { cache, outbox, profile } = useAccount();
+  const { cache, disk, outbox } = useAccount();
+  const profile = useProfile();
+  const restoring = useStore(disk.state, (state) => state.restoring);
   const online = useOnline();
   const view = viewOf(name);
   // Callers write their input inline, so only its content tells whether it has changed.
@@ -64,17 +66,18 @@ export function useRead<Name extends ReadName>(
     cache.client,
   );
 
-  const refused = query.error !== null && !isPassing(query.error);
-  const unanswered = query.data === undefined;
+  // What this user may no longer read is not shown from the cache either.
+  const refused = hasStatus(query.error, 403, 404) && !unsent;
+  const answer = refused ? undefined : query.data;
+  const unanswered = answer === undefined;
   const borrows =
     input !== null &&
     (view?.list
-      ? view.list.answerOffline && (!online || (unanswered && unsent))
+      ? view.list.answerOffline && (!online || (unanswered && unsent)) && !restoring
       : !online || (unanswered && !refused));
   const known = useSyncExternalStore(cache.subscribe, () =>
     view && borrows ? cache.knownRows(view.entity) : null,
   );
-  const answer = query.data;
   const data = useMemo(
     () =>
       overlay(request, (known && answerFrom(request, known, profile)) ?? answer, effects, profile),
@@ -84,7 +87,7 @@ export function useRead<Name extends ReadName>(
   const whyNone = !online || unsent ? 'offline' : query.error ? 'failed' : 'loading';
   return {
     data,
-    status: data === undefined ? whyNone : 'ready',
+    status: data !== undefined ? 'ready' : restoring ? 'loading' : whyNone,
     error: query.error,
     partial: unanswered && data !== undefined && view?.list !== undefined,
     fetching: query.isFetching,

@@ -4,7 +4,9 @@ import { malformed } from '@salon/core/refusal';
 import type { Connection } from '@/services/connection';
 import type { AnyInput, Input, Output, WriteName } from '@/services/route-types';
 import type { Call, CallOptions } from '@/services/transport';
+import { CacheDisk } from './cache-disk';
 import type { Device } from './device';
+import { FetchAhead } from './fetch-ahead';
 import { KeptValues } from './kept-values';
 import { Outbox } from './outbox';
 import { confirmedEffects, effectsOfAnswer } from './overlay';
@@ -27,12 +29,14 @@ export class Account {
   readonly vault: Vault;
   readonly kept: KeptValues;
   readonly cache: ReadCache;
+  readonly disk: CacheDisk;
+  readonly ahead: FetchAhead;
   readonly outbox: Outbox;
   readonly sender: Sender;
   private stopListening?: () => void;
 
   constructor(
-    device: Device,
+    readonly device: Device,
     readonly call: Call,
     private readonly connection: Connection,
     public profile: Profile,
@@ -40,21 +44,25 @@ export class Account {
     this.vault = new Vault(device, profile.employee.id);
     this.kept = new KeptValues(this.vault);
     this.cache = new ReadCache(call, () => this.profile);
+    this.disk = new CacheDisk(this.cache, this.vault);
+    this.ahead = new FetchAhead(this.cache);
     this.outbox = new Outbox(device, this.vault);
     this.sender = new Sender({
       outbox: this.outbox,
       call,
       isOnline: () => connection.state.getState().online,
       onConfirmed: async ({ route, effects }, answer) => {
+        await this.disk.whenRestored();
         this.cache.confirm(confirmedEffects(route, effects, answer));
         this.cache.invalidate(routes[route].entities);
+        await this.disk.flush();
       },
       onRefused: ({ route }) => this.cache.invalidate(routes[route].entities),
     });
   }
 
   async open(): Promise<void> {
-    await Promise.all([this.outbox.load(), this.kept.load()]);
+    await Promise.all([this.outbox.load(), this.kept.load(), this.disk.open()]);
     this.stopListening = this.connection.state.subscribe(({ online }) => {
       if (online) void this.sender.flush();
     });
@@ -90,10 +98,13 @@ export class Account {
     }
   };
 
-  close(): void {
+  /** Resolves when nothing more will be written to the cache. */
+  async close(): Promise<void> {
     this.stopListening?.();
     this.sender.stop();
+    const closing = this.disk.close();
     this.cache.close();
+    await closing;
   }
 }
 

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
+import { Turns } from './turns';
 import type { Vault } from './vault';
 
 /** Small values that outlive a restart and a sign-out: a payment's id, the paired reader, a draft. */
 export class KeptValues {
   readonly state = createStore<Record<string, unknown>>(() => ({}));
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
 
   constructor(private readonly vault: Vault) {}
 
@@ -16,13 +17,11 @@ export class KeptValues {
 
   /** Resolves once the value is on the disk. Null removes it. */
   set(name: string, value: unknown): Promise<void> {
-    const stored = this.queue.then(async () => {
+    return this.turns.take(async () => {
       await (value === null
         ? this.vault.remove('kept', [name])
         : this.vault.set('kept', name, value));
       this.state.setState({ [name]: value });
     });
-    this.queue = Promise.allSettled([stored]);
-    return stored;
   }
 }

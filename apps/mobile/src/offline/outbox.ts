@@ -7,15 +7,16 @@ import type { Device } from './device';
 import { merged, rebased, rewritesOf, targetOf, type Rewrite } from './edit-chain';
 import { isCreation, type Effect } from './effect';
 import {
-  dependentsOf,
   fileIdOf,
   filePathsOf,
+  orphansOf,
   sendable,
   shownEffects,
   type LocalFile,
   type NewChange,
   type PendingChange,
 } from './pending-change';
+import { Turns } from './turns';
 import type { Vault } from './vault';
 
 export interface OutboxState {
@@ -29,7 +30,7 @@ export class Outbox {
   /** Changes known never to have left the device. After a restart, none is. */
   private readonly unattempted = new Set<string>();
   private readonly rewrites = new Map<string, Rewrite>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
 
   constructor(
     private readonly device: Device,
@@ -41,7 +42,7 @@ export class Outbox {
   }
 
   load(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.turns.take(async () => {
       const names = await this.vault.names('outbox');
       const stored = await Promise.all(
         names.map((name) => this.vault.get<PendingChange>('outbox', name)),
@@ -52,7 +53,7 @@ export class Outbox {
   }
 
   add(change: NewChange, author: PendingChange['author']): Promise<PendingChange> {
-    return this.inTurn(async () => {
+    return this.turns.take(async () => {
       const fresh = this.pendingOf(change, author);
       const previous = this.changes.findLast(({ effects }) =>
         effects.some(({ id }) => id === change.effects[0].id),
@@ -79,7 +80,7 @@ export class Outbox {
 
   /** The next change to send. From now on its request stays exactly as it is. */
   takeNext(): Promise<PendingChange | undefined> {
-    return this.inTurn(async () => {
+    return this.turns.take(async () => {
       const [next] = sendable(this.changes);
       if (next) this.unattempted.delete(next.id);
       return next;
@@ -87,11 +88,11 @@ export class Outbox {
   }
 
   recordAttempt(change: PendingChange, refusal?: PendingChange['refusal']): Promise<void> {
-    return this.inTurn(() => this.store({ ...change, attempts: change.attempts + 1, refusal }));
+    return this.turns.take(() => this.store({ ...change, attempts: change.attempts + 1, refusal }));
   }
 
   confirm(change: PendingChange, answer: unknown): Promise<void> {
-    return this.inTurn(async () => {
+    return this.turns.take(async () => {
       const rewrites = rewritesOf(change, answer);
       for (const rewrite of rewrites) this.rewrites.set(`${rewrite.id}/${rewrite.field}`, rewrite);
       for (const later of this.changes.filter(({ order }) => order > change.order)) {
@@ -104,14 +105,14 @@ export class Outbox {
 
   /** Queues a refused change again, in its old place. A new request needs a new key. */
   retry(change: PendingChange): Promise<void> {
-    return this.inTurn(() =>
+    return this.turns.take(() =>
       this.store({ ...change, id: this.device.newId(), attempts: 0, refusal: undefined }),
     );
   }
 
-  /** Drops a refused change, and those that cannot go without it. */
+  /** Drops a refused change, and those that name what it would have made. */
   discard(change: PendingChange): Promise<void> {
-    return this.inTurn(() => this.remove([change, ...dependentsOf(change, this.changes)]));
+    return this.turns.take(() => this.remove([change, ...orphansOf(change, this.changes)]));
   }
 
   private pendingOf(change: NewChange, author: PendingChange['author']): PendingChange {
@@ -162,12 +163,5 @@ export class Outbox {
   private show(changes: PendingChange[]): void {
     changes.sort((a, b) => a.order - b.order);
     this.state.setState({ changes, effects: shownEffects(changes) });
-  }
-
-  private inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(step);
-    // The caller hears of a failure; the next step only waits for this one to end.
-    this.queue = Promise.allSettled([result]);
-    return result;
   }
 }

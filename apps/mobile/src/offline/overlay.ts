@@ -47,7 +47,7 @@ export function overlay(
   const belongs = view.list.belongs(input, profile);
   let differs = false;
   for (const row of touched.values()) {
-    if (belongs(row)) {
+    if (belongs(row, rows.has(row.id))) {
       rows.set(row.id, row);
       differs = true;
     } else if (rows.delete(row.id)) {
@@ -72,7 +72,8 @@ export function answerFrom(
   const view = viewOf(name);
   const id = input.params?.id;
   if (!view?.list) return known.get(id ?? '');
-  const rows = [...known.values()].filter(view.list.belongs(input, profile)).sort(view.list.order);
+  const belongs = view.list.belongs(input, profile);
+  const rows = [...known.values()].filter((row) => belongs(row, false)).sort(view.list.order);
   return { id, nextCursor: null, [fieldOf(view)]: rows };
 }
 

@@ -61,25 +61,40 @@ function fieldsSetBy({ effects, payload }: PendingChange): string[] {
   );
 }
 
-/** A change depends on an earlier one if it names what that made, or sets a field that it set. */
-export function dependsOn(later: PendingChange, earlier: PendingChange): boolean {
+function namesWhatItMade(later: PendingChange, earlier: PendingChange): boolean {
   const request = JSON.stringify(later.payload);
+  return idsMadeBy(earlier).some((id) => request.includes(id));
+}
+
+/** A change depends on an earlier one if it names what that made, or sets a field that it set. */
+function dependsOn(later: PendingChange, earlier: PendingChange): boolean {
   const fields = fieldsSetBy(earlier);
   return (
-    idsMadeBy(earlier).some((id) => request.includes(id)) ||
-    fieldsSetBy(later).some((field) => fields.includes(field))
+    namesWhatItMade(later, earlier) || fieldsSetBy(later).some((field) => fields.includes(field))
   );
 }
 
-/** The changes that cannot go without `root`, directly or through one another. */
-export function dependentsOf(root: PendingChange, all: readonly PendingChange[]): PendingChange[] {
+function chainFrom(
+  root: PendingChange,
+  all: readonly PendingChange[],
+  follows: typeof dependsOn,
+): PendingChange[] {
   const chain = [root];
   for (const change of all) {
-    if (change.order > root.order && chain.some((link) => dependsOn(change, link))) {
+    if (change.order > root.order && chain.some((link) => follows(change, link)))
       chain.push(change);
-    }
   }
   return chain.slice(1);
+}
+
+/** The changes that wait for `root`, directly or through one another. */
+export function dependentsOf(root: PendingChange, all: readonly PendingChange[]): PendingChange[] {
+  return chainFrom(root, all, dependsOn);
+}
+
+/** The dependents that mean nothing without `root`, such as the check-in of a refused booking. */
+export function orphansOf(root: PendingChange, all: readonly PendingChange[]): PendingChange[] {
+  return chainFrom(root, all, namesWhatItMade);
 }
 
 /** The changes that can be sent: neither refused, nor held back by a refusal. */

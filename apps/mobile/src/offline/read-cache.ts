@@ -2,9 +2,11 @@ import { hashKey, QueryClient, type Query } from '@tanstack/react-query';
 import type { EntityKind } from '@salon/core/contract/route';
 import { routes } from '@salon/core/contract/routes';
 import type { Page } from '@salon/core/contract/shapes';
+import { limits } from '@salon/core/limits';
 import { isPassing } from '@/services/errors';
 import type { AnyInput, ReadName } from '@/services/route-types';
 import type { Call } from '@/services/transport';
+import { isOnlyFetchedAhead } from './ahead-plan';
 import type { Effect, Row, RowKind } from './effect';
 import { overlay, rowsIn, viewOf, type ReadRequest } from './overlay';
 import type { Profile } from './view';
@@ -41,6 +43,7 @@ export class ReadCache {
   private readonly pagesShown = new Map<string, number>();
   private readonly known = new Map<RowKind, Map<string, Row>>();
   private readonly stale = new Set<Query>();
+  private ahead: string[] = [];
   private timer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -63,6 +66,39 @@ export class ReadCache {
 
   put(request: ReadRequest, answer: unknown, updatedAt?: number): void {
     this.client.setQueryData(keyOf(request), answer, { updatedAt });
+  }
+
+  /** An answer from the disk shows at once, and is fetched again when it does. */
+  restore(request: ReadRequest, answer: unknown, updatedAt: number): void {
+    if (this.client.getQueryData(keyOf(request)) !== undefined) return;
+    this.put(request, answer, updatedAt);
+    this.client
+      .getQueryCache()
+      .get(hashKey(keyOf(request)))
+      ?.invalidate();
+  }
+
+  /** Names the answers that are needed offline, most urgent first, and lets go of surplus others. */
+  keepAhead(hashes: string[]): void {
+    this.ahead = hashes;
+    const spare = this.leastNeededFirst().filter(
+      (query) => !hashes.includes(query.queryHash) && query.getObserversCount() === 0,
+    );
+    spare
+      .filter(
+        (query, index) =>
+          index < spare.length - limits.deviceCacheAnswers || isOnlyFetchedAhead(requestOf(query)),
+      )
+      .forEach((query) => this.client.getQueryCache().remove(query));
+  }
+
+  /** The oldest answers that were merely looked at, then the least urgent of those fetched ahead. */
+  leastNeededFirst(): Query[] {
+    const urgency = new Map(this.ahead.map((hash, index) => [hash, this.ahead.length - index]));
+    const of = (query: Query): number => urgency.get(query.queryHash) ?? 0;
+    return this.queries().sort(
+      (a, b) => of(a) - of(b) || a.state.dataUpdatedAt - b.state.dataUpdatedAt,
+    );
   }
 
   /** Writes what the server has confirmed into every answer that it concerns. */
@@ -115,6 +151,7 @@ export class ReadCache {
 
   close(): void {
     clearTimeout(this.timer);
+    this.stale.clear();
     this.client.clear();
   }
 

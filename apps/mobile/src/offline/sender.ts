@@ -19,8 +19,8 @@ export interface SenderOptions {
   call: Call;
   isOnline(): boolean;
   /** Runs before the change leaves the outbox, so that its effects are never missing. */
-  onConfirmed(change: PendingChange, answer: unknown): Promise<void>;
-  onRefused(change: PendingChange): void;
+  onConfirmed?(change: PendingChange, answer: unknown): Promise<void>;
+  onRefused?(change: PendingChange): void;
 }
 
 /** Sends an outbox's changes singly and in order. */
@@ -42,17 +42,24 @@ export class Sender {
     return (this.running ??= this.run());
   }
 
+  flushWithin(patienceMs: number): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, patienceMs);
+      void this.flush().then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  }
+
   /** Sends, and waits briefly. A refusal in that time withdraws the change and is returned. */
   verdictOn(change: PendingChange, patienceMs: number): Promise<Refusal | null> {
     return new Promise((resolve) => {
-      const tell = (refusal: Refusal | null): void => {
-        clearTimeout(timer);
-        this.listeners.delete(change.id);
-        resolve(refusal);
-      };
-      const timer = setTimeout(() => this.listeners.get(change.id)?.(null), patienceMs);
-      this.listeners.set(change.id, tell);
-      void this.flush().then(() => tell(null));
+      this.listeners.set(change.id, resolve);
+      void this.flushWithin(patienceMs).then(() => {
+        // A listener that is gone is about to be told of a withdrawal.
+        if (this.listeners.delete(change.id)) resolve(null);
+      });
     });
   }
 
@@ -97,7 +104,7 @@ export class Sender {
     }
     // Another outbox may own the stored change by now. It repeats it, and gets the same answer.
     if (this.stopped) return;
-    await onConfirmed(change, answer);
+    await onConfirmed?.(change, answer);
     await outbox.confirm(change, answer);
     this.listeners.get(change.id)?.(null);
   }
@@ -131,11 +138,10 @@ export class Sender {
   private async refuse(change: PendingChange, refusal: Refusal): Promise<void> {
     const { outbox, onRefused } = this.options;
     const tell = this.listeners.get(change.id);
-    onRefused(change);
+    onRefused?.(change);
     if (tell && dependentsOf(change, outbox.changes).length === 0) {
       this.listeners.delete(change.id);
-      await outbox.discard(change);
-      tell(refusal);
+      await outbox.discard(change).finally(() => tell(refusal));
     } else {
       const { status, code, message, details } = refusal;
       await outbox.recordAttempt(change, { status, code, message, details });

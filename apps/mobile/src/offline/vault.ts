@@ -1,5 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { limits } from '@salon/core/limits';
 import { Refusal } from '@salon/core/refusal';
 import type { Device } from './device';
 
@@ -25,9 +26,11 @@ export async function vaultKeys({ storage }: Device): Promise<VaultKey[]> {
     });
 }
 
-/** Removes every user's cached reads, of any version. */
-export async function wipeCaches(device: Device): Promise<void> {
-  const cached = (await vaultKeys(device)).filter(({ shelf }) => shelf.startsWith('cache'));
+/** Removes every user's cached reads, of any version but `spared`. */
+export async function wipeCaches(device: Device, spared?: string): Promise<void> {
+  const cached = (await vaultKeys(device)).filter(
+    ({ shelf }) => shelf.startsWith('cache') && shelf !== spared,
+  );
   await device.storage.remove(cached.map(({ key }) => key));
 }
 
@@ -45,16 +48,27 @@ export class Vault {
   }
 
   async get<Value>(shelf: Shelf, name: string): Promise<Value | null> {
+    return (await this.getSized<Value>(shelf, name))?.value ?? null;
+  }
+
+  async getSized<Value>(
+    shelf: Shelf,
+    name: string,
+  ): Promise<{ value: Value; size: number } | null> {
     const stored = await this.device.storage.get(this.keyOf(shelf, name));
     if (stored === null) return null;
     const packed = await this.device.cipher.open(toByteArray(stored));
-    return JSON.parse(strFromU8(inflateSync(packed))) as Value;
+    return { value: JSON.parse(strFromU8(inflateSync(packed))) as Value, size: stored.length };
   }
 
   /** Resolves with the stored size. When the device is full, the cache gives way first. */
   async set(shelf: Shelf, name: string, value: unknown): Promise<number> {
     const packed = deflateSync(strToU8(JSON.stringify(value)), { level: 1 });
     const stored = fromByteArray(await this.device.cipher.seal(packed));
+    // Android would store a larger value, and then fail to read it back.
+    if (stored.length > limits.deviceValueBytes) {
+      throw new Refusal(413, 'too_large', 'Not saved: this is too large to keep on the device');
+    }
     const write = (): Promise<void> => this.device.storage.set(this.keyOf(shelf, name), stored);
     await (shelf === 'cache' ? write() : this.withRoom(write));
     return stored.length;

@@ -13,8 +13,8 @@ export interface View<In = AnyInput, Item = Row> {
 interface ListShape<In, Item> {
   /** The field of the answer that holds the list: `items` unless given. */
   field?: string;
-  /** Makes the test of whether a record is in the answer for this input. */
-  belongs(input: In, profile: Profile): (row: Item) => boolean;
+  /** Makes the test of whether a record is in the answer for this input. `listed`: it was. */
+  belongs(input: In, profile: Profile): (row: Item, listed: boolean) => boolean;
   order(a: Item, b: Item): number;
   /** Without a connection, answer from all the records of this kind that the device holds. */
   answerOffline?: boolean;
@@ -33,6 +33,11 @@ export function listOf<Kind extends RowKind, In>(
   list: ListShape<In, Rows[Kind]>,
 ): View<In> {
   return { entity, list: list as unknown as ListShape<In, Row> };
+}
+
+/** A list that takes edits of the records that it holds, and no new ones. */
+export function fixedListOf<In>(entity: RowKind): View<In> {
+  return { entity, list: { belongs: () => (_row, listed) => listed, order: () => 0 } };
 }
 
 /** An order by a text key. ISO times sort this way too. */

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
+import { Refusal } from '@salon/core/refusal';
 import { IDLE_LIMIT_MS } from '@salon/core/access/session';
 import type { Tokens } from '@salon/core/contract/auth';
 import { Account } from '@/offline/account';
 import type { Device } from '@/offline/device';
-import { unlock } from '@/offline/unlock';
-import { Vault, wipeCaches } from '@/offline/vault';
+import { KEY_MISSING, startAfresh, unlock } from '@/offline/unlock';
+import { shelves, Vault, wipeCaches } from '@/offline/vault';
 import type { Profile } from '@/offline/view';
 import { authorizedCall } from './authorized-call';
 import { Connection } from './connection';
@@ -16,6 +17,7 @@ const SESSION_KEY = 'session';
 const SERVER_KEY = 'server-url';
 const TOUCH_KEY = 'last-touch';
 const TOUCH_SAVE_MS = 60_000;
+const SIGN_OUT_PATIENCE_MS = 5_000;
 
 export interface ServerDefaults {
   url: string;
@@ -30,6 +32,7 @@ export interface SessionState {
   user: { account: Account; profile: Profile; centerId: string | null } | null;
   /** Why the last session ended, when it was not by choice. */
   notice: string | null;
+  locked: boolean;
 }
 
 export interface SignInRequest {
@@ -61,6 +64,7 @@ export class Session {
       serverUrl: server.url,
       user: null,
       notice: null,
+      locked: false,
     }));
     this.connection = new Connection(transport(() => this.state.getState().serverUrl));
     this.call = this.callAs(null);
@@ -77,7 +81,8 @@ export class Session {
       this.saved = saved;
       this.touchedAt = Number(await storage.get(TOUCH_KEY));
       if (await this.expireIfIdle()) return;
-      await unlock(this.device);
+      await this.unlock();
+      await wipeCaches(this.device, shelves.cache);
       const user = await new Vault(this.device, saved.userId).get<SavedUser>('kept', SESSION_KEY);
       if (user) await this.enter(user);
     } catch (error) {
@@ -102,7 +107,7 @@ export class Session {
     })) as Output<'signIn'>;
     const headers = { Authorization: `Bearer ${accessToken}` };
     const profile = (await this.connection.call('getWorkplace', {}, { headers })) as Profile;
-    await unlock(this.device);
+    await this.unlock();
     await wipeCaches(this.device);
     await this.keep({ accessToken, refreshToken, userId: employee.id });
     this.touchedAt = this.touchSavedAt = this.device.now();
@@ -114,11 +119,32 @@ export class Session {
   readonly chooseCenter = (centerId: string): Promise<void> => this.updateUser({ centerId });
 
   readonly signOut = async (): Promise<void> => {
+    await this.state.getState().user?.account.sender.flushWithin(SIGN_OUT_PATIENCE_MS);
     const refreshToken = this.saved?.refreshToken;
     await this.leave(null);
     // Out of reach, the server's copy of the session ends by itself after the idle limit.
     if (refreshToken) void Promise.allSettled([this.call('signOut', { body: { refreshToken } })]);
   };
+
+  readonly eraseDevice = async (): Promise<void> => {
+    await startAfresh(this.device);
+    this.state.setState({ locked: false });
+  };
+
+  /** The app is back in the foreground. */
+  async wake(): Promise<void> {
+    if (await this.expireIfIdle()) return;
+    await this.connection.probe();
+    await this.state.getState().user?.account.sender.flush();
+  }
+
+  /** Lets go of the device's storage and leaves it as it is, for another tab or the next launch. */
+  async suspend(): Promise<void> {
+    const account = this.state.getState().user?.account;
+    this.saved = null;
+    this.state.setState({ user: null, restoring: true });
+    await account?.close();
+  }
 
   /** Only a touch keeps a session alive, and one that comes too late ends it. */
   readonly touch = async (): Promise<void> => {
@@ -150,6 +176,16 @@ export class Session {
     await account.vault.set('kept', SESSION_KEY, { profile, centerId });
   }
 
+  private async unlock(): Promise<void> {
+    try {
+      await unlock(this.device);
+      this.state.setState({ locked: false });
+    } catch (error) {
+      this.state.setState({ locked: error instanceof Refusal && error.code === KEY_MISSING });
+      throw error;
+    }
+  }
+
   private idleMs(): number {
     return Math.max(0, this.device.now() - this.touchedAt);
   }
@@ -179,9 +215,14 @@ export class Session {
   /** Wipes the tokens and the cache. Unsent changes stay for their author. */
   private async leave(notice: string | null): Promise<void> {
     const account = this.state.getState().user?.account;
+    const vault = this.saved && new Vault(this.device, this.saved.userId);
     this.saved = null;
     this.state.setState({ user: null, notice });
     await account?.close();
-    await Promise.all([this.device.secureStore.remove(SESSION_KEY), wipeCaches(this.device)]);
+    await Promise.all([
+      this.device.secureStore.remove(SESSION_KEY),
+      wipeCaches(this.device),
+      vault?.remove('kept', [SESSION_KEY]),
+    ]);
   }
 }

@@ -9,6 +9,7 @@ import { employeeHandlers } from '../employees/routes';
 import { fileHandlers } from '../files/routes';
 import { guestHandlers } from '../guests/routes';
 import { membershipHandlers } from '../memberships/routes';
+import { offlineHandlers } from '../offline/routes';
 import { treatmentHandlers } from '../treatments/routes';
 import { schedulingHandlers } from '../scheduling/routes';
 import { readerHandlers } from '../readers/routes';
@@ -26,6 +27,7 @@ export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> 
   ...membershipHandlers,
   ...paymentHandlers,
   ...readerHandlers,
+  ...offlineHandlers,
   ...treatmentHandlers,
   ...schedulingHandlers,
 };

@@ -53,7 +53,7 @@ export async function getPhoto({ db }: Reading, recordId: string, id: string): P
 }
 
 /** The records of these appointments, latest first. */
-async function recordsOf({ db }: Reading, ids: string[]): Promise<TreatmentRecord[]> {
+export async function recordsOf({ db }: Reading, ids: string[]): Promise<TreatmentRecord[]> {
   if (ids.length === 0) return [];
   const rows = await db
     .from('appointments')

@@ -11,6 +11,7 @@ import { formRoutes } from './forms';
 import { guestRoutes } from './guests';
 import { invoiceRoutes } from './invoices';
 import { membershipRoutes } from './memberships';
+import { offlineRoutes } from './offline';
 import { paymentRoutes } from './payments';
 import { readerRoutes } from './readers';
 import { rebookingRoutes } from './rebooking';
@@ -39,6 +40,7 @@ export const routes = {
   ...formRoutes,
   ...fileRoutes,
   ...demoRoutes,
+  ...offlineRoutes,
 };
 
 export type Routes = typeof routes;

@@ -1,17 +1,22 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { changeCount } from '@/components/offline/change-count';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useSession } from '@/context/session';
+import { useAccount } from '@/context/workplace';
 import { usePendingChanges } from '@/hooks/use-outbox';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { signOut } = useSession();
+  const { sender } = useAccount();
   const waiting = usePendingChanges().length;
+  // Sent while the question is read, so that the count is of what will really stay behind.
+  useEffect(() => void sender.flush(), [sender]);
   return (
     <ConfirmDialog
       title="Sign out?"
       message={
         waiting > 0
-          ? `Changes not sent yet: ${waiting}. They stay on this device and are sent when you sign in again.`
+          ? `${changeCount(waiting)} not sent yet. Your changes stay on this device, and are sent when you sign in here again.`
           : 'You will need your password to sign in again.'
       }
       confirmLabel="Sign out"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/offline/offline-banner';
 import { sizes } from '@/constants/theme';
 import { KeyboardScroll, KeyboardSticky } from '@/lib/keyboard';
 import { GuestLock } from '@/navigation/guest-lock';
@@ -53,6 +54,11 @@ export function Screen(props: ScreenProps): ReactElement {
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <ScreenHeader {...header} column={column} locked={guestFacing} />
+      {!guestFacing && (
+        <View style={column}>
+          <OfflineBanner />
+        </View>
+      )}
       <View className="flex-1">
         {scroll ? (
           <KeyboardScroll

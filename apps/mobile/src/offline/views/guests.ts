@@ -1,7 +1,7 @@
 import type { Guest } from '@salon/core/contract/guests';
 import { sortName } from '@salon/core/guests/name';
 import { matchesSearch, parseSearch, searchTerms } from '@salon/core/guests/search';
-import { ascending, descending, listOf, one, type Views } from '../view';
+import { ascending, descending, fixedListOf, listOf, one, type Views } from '../view';
 
 /** Folding names and parsing phone numbers is too slow to repeat for each guest at each key. */
 function remembered<Value>(compute: (guest: Guest) => Value): (guest: Guest) => Value {
@@ -22,14 +22,18 @@ export const guestViews: Views = {
       const text = query.q ?? '';
       const search = parseSearch(text);
       const terms = /\d/.test(text.normalize('NFKC')) ? termsOf : nameTermsOf;
-      return (guest) => search.length === 0 || matchesSearch(terms(guest), search);
+      return (guest) => (search.length === 0 ? text === '' : matchesSearch(terms(guest), search));
     },
     order: ascending(remembered(sortName)),
     answerOffline: true,
   }),
   listRecentGuests: listOf('guest', {
-    belongs: () => () => true,
+    belongs:
+      ({ query }) =>
+      (_guest, listed) =>
+        listed || !query.cursor,
     order: descending((guest) => guest.updatedAt),
     answerOffline: true,
   }),
+  listDayGuests: fixedListOf('guest'),
 };

@@ -1,7 +1,8 @@
-import { descending, listOf, one, type Views } from '../view';
+import { descending, fixedListOf, listOf, one, type Views } from '../view';
 
 export const treatmentViews: Views = {
   getTreatmentRecord: one('treatmentRecord'),
+  listDayTreatments: fixedListOf('treatmentRecord'),
   listGuestTreatments: listOf('treatmentRecord', {
     belongs:
       ({ params }) =>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { credentials } from '@salon/core/contract/auth';
 import { EntryFrame } from '@/components/entry/entry-frame';
+import { LeftBehindNotice } from '@/components/offline/left-behind-notice';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { SaveBar } from '@/components/ui/save-bar';
@@ -57,6 +58,7 @@ export function SignInScreen(): ReactElement {
         />
       )}
       <SaveBar form={form} label="Sign in" />
+      <LeftBehindNotice />
     </EntryFrame>
   );
 }

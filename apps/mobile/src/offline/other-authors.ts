@@ -1,0 +1,62 @@
+import type { Call } from '@/services/transport';
+import type { Device } from './device';
+import { Outbox } from './outbox';
+import type { PendingChange } from './pending-change';
+import { Sender } from './sender';
+import { shelves, Vault, vaultKeys } from './vault';
+
+/** Someone's changes that wait on this device. What they contain stays hidden. */
+export interface LeftBehind {
+  author: PendingChange['author'];
+  count: number;
+}
+
+export async function changesLeftBehind(device: Device): Promise<LeftBehind[]> {
+  const stored = (await vaultKeys(device)).filter(({ shelf }) => shelf === shelves.outbox);
+  if (stored.length === 0 || !(await device.cipher.loadKey())) return [];
+  const found: LeftBehind[] = [];
+  for (const userId of new Set(stored.map((key) => key.userId))) {
+    const vault = new Vault(device, userId);
+    const names = await vault.names('outbox');
+    const change = await vault.get<PendingChange>('outbox', names[0] ?? '');
+    if (change) found.push({ author: change.author, count: names.length });
+  }
+  return found;
+}
+
+async function outboxOf(device: Device, authorId: string): Promise<Outbox> {
+  const outbox = new Outbox(device, new Vault(device, authorId));
+  await outbox.load();
+  return outbox;
+}
+
+/** A manager sends an author's changes, and the server records both. Resolves with those that remain. */
+export async function sendOnBehalf(
+  device: Device,
+  managerCall: Call,
+  authorId: string,
+): Promise<readonly PendingChange[]> {
+  const outbox = await outboxOf(device, authorId);
+  const sender = new Sender({
+    outbox,
+    call: (name, input, options) =>
+      managerCall(name, input, {
+        ...options,
+        headers: {
+          ...options?.headers,
+          'On-Behalf-Of': authorId,
+        },
+      }),
+    isOnline: () => true,
+  });
+  await sender.flush();
+  sender.stop();
+  return outbox.changes;
+}
+
+/** For a manager, when the author is not coming back to review what was refused. */
+export async function discardRefusedOf(device: Device, authorId: string): Promise<void> {
+  const outbox = await outboxOf(device, authorId);
+  for (const change of outbox.changes.filter(({ refusal }) => refusal))
+    await outbox.discard(change);
+}

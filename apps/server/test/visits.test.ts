@@ -196,3 +196,40 @@ describe('extra time', () => {
     await expectRefusal(adding, 409, 'appointment_closed');
   });
 });
+
+describe('the unpaid invoice of a visit', () => {
+  async function billedVisit() {
+    const salon = await bigVisit();
+    const { desk, center, guest, cut } = salon;
+    const body = { centerId: center.id, guestId: guest.id, appointmentId: cut.id };
+    const { id } = await desk.api.openInvoice({ body });
+    return { ...salon, invoiceId: id, invoice: () => desk.api.getInvoice({ params: { id } }) };
+  }
+
+  test('follows a change of provider or service, and has no line for extra time', async () => {
+    const { cut, patch, invoice, addService, manager, desk } = await billedVisit();
+    await desk.api.addTime({ params: { id: cut.id }, body: { minutes: 15 } });
+    await patch(cut, { providerId: manager.id, serviceId: (await addService('Restyle', 90)).id });
+    expect((await invoice()).items).toMatchObject([
+      { name: 'Colour' },
+      { name: 'Finish' },
+      { name: 'Restyle', unitPrice: 8000, providerId: manager.id },
+    ]);
+  });
+
+  test('loses cancelled lines, and is discarded with the last', async () => {
+    const { colour, cut, patch, invoice } = await billedVisit();
+    await patch(colour, { status: 'cancelled', cancelReason: 'Allergy' });
+    expect(await invoice()).toMatchObject({ status: 'open', items: [{ name: 'Haircut' }] });
+    await patch(cut, { status: 'cancelled', cancelReason: 'Left' });
+    expect((await invoice()).status).toBe('voided');
+  });
+
+  test('stops a check-in being undone once it has an upgrade', async () => {
+    const { cut, patch, desk, product, invoiceId } = await billedVisit();
+    await patch(cut, { status: 'checked_in' });
+    const body = { catalogItemId: product.id, addedAsUpgrade: true };
+    await desk.api.addLine({ params: { id: invoiceId }, body });
+    await expectRefusal(desk.api.undoCheckIn({ params: { id: cut.id } }), 409, 'invoice_in_use');
+  });
+});

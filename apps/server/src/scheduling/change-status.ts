@@ -10,6 +10,7 @@ import {
   UNDONE_CHECK_IN,
   type StatusStep,
 } from '@salon/core/scheduling/status';
+import { assertCheckInUndoable, syncVisitInvoice } from '../checkout/visit-invoice';
 import type { Args, WriteScope } from '../http/handler';
 import { refreshExpectedReturn } from './expected-return';
 import { presentAppointment } from './present';
@@ -24,6 +25,7 @@ export async function takeStep(
   assertTransition(chosen.status, step.status);
   await changeAppointments(scope, followersOf(visit, chosen, step), statusFields(step, scope.now));
   if (isDropped(step)) {
+    await syncVisitInvoice(scope, chosen.visitId);
     await refreshExpectedReturn(scope, chosen.guestId);
   }
 }
@@ -35,6 +37,7 @@ export async function undoCheckIn(
   const { appointment, visit } = await lockAppointment(scope, params.id);
   assertOpen(appointment);
   const checkedIn = checkedInOf(visit);
+  if (checkedIn.length > 0) await assertCheckInUndoable(scope, appointment.visitId);
   await changeAppointments(scope, checkedIn, UNDONE_CHECK_IN);
   return presentAppointment(scope, appointment.id);
 }

@@ -10,6 +10,7 @@ import {
 } from '@salon/core/scheduling/move';
 import { assertOpen, isOpen } from '@salon/core/scheduling/status';
 import { getOwnCenter } from '../business/centers';
+import { syncVisitInvoice } from '../checkout/visit-invoice';
 import { getProvider } from '../employees/employees';
 import type { Args, WriteScope } from '../http/handler';
 import { refreshExpectedReturn } from './expected-return';
@@ -44,6 +45,8 @@ export async function rearrangeVisit(
   }
   await saveArrangement(scope, center, wanted, visit);
   assertFollowOnsFollow(after);
+  if (wanted.some((row) => differs(row, BILLED_FIELDS)))
+    await syncVisitInvoice(scope, first.visitId);
   await refreshExpectedReturn(scope, first.guestId);
 }
 

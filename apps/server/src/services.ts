@@ -5,6 +5,7 @@ import { GuessGuard } from './auth/guess-guard';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
+import { startReceiptSender, type ReceiptSender } from './messaging/receipt-sender';
 import { startReaderService, type ReaderService } from './readers/reader-service';
 import type { Timings } from './readers/timings';
 import { openVault, type Vault } from './secrets/vault';
@@ -20,6 +21,7 @@ export interface Services {
   guesses: GuessGuard;
   vault: Vault;
   readers: ReaderService;
+  receipts: ReceiptSender;
   close(): Promise<void>;
 }
 
@@ -40,6 +42,7 @@ export async function openServices(
   });
   const vault = openVault(config.DATA_DIR);
   const readers = startReaderService({ database, vault, log }, options.readerTimings);
+  const receipts = startReceiptSender({ database, vault }, log);
   return {
     config,
     log,
@@ -48,8 +51,10 @@ export async function openServices(
     guesses: new GuessGuard(),
     vault,
     readers,
+    receipts,
     close: async () => {
       await readers.close();
+      await receipts.close();
       await database.close();
     },
   };

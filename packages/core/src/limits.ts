@@ -21,6 +21,7 @@ export const limits = {
   rebookWeeks: 104,
 
   signatureStrokes: 500,
+  signaturePixels: 16_000_000,
   strokePoints: 5_000,
 
   noteHtmlLength: 100_000,

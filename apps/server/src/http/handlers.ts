@@ -9,9 +9,11 @@ import { employeeHandlers } from '../employees/routes';
 import { fileHandlers } from '../files/routes';
 import { guestHandlers } from '../guests/routes';
 import { membershipHandlers } from '../memberships/routes';
+import { receiptHandlers } from '../messaging/routes';
 import { offlineHandlers } from '../offline/routes';
 import { treatmentHandlers } from '../treatments/routes';
 import { schedulingHandlers } from '../scheduling/routes';
+import { signatureHandlers } from '../signatures/routes';
 import { readerHandlers } from '../readers/routes';
 import type { Handlers } from './handler';
 
@@ -26,6 +28,8 @@ export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> 
   ...invoiceHandlers,
   ...membershipHandlers,
   ...paymentHandlers,
+  ...receiptHandlers,
+  ...signatureHandlers,
   ...readerHandlers,
   ...offlineHandlers,
   ...treatmentHandlers,

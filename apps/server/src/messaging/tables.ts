@@ -1,4 +1,4 @@
-import type { ReceiptSend } from '@salon/core/contract/receipts';
+import type { ReceiptChannel, ReceiptSend } from '@salon/core/contract/receipts';
 import type { Owned } from '../db/tables';
 
 export type ReceiptSendRow = Owned<
@@ -11,4 +11,6 @@ export type ReceiptSendRow = Owned<
 
 export interface MessagingTables {
   receiptSends: ReceiptSendRow;
+  /** The address and the password are sealed together, so neither can be swapped alone. */
+  receiptChannels: Owned<{ channel: ReceiptChannel; sealed: string }>;
 }

@@ -13,7 +13,7 @@ export class Background {
     const current = this.running.get(key);
     if (current || this.stopped) return current ?? Promise.resolve();
     const started = task()
-      .catch((error: unknown) => this.log.error({ err: error, key }, 'reader task failed'))
+      .catch((error: unknown) => this.log.error({ err: error, key }, 'background task failed'))
       .finally(() => this.running.delete(key));
     this.running.set(key, started);
     return started;

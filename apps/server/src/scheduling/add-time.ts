@@ -5,6 +5,7 @@ import { brokenRule } from '@salon/core/refusal';
 import { draftExtraTime, extraTimeName } from '@salon/core/scheduling/booking';
 import { isOpen } from '@salon/core/scheduling/status';
 import { getCenter } from '../business/centers';
+import { syncVisitInvoice } from '../checkout/visit-invoice';
 import type { Writing } from '../db/database';
 import type { Args, WriteScope } from '../http/handler';
 import { presentAppointment } from './present';
@@ -60,5 +61,6 @@ export async function addTime(
   const serviceId = await extraTimeService(scope, center.id, minutes);
   const extra = draftExtraTime(visit, appointment, { id, serviceId, minutes }, scope.now);
   await saveArrangement(scope, center, [extra]);
+  await syncVisitInvoice(scope, appointment.visitId);
   return presentAppointment(scope, id);
 }

@@ -26,6 +26,7 @@ export const newSignature = z.object({
   /** The PNG that the device drew, in base64. Left out, the server draws it from the strokes. */
   png: z.base64().optional(),
 });
+export type NewSignature = z.infer<typeof newSignature>;
 
 export const signatureRoutes = {
   signPayment: {

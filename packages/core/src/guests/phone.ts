@@ -4,12 +4,17 @@ function isInternational(phone: string): boolean {
   return /^[\s(]*(\+|00)/.test(phone.normalize('NFKC'));
 }
 
+/** Without an extension. */
+function digitsOf(phone: string): string {
+  return parseDigits(phone.replace(/\s*(ext\.?|x|#)\s*\d+\s*$/i, ''));
+}
+
 /**
  * The digit strings that a phone number, or the start of one, may be written as: as typed,
  * international, national, and national without its trunk prefix.
  */
 export function phoneForms(phone: string): string[] {
-  const digits = parseDigits(phone.replace(/\s*(ext\.?|x|#)\s*\d+\s*$/i, ''));
+  const digits = digitsOf(phone);
   const significant = digits.replace(/^0+/, '');
   const forms = [digits];
   const whole = parsePhoneNumberFromString(`+${significant}`);
@@ -28,4 +33,10 @@ export function phoneForms(phone: string): string[] {
 export function samePhone(a: string, b: string): boolean {
   const forms = phoneForms(a);
   return phoneForms(b).some((form) => forms.includes(form));
+}
+
+/** A number as a phone dials it: digits, after a plus sign if it is international. */
+export function dialable(phone: string): string {
+  const digits = digitsOf(phone.replace('(0)', ''));
+  return isInternational(phone) ? `+${digits.replace(/^0+/, '')}` : digits;
 }

@@ -64,6 +64,11 @@ async function createInvoiceTables(schema: Schema): Promise<void> {
   });
   await schema.index('receiptSends', ['invoiceId']);
   await schema.index('receiptSends', ['dueAt']);
+
+  await schema.businessTable('receiptChannels', { channel: 'text', sealed: 'text' }, [
+    'businessId',
+    'channel',
+  ]);
 }
 
 async function createPaymentTables(schema: Schema): Promise<void> {

@@ -5,6 +5,7 @@ import { can, type Person } from '@salon/core/access/permissions';
 import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { colors, sizes } from '@/constants/theme';
 import { useWorkplace } from '@/context/workplace';
+import { useOnline } from '@/hooks/use-online';
 import { useWideLayout } from '@/hooks/use-wide-layout';
 import { DrawerMenu } from './drawer-menu';
 import { useGuestHolding } from './guest-lock';
@@ -49,14 +50,16 @@ function StaffStack(): ReactElement {
 /** One drawer around one stack. Home is always at the bottom of the stack, even after a reload. */
 export function StaffNavigator(): ReactElement {
   const { employee } = useWorkplace();
+  const online = useOnline();
   const guestHolding = useGuestHolding();
   const permanent = useWideLayout() && !guestHolding;
   const paths = Object.fromEntries(screensFor(employee).map(([name, { path }]) => [name, path]));
 
   useEffect(() => {
+    if (!online) return;
     const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [online]);
 
   return (
     <NavigationRoot paths={{ Staff: { initialRouteName: 'Home', screens: paths } as never }}>

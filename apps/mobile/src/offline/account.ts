@@ -88,6 +88,10 @@ export class Account {
     input: Input<Name>,
     options?: CallOptions,
   ): Promise<Output<Name>> => {
+    // A sale for a guest who was added a moment ago must not overtake that guest.
+    const request = JSON.stringify({ ...(input as AnyInput), files: undefined });
+    const { effects } = this.outbox.state.getState();
+    if (effects.some(({ id }) => request.includes(id))) await this.sender.flushWithin(VERDICT_MS);
     try {
       const answer = await this.call(name, input as AnyInput, options);
       this.cache.confirm(effectsOfAnswer(name, answer));

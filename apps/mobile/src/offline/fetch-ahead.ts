@@ -16,6 +16,7 @@ import { keyOf, requestOf, type ReadCache } from './read-cache';
 const MOST_NOTICES = 60;
 /** Between two requests, so that taps and the screens' own reads go first. */
 const PAUSE_MS = 25;
+/** After missed notices, younger answers wait their turn, or a flapping network would never rest. */
 const SPARED_MS = 5 * MINUTE_MS;
 
 /**
@@ -36,12 +37,11 @@ export class FetchAhead {
     }
     if (this.notices.size <= MOST_NOTICES) return;
     this.notices.clear();
-    this.missedUntil = Date.now();
+    this.missedNotices();
   }
 
-  /** After a time without notices. Recent answers are spared, or a flapping network would never rest. */
-  reconnected(): void {
-    this.missedUntil = Math.max(this.missedUntil, Date.now() - SPARED_MS);
+  missedNotices(): void {
+    this.missedUntil = Date.now();
   }
 
   /** Fetches what is missing or due. Rejects when the server cannot be reached. */
@@ -73,9 +73,10 @@ export class FetchAhead {
     const state = this.cache.client.getQueryState(keyOf(request));
     if (state?.data === undefined) return this.fetch(request);
     const { data, dataUpdatedAt, isInvalidated } = state;
+    const ageMs = Date.now() - dataUpdatedAt;
     const isDue =
-      dataUpdatedAt < this.missedUntil ||
-      (isInvalidated && Date.now() - dataUpdatedAt >= patienceMs);
+      (isInvalidated && ageMs >= patienceMs) ||
+      (dataUpdatedAt <= this.missedUntil && ageMs >= SPARED_MS);
     return isDue ? this.fetch(request) : data;
   }
 

@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import type { Route } from '@salon/core/contract/route';
+import { routes } from '@salon/core/contract/routes';
 import { NoAnswer } from './errors';
 import type { Call } from './transport';
 
+const SLOW_MS = 3_000;
 const PROBE_EVERY_MS = 3_000;
 const PROBE_TIMEOUT_MS = 5_000;
 
@@ -9,6 +12,8 @@ const PROBE_TIMEOUT_MS = 5_000;
 export class Connection {
   readonly state = createStore(() => ({ online: true }));
   private hasNetwork = true;
+  /** Counts the times that the server was found in reach. */
+  private heard = 0;
   private watching = false;
   private timer?: ReturnType<typeof setTimeout>;
 
@@ -16,6 +21,12 @@ export class Connection {
 
   /** Sends a call, and learns from its fate. */
   readonly call: Call = async (...request) => {
+    const { method, response }: Route = routes[request[0]];
+    // Wi-Fi that leads nowhere would otherwise show only when a request times out.
+    const doubt =
+      method === 'GET' && response !== 'bytes'
+        ? setTimeout(() => void this.probe(), SLOW_MS)
+        : undefined;
     let answered = true;
     try {
       return await this.send(...request);
@@ -23,6 +34,7 @@ export class Connection {
       answered = !(error instanceof NoAnswer);
       throw error;
     } finally {
+      clearTimeout(doubt);
       // An answer that was already on its way when the network dropped proves nothing.
       if (!answered || this.hasNetwork) this.setOnline(answered);
     }
@@ -47,15 +59,17 @@ export class Connection {
   /** Asks even with no network, since a desk computer may run the server itself. */
   async probe(): Promise<void> {
     if (!this.watching) return;
-    const hadNetwork = this.hasNetwork;
+    const { hasNetwork, heard } = this;
     const answered = await this.send('health', {}, { timeoutMs: PROBE_TIMEOUT_MS }).then(
       () => true,
       () => false,
     );
-    if (hadNetwork === this.hasNetwork) this.setOnline(answered);
+    const isOutdated = hasNetwork !== this.hasNetwork || (!answered && heard !== this.heard);
+    if (!isOutdated) this.setOnline(answered);
   }
 
   private setOnline(online: boolean): void {
+    if (online) this.heard++;
     if (online !== this.state.getState().online) this.state.setState({ online });
     clearTimeout(this.timer);
     if (!online && this.watching) this.timer = setTimeout(() => void this.probe(), PROBE_EVERY_MS);

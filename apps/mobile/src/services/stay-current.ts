@@ -38,7 +38,7 @@ export function stayCurrent(session: Session, account: Account): () => void {
   let stopNotices: (() => void) | undefined;
   const follow = ({ online }: { online: boolean }): void => {
     onlineManager.setOnline(online);
-    if (online) account.ahead.reconnected();
+    if (online) account.ahead.missedNotices();
     stopNotices?.();
     stopNotices = online ? followNotices(session, account) : undefined;
   };

@@ -3,6 +3,7 @@ import type { Guest } from '@salon/core/contract/guests';
 import { fullName } from '@salon/core/guests/name';
 import { formatDate } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
+import { WaitingMark } from '@/components/offline/waiting-mark';
 import { Avatar } from '@/components/ui/avatar';
 import { Spinner, type EmptyStateProps } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
@@ -33,6 +34,7 @@ function GuestRow({
           ? `Last visit ${formatDate(localDateOf(guest.lastVisitAt, timezone))}`
           : 'No visits yet'}
       </Text>
+      <WaitingMark entity="guest" id={guest.id} />
     </ListRow>
   );
 }

@@ -1,12 +1,11 @@
-import { advisedWeeks, rhythmWeeks } from '@salon/core/scheduling/habits';
+import { advisedWeeks, dueAfter, rhythmWeeks } from '@salon/core/scheduling/habits';
 import { later } from '@salon/core/scheduling/spans';
 import { isOpen } from '@salon/core/scheduling/status';
-import { addMinutes, type Instant } from '@salon/core/time/calendar';
+import type { Instant } from '@salon/core/time/calendar';
 import type { Writing } from '../db/database';
 
 /** Enough for a year of standing bookings and the visits before them. */
 const RECENT_APPOINTMENTS = 100;
-const WEEK_MINUTES = 7 * 24 * 60;
 
 /** Works out afresh when a guest is due back, so that the list never has to scan. */
 export async function refreshExpectedReturn(scope: Writing, guestId: string): Promise<void> {
@@ -27,7 +26,7 @@ export async function refreshExpectedReturn(scope: Writing, guestId: string): Pr
 
   await db.delete('expectedReturns').where('guestId', '=', guestId).execute();
   if (!first || weeks === null) return;
-  const dueAt = addMinutes(first.start, weeks * WEEK_MINUTES);
+  const dueAt = dueAfter(first.start, weeks);
   const bookedEnds = history.filter(isOpen).map(({ end }) => end);
   await db.insert('expectedReturns', {
     guestId,

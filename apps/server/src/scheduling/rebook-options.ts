@@ -5,23 +5,20 @@ import { wholePage, type Page } from '@salon/core/contract/shapes';
 import { diaryRange } from '@salon/core/scheduling/free-times';
 import { providersOf } from '@salon/core/scheduling/layout';
 import {
-  NEARBY_DAYS,
   REBOOK_OPTIONS,
+  REBOOK_SEARCH_DAYS,
   rebookOptions,
   searchRange,
-  standingTargets,
   weeksLater,
 } from '@salon/core/scheduling/rebook-options';
 import { planRebooking, type RebookPlan } from '@salon/core/scheduling/rebook-plan';
+import { NEARBY_DAYS, standingTargets } from '@salon/core/scheduling/standing';
 import type { Instant } from '@salon/core/time/calendar';
 import { getOwnCenter } from '../business/centers';
 import type { Answer, Args, ReadScope } from '../http/handler';
 import { loadDiary } from './diary';
 import { offerAt } from './offer';
 import { appointmentsOfVisit, assertMaySeeVisit, getAppointmentRow } from './visits';
-
-/** A full book or a long leave widens the search, up to a year. */
-const SEARCH_DAYS = [NEARBY_DAYS, 21, 366];
 
 interface Rebooking extends RebookPlan {
   center: Center;
@@ -58,7 +55,7 @@ export async function getRebookOptions(
   const rebooking = await rebookingOf(scope, params.id, query.standInId);
   const target = weeksLater(rebooking.start, query.weeks, rebooking.center.timezone);
   let options: FreeStart[] = [];
-  for (const days of SEARCH_DAYS) {
+  for (const days of REBOOK_SEARCH_DAYS) {
     options = await optionsAround(scope, rebooking, target, days);
     if (options.length === REBOOK_OPTIONS) break;
   }

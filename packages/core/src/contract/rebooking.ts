@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { DEFAULT_REBOOK_WEEKS } from '../scheduling/rebook-options';
+import { DEFAULT_STANDING_VISITS } from '../scheduling/standing';
 import { freeStartSchema } from './availability';
 import { id, queryNumber } from './fields';
 import type { RouteTable } from './route';
@@ -53,7 +54,9 @@ export const rebookingRoutes = {
     access: 'staff',
     entities: ['appointment', 'workingHours', 'catalogItem', 'employee', 'center'],
     params: byId,
-    query: rebookQuery.extend({ count: queryNumber(1, limits.standingVisits).default(6) }),
+    query: rebookQuery.extend({
+      count: queryNumber(1, limits.standingVisits).default(DEFAULT_STANDING_VISITS),
+    }),
     response: pageOf(standingTurnSchema),
   },
   listDueBack: {

@@ -1,11 +1,19 @@
 import type { Appointment } from '../contract/appointments';
 import { limits } from '../limits';
-import { DAY_MS, type Instant } from '../time/calendar';
+import { addMinutes, DAY_MS, type Instant } from '../time/calendar';
+import { DEFAULT_REBOOK_WEEKS } from './rebook-options';
 import { byStart } from './spans';
 import { isDropped, isOpen } from './status';
 
 type Past = Pick<Appointment, 'start' | 'status' | 'kind'>;
 
+/** In weeks: the provider's "back in N weeks", and the guest's own rhythm. */
+export interface Intervals {
+  advised: number | null;
+  rhythm: number | null;
+}
+
+const WEEK_MINUTES = 7 * 24 * 60;
 const RECENT_INTERVALS = 6;
 /** One interval is chance; two begin to be a habit. */
 const FEWEST_INTERVALS = 2;
@@ -65,4 +73,21 @@ export function upcomingVisits<Row extends Past & Pick<Appointment, 'visitId'>>(
     .filter((row) => isOpen(row) && row.start > now && row.visitId !== exceptVisitId)
     .sort(byStart)
     .filter((row, index, all) => all.findIndex(({ visitId }) => visitId === row.visitId) === index);
+}
+
+/**
+ * The interval to offer first: the provider's advice, or else the default. A guest who is already
+ * past their own rhythm is not made to wait for the default.
+ */
+export function openingWeeks(
+  { advised, rhythm }: Intervals,
+  lastVisitAt: Instant,
+  now: Instant,
+): number {
+  const isOverdue = rhythm !== null && dueAfter(lastVisitAt, rhythm) < now;
+  return advised ?? (isOverdue ? rhythm : DEFAULT_REBOOK_WEEKS);
+}
+
+export function dueAfter(lastVisitAt: Instant, weeks: number): Instant {
+  return addMinutes(lastVisitAt, weeks * WEEK_MINUTES);
 }

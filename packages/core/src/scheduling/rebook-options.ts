@@ -10,8 +10,8 @@ export const DEFAULT_REBOOK_WEEKS = 4;
 export const REBOOK_WEEK_CHOICES = [2, 4, 6, 8, 12] as const;
 export const REBOOK_OPTIONS = 3;
 
-/** Half a week, so that the choices for one visit of a weekly series never meet the next one's. */
-export const NEARBY_DAYS = 3;
+/** How many days to either side to search. A full book or a long leave widens it, up to a year. */
+export const REBOOK_SEARCH_DAYS = [3, 21, 366] as const;
 
 // Ranking counts in minutes from the wanted time of day.
 const DAY_AWAY_COST = 180;
@@ -97,18 +97,4 @@ export function rebookOptions(
   return [...new Set([...chosen, ...ranked])]
     .slice(0, REBOOK_OPTIONS)
     .map(({ start, providerId }) => ({ start, providerId }));
-}
-
-/** The wanted times of a standing booking: every `weeks` from `start`, leaving out those gone by. */
-export function standingTargets(
-  start: Instant,
-  { weeks, count }: { weeks: number; count: number },
-  now: Instant,
-  zone: string,
-): Instant[] {
-  let first = 1;
-  while (weeksLater(start, first * weeks, zone) < now) first += 1;
-  return Array.from({ length: count }, (_, turn) =>
-    weeksLater(start, (first + turn) * weeks, zone),
-  );
 }

@@ -16,6 +16,8 @@ export interface Option<Value> {
 }
 
 interface ChipProps extends Omit<Option<unknown>, 'value'> {
+  /** Says more than the label: "4 weeks" for "4". */
+  spokenLabel?: string;
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   className?: string;
@@ -27,7 +29,7 @@ export function Chip(props: ChipProps): ReactElement {
   const color = selected ? 'card' : 'ink';
   return (
     <Touch
-      label={detail ? `${label}, ${detail}` : label}
+      label={props.spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}

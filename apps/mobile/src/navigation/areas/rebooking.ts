@@ -1,3 +1,4 @@
+import { DueBackScreen } from '@/screens/rebooking/due-back-screen';
 import type { ScreenTable } from '../screen-table';
 
 export type RebookingParams = {
@@ -8,5 +9,6 @@ export const rebookingScreens: ScreenTable<RebookingParams> = {
   DueBack: {
     title: 'Due back',
     path: 'due-back',
+    component: DueBackScreen,
   },
 };

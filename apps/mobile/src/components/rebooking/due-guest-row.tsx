@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { DueGuest } from '@salon/core/contract/rebooking';
+import { formatEvery, formatWeeks } from '@salon/core/scheduling/habits';
+import { daysBetween } from '@salon/core/time/calendar';
+import { formatDate } from '@salon/core/time/display';
+import { localDateOf } from '@salon/core/time/zone';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { Touch } from '@/components/ui/touch';
+import { useWorkplace } from '@/context/workplace';
+import { useToday } from '@/hooks/use-now';
+import { useAppNavigation } from '@/navigation/params';
+
+interface DueGuestRowProps {
+  guest: DueGuest;
+  onRebook: (guest: DueGuest) => void;
+}
+
+export function DueGuestRow({ guest, onRebook }: DueGuestRowProps): ReactElement {
+  const { guestId, guestName, phone, serviceName, providerName, weeks, basis } = guest;
+  const navigation = useAppNavigation();
+  const { timezone } = useWorkplace().center;
+  const weeksOver = Math.floor(daysBetween(localDateOf(guest.dueAt, timezone), useToday()) / 7);
+  const lastVisit = formatDate(localDateOf(guest.lastVisitAt, timezone));
+  const why =
+    basis === 'advice' ? `Advised back in ${formatWeeks(weeks)}` : `Usually ${formatEvery(weeks)}`;
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Touch
+          label={`Profile of ${guestName}`}
+          className="min-h-target flex-1 flex-row items-center gap-3"
+          onPress={() => navigation.navigate('GuestProfile', { guestId })}
+        >
+          <Avatar name={guestName} />
+          <View className="flex-1">
+            <Text variant="strong">{guestName}</Text>
+            {phone ? <Text variant="secondary">{phone}</Text> : null}
+          </View>
+        </Touch>
+        <Button
+          compact
+          label="Rebook"
+          spokenLabel={`Rebook ${guestName}`}
+          onPress={() => onRebook(guest)}
+        />
+      </View>
+      <View className="gap-1.5">
+        <Text variant="secondary">{`${serviceName} with ${providerName} on ${lastVisit}`}</Text>
+        <View className="flex-row flex-wrap gap-2">
+          {weeksOver < 1 ? (
+            <Badge tone="info" label="Due now" />
+          ) : (
+            <Badge tone="warn" label={`${formatWeeks(weeksOver)} overdue`} />
+          )}
+          <Badge label={why} />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,157 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Appointment } from '@salon/core/contract/appointments';
+import { openingWeeks } from '@salon/core/scheduling/habits';
+import { providersOf } from '@salon/core/scheduling/layout';
+import { WaitingMark } from '@/components/offline/waiting-mark';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconCircle } from '@/components/ui/icon';
+import { LoadState } from '@/components/ui/load-state';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useWorkplace } from '@/context/workplace';
+import { useNow } from '@/hooks/use-now';
+import { nameIn } from '@/hooks/use-offer';
+import { useRebooking, type Rebooking, type RebookingSource } from '@/hooks/use-rebooking';
+import { useAppNavigation } from '@/navigation/params';
+import { BookedNotice, Substitutions } from './rebook-notices';
+import { RebookTimes } from './rebook-times';
+import { StandingSheet } from './standing-sheet';
+import { WeekChoice } from './week-choice';
+
+function summaryOf({ plan, offer }: Rebooking): string {
+  const services = plan.steps.map(({ serviceId }) => nameIn(offer.catalog, serviceId));
+  const providers = providersOf(plan.steps).map((id) => nameIn(offer.employees, id));
+  return `${services.join(' + ')} with ${providers.join(' and ')}`;
+}
+
+function Heading({ summary }: { summary?: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconCircle name="repeat" />
+      <View className="flex-1">
+        <Text role="heading" aria-level={2} variant="heading">
+          Next visit
+        </Text>
+        {summary ? <Text variant="secondary">{summary}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+interface RebookFormProps {
+  rebooking: Rebooking;
+  onStandIn: (providerId: string) => void;
+  onBooked: (visits: Appointment[]) => void;
+  onLeave?: () => void;
+}
+
+function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps): ReactElement {
+  const { appointment, plan, upcoming, advised, rhythm } = rebooking;
+  const navigation = useAppNavigation();
+  const { center } = useWorkplace();
+  const now = useNow();
+  const [chosenWeeks, setWeeks] = useState<number>();
+  const [repeating, setRepeating] = useState(false);
+  const weeks = chosenWeeks ?? openingWeeks(rebooking, plan.start, now);
+  const isHere = appointment.centerId === center.id;
+  const { id, guestId } = appointment;
+  const alreadyBooked = <BookedNotice tone="info" title="Already booked" visits={upcoming} />;
+
+  function bookByHand(params: { guestId: string; rebookFromId?: string }): void {
+    onLeave?.();
+    navigation.navigate('NewAppointment', params);
+  }
+
+  if (!isHere || plan.steps.length === 0) {
+    return (
+      <>
+        <Heading />
+        {alreadyBooked}
+        {isHere ? (
+          <Substitutions rebooking={rebooking} onStandIn={onStandIn} />
+        ) : (
+          <Notice
+            message={`This visit was at another center. ${center.name} has its own services and providers.`}
+          />
+        )}
+        <Button label="Choose a service" onPress={() => bookByHand({ guestId })} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Heading summary={summaryOf(rebooking)} />
+      {alreadyBooked}
+      <Substitutions rebooking={rebooking} onStandIn={onStandIn} />
+      <WeekChoice value={weeks} onChange={setWeeks} advised={advised} rhythm={rhythm} />
+      <RebookTimes rebooking={rebooking} weeks={weeks} onBooked={onBooked} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          compact
+          variant="tinted"
+          className="grow"
+          label="Other times"
+          onPress={() => bookByHand({ guestId, rebookFromId: id })}
+        />
+        <Button
+          compact
+          variant="tinted"
+          className="grow"
+          label="Standing booking"
+          onPress={() => setRepeating(true)}
+        />
+      </View>
+      {repeating && (
+        <StandingSheet
+          rebooking={rebooking}
+          summary={summaryOf(rebooking)}
+          initialWeeks={weeks}
+          onBooked={onBooked}
+          onClose={() => setRepeating(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface RebookCardProps extends RebookingSource {
+  /** Called before going to another screen, so that a sheet around the card can close. */
+  onLeave?: () => void;
+}
+
+/** Books a visit again in two taps: for Receipt, a past visit and Due back. */
+export function RebookCard({ onLeave, ...source }: RebookCardProps): ReactElement {
+  const [standInId, setStandInId] = useState<string>();
+  const [booked, setBooked] = useState<Appointment[]>([]);
+  const read = useRebooking(source, standInId);
+  const [first] = booked;
+  return (
+    <Card role="region" aria-label="Next visit">
+      {first ? (
+        <>
+          <Heading />
+          <BookedNotice tone="good" title="Booked" visits={booked} />
+          <WaitingMark entity="appointment" id={first.id} />
+          <Button compact variant="quiet" label="Book another" onPress={() => setBooked([])} />
+        </>
+      ) : (
+        <>
+          {!read.data && <Heading />}
+          <LoadState read={read}>
+            {(rebooking) => (
+              <RebookForm
+                rebooking={rebooking}
+                onStandIn={setStandInId}
+                onBooked={setBooked}
+                onLeave={onLeave}
+              />
+            )}
+          </LoadState>
+        </>
+      )}
+    </Card>
+  );
+}

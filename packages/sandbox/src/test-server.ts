@@ -12,7 +12,14 @@ export interface TestServer extends RunningServer {
 }
 
 /** Tests see a reader as it is now, however slow the machine. */
-const PROMPT_READERS = { pollMs: 250, statusFreshMs: 0, statusWaitMs: 30_000, watchMs: 0 };
+const PROMPT_READERS = {
+  pollMs: 250,
+  confirmMs: 100,
+  followUpMs: 250,
+  statusFreshMs: 0,
+  statusWaitMs: 30_000,
+  watchMs: 0,
+};
 
 /** The real server on loopback, over storage that is removed when it closes. */
 export async function startTestServer(

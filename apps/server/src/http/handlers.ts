@@ -3,7 +3,7 @@ import type { Routes } from '@salon/core/contract/routes';
 import { authHandlers } from '../auth/routes';
 import { businessHandlers } from '../business/routes';
 import { catalogHandlers } from '../catalog/routes';
-import { invoiceHandlers, paymentHandlers } from '../checkout/routes';
+import { invoiceHandlers } from '../checkout/routes';
 import { earningHandlers } from '../earnings/routes';
 import { employeeHandlers } from '../employees/routes';
 import { fileHandlers } from '../files/routes';
@@ -14,6 +14,7 @@ import { offlineHandlers } from '../offline/routes';
 import { treatmentHandlers } from '../treatments/routes';
 import { schedulingHandlers } from '../scheduling/routes';
 import { signatureHandlers } from '../signatures/routes';
+import { paymentHandlers } from '../readers/payments/routes';
 import { readerHandlers } from '../readers/routes';
 import type { Handlers } from './handler';
 

@@ -8,6 +8,7 @@ import type { Terminals } from './terminals';
 
 const down = (problem: string): Health => ({ connected: false, busy: false, problem });
 const NOT_HEARD = down('The reader has not answered yet');
+const IN_CONTACT: Health = { connected: true, busy: false, problem: null };
 const KEY_LOST = down("This server cannot read the reader's passphrase. Pair the reader again");
 
 interface Watch {
@@ -20,6 +21,7 @@ interface Watch {
 /** Knows whether readers answer, and tells devices when that changes. */
 export class ReaderMonitor {
   private readonly watches = new Map<string, Watch>();
+  private readonly openCalls = new Set<{ readerId: string }>();
 
   constructor(
     private readonly database: Database,
@@ -46,6 +48,18 @@ export class ReaderMonitor {
     return watch.health;
   }
 
+  /** A reader that holds a payment's connection open is connected, and is not bothered. */
+  during<T>(readerId: string, exchange: Promise<T>): Promise<T> {
+    const call = { readerId };
+    this.openCalls.add(call);
+    return exchange.finally(() => this.openCalls.delete(call));
+  }
+
+  private async diagnose(reader: ReaderRow): Promise<Health> {
+    if ([...this.openCalls].some(({ readerId }) => readerId === reader.id)) return IN_CONTACT;
+    return (await this.terminals.of(reader)?.diagnose()) ?? KEY_LOST;
+  }
+
   private watch(reader: ReaderRow): Watch {
     const known = this.watches.get(reader.id);
     // Every pairing seals anew, so what was learnt under older settings is dropped.
@@ -67,7 +81,7 @@ export class ReaderMonitor {
     const pairing = sealedPassphrase?.slice(0, 8);
     return this.background.run(`diagnose:${id}:${pairing}`, async () => {
       const before = watch.health;
-      watch.health = (await this.terminals.of(watch.reader)?.diagnose()) ?? KEY_LOST;
+      watch.health = await this.diagnose(watch.reader);
       watch.checkedAt = performance.now();
       if (isDeepStrictEqual(before, watch.health)) return;
       await this.database.write(businessId, async (scope) =>

@@ -5,6 +5,7 @@ import { putOnRecord } from '../audit/put-on-record';
 import { assertWorksAt } from '../business/centers';
 import type { Reading, Writing } from '../db/database';
 import type { WriteScope } from '../http/handler';
+import { assertReaderFree } from './payments/requests';
 import type { ReaderRow } from './tables';
 
 export type ReaderSettings = Omit<ReaderRow, 'id' | 'businessId'> & { id?: string };
@@ -65,6 +66,7 @@ export async function unpairReader(scope: WriteScope, id: string): Promise<void>
   const reader = await getReader(scope, id);
   assertWorksAt(scope, reader.centerId);
   if (!reader.sealedPassphrase) return;
+  await assertReaderFree(scope, reader);
   await scope.db.change('readers', id, { sealedPassphrase: null });
   await putOnRecord(scope, {
     employeeId: scope.actor.id,

@@ -4,6 +4,7 @@ import { malformed } from '@salon/core/refusal';
 import { getOwnCenter } from '../business/centers';
 import type { Call, Handlers } from '../http/handler';
 import { localAddressOf, parseEndpoint } from './local-address';
+import { occupiedReaders } from './payments/requests';
 import { getReader, pairedReaders, pairReader, unpairReader } from './readers';
 import type { ReaderRow } from './tables';
 
@@ -19,9 +20,11 @@ function tidyCertificates(pasted: string): string {
   throw malformed('rootCertificate: Paste the whole certificate, from BEGIN to END CERTIFICATE');
 }
 
-async function withStatus({ services }: Call, reader: ReaderRow): Promise<Reader> {
+async function withStatus(call: Call, reader: ReaderRow): Promise<Reader> {
   const { id, centerId, name, poiId, standIn } = reader;
-  return { id, centerId, name, poiId, standIn, ...(await services.readers.monitor.glance(reader)) };
+  const health = await call.services.readers.monitor.glance(reader);
+  const busy = health.busy || (await call.read(occupiedReaders)).has(id);
+  return { id, centerId, name, poiId, standIn, ...health, busy };
 }
 
 export const readerHandlers: Handlers<typeof readerRoutes> = {

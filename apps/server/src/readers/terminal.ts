@@ -40,6 +40,8 @@ export interface Approval {
 export type Verdict =
   { kind: 'approved'; approval: Approval } | { kind: 'refused'; reason: string };
 
+export const CANCELLED = 'Payment cancelled';
+
 /** `unknown` covers silence, a dropped connection and an answer that cannot be trusted. */
 export type Outcome = Verdict | { kind: 'in_progress' | 'not_found' | 'unknown' };
 

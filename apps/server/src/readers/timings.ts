@@ -11,7 +11,9 @@ export const defaultTimings = {
   sendWithinMs: 10_000,
   /** Between questions about a pending payment. */
   pollMs: 2_000,
-  /** Between questions about one that was settled by hand. */
+  /** Between the two answers of "not found" that the sender needs. */
+  confirmMs: 5_000,
+  /** Between questions about a payment that was settled by hand. */
   followUpMs: 30_000,
   /** How long a terminal is trusted to remember a request. */
   memoryMs: 48 * HOUR_MS,

@@ -1,5 +1,11 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { isInFlight } from '@salon/core/checkout/invoice-actions';
+import type { Payment } from '@salon/core/contract/payments';
+import type { ApiClient } from '../api-client';
 import type { EmptySalon } from '../small-salon';
 import { StandInTerminal, type StandInOptions } from './stand-in-terminal';
+
+const POLL_MS = 20;
 
 export type PairedStandIn = StandInTerminal & { readerId: string };
 
@@ -13,4 +19,13 @@ export async function pairStandIn(
     body: { ...terminal.pairing, centerId: center.id, name },
   });
   return Object.assign(terminal, { readerId: reader.id });
+}
+
+/** Polls, as a device does, until the payment or its reversal has a result. */
+export async function resultOf(api: ApiClient, { id }: { id: string }): Promise<Payment> {
+  for (;;) {
+    const payment = await api.getPayment({ params: { id } });
+    if (!isInFlight(payment)) return payment;
+    await delay(POLL_MS);
+  }
 }

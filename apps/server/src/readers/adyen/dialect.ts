@@ -15,6 +15,17 @@ const RECEIPT_LABELS = new Map([
   ['cvmRes', 'Verification'],
 ]);
 
+const BRAND_NAMES = new Map([
+  ['visa', 'Visa'],
+  ['mc', 'Mastercard'],
+  ['maestro', 'Maestro'],
+  ['amex', 'American Express'],
+  ['discover', 'Discover'],
+  ['diners', 'Diners Club'],
+  ['jcb', 'JCB'],
+  ['cup', 'UnionPay'],
+]);
+
 const envelope = z.object({ SaleToPOIResponse: z.unknown() }).nullable().catch(null);
 const anyFields = z.record(z.string(), z.unknown());
 
@@ -61,6 +72,7 @@ export function adyenDialect(pairing: Pairing): Dialect {
       return { reply: envelope.parse(jsonOrNull(opened))?.SaleToPOIResponse };
     },
     reasonIn: (extra) => fieldOf(extra, 'refusalReason') || fieldOf(extra, 'message'),
+    brandName: (code) => BRAND_NAMES.get(code) ?? code,
     isWallet: (extra) =>
       /_(apple|google|samsung)pay$/.test(fieldOf(extra, 'paymentMethodVariant') ?? ''),
     receiptLine,

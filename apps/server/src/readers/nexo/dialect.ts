@@ -26,6 +26,7 @@ export interface Dialect {
   /** The reply is the content of `SaleToPOIResponse`, proven to come from the terminal. */
   send(request: { MessageHeader: MessageHeader }, options: SendOptions): Promise<Delivery<unknown>>;
   reasonIn(additionalResponse: string): string | null;
+  brandName(paymentBrand: string): string;
   isWallet(additionalResponse: string): boolean;
   /** Null for a line that must not be kept. */
   receiptLine(text: string): ReceiptLine | null;

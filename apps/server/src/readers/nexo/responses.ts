@@ -1,6 +1,6 @@
 import type { EntryMode } from '@salon/core/contract/payments';
 import { z } from 'zod';
-import type { Approval, Health, Outcome, Reference } from '../terminal';
+import { CANCELLED, type Approval, type Health, type Outcome, type Reference } from '../terminal';
 import { toMinorUnits } from './amounts';
 import type { Dialect } from './dialect';
 
@@ -75,8 +75,6 @@ const ENTRY_MODES = new Map<string, EntryMode>([
   ['Mobile', 'wallet'],
 ]);
 
-export const CANCELLED = 'Payment cancelled';
-
 /** For these the terminal's own words are codes, not something to read out to a guest. */
 const OUR_WORDS = new Map([
   ['Aborted', CANCELLED],
@@ -118,7 +116,7 @@ function approvalOf(answer: MoneyResponse, currency: string, dialect: Dialect): 
       : null,
     transaction: transaction ? { id: transaction.TransactionID, at: transaction.TimeStamp } : null,
     entryMode: dialect.isWallet(answer.Response.AdditionalResponse) ? 'wallet' : entryMode,
-    cardBrand: card?.PaymentBrand ?? null,
+    cardBrand: card?.PaymentBrand ? dialect.brandName(card.PaymentBrand) : null,
     cardLast4: /\d{4}$/.exec((card?.MaskedPan ?? card?.MaskedPAN ?? '').trim())?.[0] ?? null,
     approvalCode: result?.PaymentAcquirerData?.ApprovalCode ?? null,
     receiptLines: (printed?.OutputContent.OutputText ?? [])

@@ -16,4 +16,26 @@ export async function createReaderTables(schema: Schema): Promise<void> {
     standIn: 'boolean',
   });
   await schema.index('readers', ['centerId', 'poiId'], { unique: true });
+
+  await schema.businessTable('terminalRequests', {
+    id: 'text',
+    kind: 'text',
+    paymentId: 'payments.id',
+    invoiceNumber: 'integer',
+    readerId: 'readers.id',
+    serviceId: 'text',
+    amount: 'integer',
+    currency: 'text',
+    state: 'text',
+    transaction: 'json?',
+    leaseHolder: 'text?',
+    arrived: 'boolean',
+    stopWanted: 'boolean',
+    handOutcome: 'text?',
+    createdAt: 'text',
+    sendBy: 'text',
+    overAt: 'text',
+  });
+  await schema.index('terminalRequests', ['paymentId']);
+  await schema.index('terminalRequests', ['state']);
 }

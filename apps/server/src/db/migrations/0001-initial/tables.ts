@@ -13,8 +13,8 @@ export async function createInitialTables(schema: Schema): Promise<void> {
   await createBusinessTables(schema);
   await createFileTables(schema);
   await createGuestTables(schema);
-  await createReaderTables(schema);
   await createSchedulingTables(schema);
   await createCheckoutTables(schema);
+  await createReaderTables(schema);
   await createTreatmentTables(schema);
 }

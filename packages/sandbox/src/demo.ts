@@ -6,6 +6,7 @@ import { readConfig, type Config, type Environment } from '@salon/server/config'
 import { startServer } from '@salon/server/server';
 import { DEMO_PASSWORD, frontDesk, manager, providers } from './sample/people';
 import { fillSampleSalon, progressFile } from './sample/sample-salon';
+import { serveDemoReaders } from './terminal/demo-reader';
 
 /** The demo has known passwords, so it never shares a database with a real business. */
 function demoConfig(environment: Environment): Config {
@@ -30,8 +31,9 @@ export async function runDemo(webDir: string): Promise<void> {
   await serve(config, {
     webDir,
     allowClearText: true,
-    extend: async (_app, services) => {
+    extend: async (app, services) => {
       await fillSampleSalon(services, timezone);
+      await serveDemoReaders(app, services);
     },
   });
   console.log(

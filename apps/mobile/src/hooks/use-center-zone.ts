@@ -1,7 +1,7 @@
 import { useWorkplace } from '@/context/workplace';
 
-/** The time zone of a record's center, or of the active center when the user is not a member. */
+/** The time zone of a record's center, or the active one's for a center that the user is not in. */
 export function useCenterZone(centerId: string): string {
-  const { center, centers } = useWorkplace();
+  const { centers, center } = useWorkplace();
   return (centers.find(({ id }) => id === centerId) ?? center).timezone;
 }

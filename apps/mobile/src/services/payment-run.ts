@@ -5,6 +5,7 @@ import { Refusal } from '@salon/core/refusal';
 import { hasStatus, isPassing, messageOf } from './errors';
 
 export const NEEDS_CONNECTION = 'Payments need a connection';
+const NOTHING_CHARGED = 'The payment was cancelled. Nothing was charged.';
 
 /** A payment as this device asked for it. It is on the disk before it is sent. */
 export type Attempt = Pick<Payment, 'id' | 'method' | 'amount' | 'tendered' | 'readerId'>;
@@ -27,8 +28,9 @@ export interface PaymentState {
 }
 
 export interface PaymentPorts {
-  /** Puts the attempt on the disk, or with null takes it off. */
-  keep(attempt: Attempt | null): Promise<void>;
+  /** Puts an attempt on the disk, and takes it off. */
+  keep(attempt: Attempt): Promise<void>;
+  forget(paymentId: string): Promise<void>;
   send(attempt: Attempt): Promise<Payment>;
   get(paymentId: string): Promise<Payment>;
   cancel(paymentId: string): Promise<Payment>;
@@ -68,7 +70,9 @@ export class PaymentRun {
       payment = await this.ports.send(attempt);
     } catch (error) {
       const isNo = error instanceof Refusal && !isPassing(error);
-      return isNo ? this.abandon(error.message) : this.enter({ name: 'unknown', attempt });
+      return isNo
+        ? this.abandon(attempt.id, error.message)
+        : this.enter({ name: 'unknown', attempt });
     }
     this.enter({ name: 'waiting', payment });
     await this.conclude(payment).catch(this.report);
@@ -136,7 +140,7 @@ export class PaymentRun {
       await this.conclude(await request(id));
     } catch (error) {
       if (this.openId !== id) return;
-      if (isCancelled(error)) await this.abandon('The payment was cancelled. Nothing was charged.');
+      if (isCancelled(error)) await this.abandon(id, NOTHING_CHARGED);
       else this.report(error);
     } finally {
       this.state.setState({ asking: null });
@@ -151,12 +155,12 @@ export class PaymentRun {
     // The next payment must be offered the new balance, never the old one.
     const invoice = await this.ports.getInvoice();
     if (this.openId !== payment.id) return;
-    await this.ports.keep(null);
+    await this.ports.forget(payment.id);
     if (this.openId === payment.id) this.enter({ name: 'finished', payment, invoice });
   }
 
-  private async abandon(refusal: string): Promise<void> {
-    await this.ports.keep(null).catch(this.report);
+  private async abandon(paymentId: string, refusal: string): Promise<void> {
+    await this.ports.forget(paymentId).catch(this.report);
     this.enter({ name: 'choosing', refusal });
   }
 

@@ -42,6 +42,15 @@ export function showFailure(error: unknown): void {
   showToast(messageOf(error), { tone: 'bad' });
 }
 
+/** Runs an action that answers at once, and shows what it throws. */
+export function reportingFailure(action: () => void): void {
+  try {
+    action();
+  } catch (error) {
+    showFailure(error);
+  }
+}
+
 function ToastCard({
   message,
   tone,

@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { lineFor, serviceProviders } from '@salon/core/checkout/lines';
+import { catalogKinds, type CatalogItem } from '@salon/core/contract/catalog';
+import type { Invoice } from '@salon/core/contract/invoices';
+import { sum } from '@salon/core/money/shares';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { OptionSheet } from '@/components/ui/select';
+import { useWorkplace } from '@/context/workplace';
+import { useInvoiceEdits } from '@/hooks/use-invoice';
+import { useMoney } from '@/hooks/use-money';
+import { useSellableItems } from '@/hooks/use-sellable-items';
+import { useTeam } from '@/hooks/use-team';
+import { newId } from '@/lib/ids';
+import { messageOf } from '@/services/errors';
+import { CatalogSheet } from './catalog-sheet';
+
+interface AddItemsSheetProps {
+  invoice: Invoice;
+  /** Who performs a service while the invoice has none yet. */
+  providerId?: string;
+  onClose: () => void;
+}
+
+/** A tap adds an item at once, and the sheet stays open for the next. */
+export function AddItemsSheet({ invoice, providerId, onClose }: AddItemsSheetProps): ReactElement {
+  const { employee } = useWorkplace();
+  const items = useSellableItems(invoice.centerId, invoice.guestId);
+  const providers = useTeam().providersAt(invoice.centerId);
+  const edits = useInvoiceEdits(invoice);
+  const money = useMoney();
+  const [unassigned, setUnassigned] = useState<CatalogItem | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
+
+  // Commission follows the provider, so the till asks rather than guess among several.
+  const onInvoice = serviceProviders(invoice.items);
+  const candidates = onInvoice.length > 0 ? onInvoice : providers.map(({ id }) => id);
+  const self = employee.role === 'provider' ? employee.id : undefined;
+  const obvious = candidates.length === 1 ? candidates[0] : (providerId ?? self);
+
+  function add(item: CatalogItem, by: string | undefined): void {
+    const same = invoice.items.find(
+      (line) => line.catalogItemId === item.id && line.kind === 'product' && line.discount === 0,
+    );
+    try {
+      if (same) edits.changeLine(same, { qty: same.qty + 1 });
+      else edits.addLine(lineFor(item, { id: newId(), providerId: by }));
+      setRefusal(null);
+    } catch (error) {
+      setRefusal(messageOf(error));
+    }
+  }
+
+  return (
+    <CatalogSheet
+      title="Add item"
+      items={items}
+      kinds={catalogKinds}
+      countOf={({ id }) =>
+        sum(invoice.items.filter((line) => line.catalogItemId === id).map(({ qty }) => qty))
+      }
+      onPick={(item) => {
+        if (item.kind !== 'service') add(item, self);
+        else if (obvious) add(item, obvious);
+        else setUnassigned(item);
+      }}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice tone="bad" message={refusal} />
+          <Button label={`Done · ${money(invoice.total)}`} onPress={onClose} />
+        </>
+      }
+    >
+      {unassigned && (
+        <OptionSheet
+          title={`Who performs ${unassigned.name}?`}
+          options={providers.map(({ id, name }) => ({ value: id, label: name }))}
+          onChange={(id) => add(unassigned, id)}
+          onClose={() => setUnassigned(null)}
+        />
+      )}
+    </CatalogSheet>
+  );
+}

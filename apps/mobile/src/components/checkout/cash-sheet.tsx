@@ -1,0 +1,78 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { likelyTenders } from '@salon/core/checkout/cash-notes';
+import { changeDue, tenderFor, type Tender } from '@salon/core/checkout/tender';
+import { FigureRow } from '@/components/ui/figure-row';
+import { FormField } from '@/components/ui/form-field';
+import { MoneyField } from '@/components/ui/number-fields';
+import { SaveBar } from '@/components/ui/save-bar';
+import { Sheet } from '@/components/ui/sheet';
+import { useWorkplace } from '@/context/workplace';
+import { useForm } from '@/hooks/use-form';
+import { useMoney } from '@/hooks/use-money';
+import { typedAmount } from '@/lib/typed-fields';
+import { AmountTile } from './amount-tile';
+
+/** The second half of a double tap on Cash must not land on a note. */
+const DOUBLE_TAP_MS = 300;
+
+interface CashSheetProps {
+  due: number;
+  onTake: (tender: Tender) => void;
+  onClose: () => void;
+}
+
+export function CashSheet({ due, onTake, onClose }: CashSheetProps): ReactElement {
+  const { currency } = useWorkplace().business;
+  const money = useMoney();
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function take(tendered: number): void {
+    onTake(tenderFor(due, { method: 'cash', tendered }));
+    onClose();
+  }
+
+  const schema = z.object({ tendered: typedAmount(currency) });
+  const form = useForm({
+    schema,
+    initial: { tendered: '' },
+    onSubmit: ({ tendered }) => take(tendered),
+  });
+  const typed = schema.safeParse(useWatch({ control: form.control })).data?.tendered;
+
+  return (
+    <Sheet title={`Cash · ${money(due)}`} onClose={onClose}>
+      <View className="flex-row flex-wrap gap-2" pointerEvents={armed ? 'auto' : 'none'}>
+        {likelyTenders(due, currency).map((tendered) => (
+          <AmountTile
+            key={tendered}
+            large
+            label={money(tendered)}
+            detail={tendered === due ? 'Exact' : `Change ${money(changeDue(due, tendered))}`}
+            onPress={() => take(tendered)}
+          />
+        ))}
+      </View>
+      <FormField
+        form={form}
+        name="tendered"
+        as={MoneyField}
+        label="Amount tendered"
+        currency={currency}
+        onSubmitEditing={form.submit}
+      />
+      {typed !== undefined && typed < due ? (
+        <FigureRow total label="Left to pay" value={money(due - typed)} />
+      ) : (
+        <FigureRow total label="Change due" value={money(changeDue(due, typed ?? 0))} />
+      )}
+      <SaveBar form={form} label="Take cash" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { obstacleTo } from '@salon/core/checkout/invoice-actions';
+import type { Invoice } from '@salon/core/contract/invoices';
+import type { Payment, PaymentMethod } from '@salon/core/contract/payments';
+import { hasPassed, isOpen } from '@salon/core/scheduling/status';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { editsSaved } from '@/hooks/use-invoice';
+import { useOnline } from '@/hooks/use-online';
+import { useRead } from '@/hooks/use-read';
+import { READER_NOT_CONNECTED, useReader } from '@/hooks/use-reader';
+import { useWaitingUpgrades } from '@/hooks/use-upgrades';
+import { newId } from '@/lib/ids';
+import type { Attempt } from '@/services/payment-run';
+import { CashSheet } from './cash-sheet';
+import { MethodTiles } from './method-tiles';
+import { ReaderChoice } from './reader-choice';
+import type { Part } from './split-sheet';
+
+function UnstartedWarning({ visitId }: { visitId: string }): ReactElement | null {
+  const visit = useRead('getVisit', { params: { id: visitId } }).data?.appointments ?? [];
+  const hasStarted = visit.some(
+    ({ status }) => status === 'in_service' || hasPassed(status, 'in_service'),
+  );
+  if (hasStarted || !visit.some(isOpen)) return null;
+  return (
+    <Notice
+      tone="warn"
+      message="This visit has not started. Paying ends it, and anything added later is a new sale."
+    />
+  );
+}
+
+interface PaymentChoiceProps {
+  invoice: Invoice;
+  part: Part;
+  /** The last attempt, if the terminal said no. */
+  declined?: Payment;
+  onPay: (attempt: Attempt) => void;
+  onSplit: () => void;
+}
+
+/** The ways to pay, and whatever stands in their way. */
+export function PaymentChoice({
+  invoice,
+  part,
+  declined,
+  onPay,
+  onSplit,
+}: PaymentChoiceProps): ReactElement {
+  const { status, readers, reader } = useReader();
+  const online = useOnline();
+  const upgradeWaits = useWaitingUpgrades(invoice.visitId).some(({ refused }) => !refused);
+  const [takingCash, setTakingCash] = useState(false);
+  const obstacle = obstacleTo('pay', invoice);
+  const readerReady = reader?.connected === true;
+  const disabled = !online || upgradeWaits || obstacle !== null;
+  const mustPickReader = !reader && readers.some(({ connected }) => connected);
+
+  /** The amount on screen counts unsent edits, so it is charged only once they are all saved. */
+  async function pay(offer: Omit<Attempt, 'id'>): Promise<void> {
+    if (await editsSaved(invoice.id)) onPay({ ...offer, id: newId() });
+  }
+
+  function choose(method: PaymentMethod): void {
+    if (method === 'cash') setTakingCash(true);
+    else void pay({ method, amount: part.amount, tendered: null, readerId: reader?.id ?? null });
+  }
+
+  return (
+    <>
+      {declined && (
+        <Notice
+          tone="bad"
+          title={declined.failureReason ?? 'The payment failed'}
+          message="Nothing was charged. Try again, or choose another way to pay."
+        >
+          <Button
+            compact
+            variant="outline"
+            className="mt-1 self-start"
+            label="Try again"
+            disabled={disabled || !readerReady}
+            onPress={() => choose(declined.method)}
+          />
+        </Notice>
+      )}
+      <Notice message={obstacle?.message} />
+      {online && upgradeWaits && (
+        <Notice message="An upgrade is still on its way to this invoice." />
+      )}
+      <MethodTiles
+        disabled={disabled}
+        readerReady={readerReady}
+        splitDetail={part.name ?? 'Evenly or by amount'}
+        onMethod={choose}
+        onSplit={onSplit}
+      />
+      {online && !readerReady && status.status !== 'loading' && (
+        <Notice
+          tone="warn"
+          title={READER_NOT_CONNECTED}
+          message={
+            mustPickReader
+              ? 'Choose this device’s reader below.'
+              : (reader?.problem ?? 'Cash can still be taken.')
+          }
+        />
+      )}
+      <ReaderChoice />
+      {invoice.visitId && <UnstartedWarning visitId={invoice.visitId} />}
+      {takingCash && !disabled && (
+        <CashSheet
+          due={part.amount}
+          onTake={({ amount, tendered }) =>
+            void pay({ method: 'cash', amount, tendered, readerId: null })
+          }
+          onClose={() => setTakingCash(false)}
+        />
+      )}
+    </>
+  );
+}

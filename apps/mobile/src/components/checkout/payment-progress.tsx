@@ -1,0 +1,146 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import type { Payment, PaymentMethod } from '@salon/core/contract/payments';
+import { Card } from '@/components/ui/card';
+import { IconCircle, type IconName } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { colors, type Tone } from '@/constants/theme';
+import { useMoney } from '@/hooks/use-money';
+import { useOnline } from '@/hooks/use-online';
+import { useReader } from '@/hooks/use-reader';
+import { NEEDS_CONNECTION, type Attempt } from '@/services/payment-run';
+import { BigFigure } from './big-figure';
+import { DemoCardControl } from './demo-card-control';
+import { SettleByHand } from './settle-by-hand';
+import { methodLooks, paymentName } from './wording';
+
+const RIPPLE_MS = 1_600;
+const RING = { borderRadius: 999, backgroundColor: colors.accent };
+
+const PROMPTS: Record<PaymentMethod, string> = {
+  card: 'Swipe, dip or tap the card',
+  wallet: 'Hold the phone to the reader',
+  cash: 'Recording the cash',
+};
+
+function Ripple(): ReactElement {
+  const spread = useSharedValue(0);
+  useEffect(() => spread.set(withRepeat(withTiming(1, { duration: RIPPLE_MS }), -1)), [spread]);
+  const style = useAnimatedStyle(() => ({
+    opacity: 0.35 * (1 - spread.get()),
+    transform: [{ scale: 1 + 0.5 * spread.get() }],
+  }));
+  return <Animated.View style={[StyleSheet.absoluteFill, RING, style]} />;
+}
+
+interface StageProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  rippling?: boolean;
+  children?: ReactNode;
+}
+
+function Stage({ icon, tone, title, message, rippling, children }: StageProps): ReactElement {
+  return (
+    <Card role="status" aria-live="polite" className="items-center">
+      <View className="my-4">
+        {rippling && <Ripple />}
+        <IconCircle name={icon} tone={tone} size={88} />
+      </View>
+      <View className="max-w-[420px] gap-1 pb-2">
+        <Text variant="title" className="text-center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="ink-soft" className="text-center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function Sending({ method }: { method: PaymentMethod }): ReactElement {
+  const title = method === 'cash' ? PROMPTS.cash : 'Waking the reader';
+  return <Stage rippling icon={methodLooks[method].icon} title={title} message="One moment" />;
+}
+
+export function ResultUnknown({ attempt }: { attempt: Attempt }): ReactElement {
+  const what = `${methodLooks[attempt.method].label.toLowerCase()} payment of ${useMoney()(attempt.amount)}`;
+  const advice = useOnline()
+    ? 'Retry sends the same payment and cannot charge twice. Cancel makes sure it never starts.'
+    : 'Do not take it again. This screen finds out once the connection is back.';
+  return (
+    <Stage
+      icon="help"
+      tone="warn"
+      title="The result is not known yet"
+      message={`No answer came for the ${what}. ${advice}`}
+    />
+  );
+}
+
+export function OnTheReader({ payment }: { payment: Payment }): ReactElement {
+  const reader = useReader().readers.find(({ id }) => id === payment.readerId);
+  const online = useOnline();
+  if (payment.status !== 'pending') {
+    return (
+      <Stage rippling icon="receipt-outline" title="Updating the invoice" message="One moment" />
+    );
+  }
+  if (!online) return <ResultUnknown attempt={payment} />;
+  if (payment.overdue) return <SettleByHand payment={payment} />;
+  return (
+    <>
+      <Stage
+        rippling
+        icon={methodLooks[payment.method].icon}
+        title={PROMPTS[payment.method]}
+        message={`Waiting for the guest at ${reader?.name ?? 'the reader'}`}
+      />
+      {reader?.connected === false && (
+        <Notice
+          tone="warn"
+          message="The reader is not answering, so the result is not known yet. Do not charge again."
+        />
+      )}
+      {reader?.standIn && <DemoCardControl readerId={reader.id} />}
+    </>
+  );
+}
+
+/** Between the parts of a split, or after a card approved less than was asked. */
+export function PartPaid({
+  payment,
+  balance,
+}: {
+  payment: Payment;
+  balance: number;
+}): ReactElement {
+  const money = useMoney();
+  return (
+    <Stage
+      icon="checkmark"
+      tone="good"
+      title={`${money(payment.amount)} paid · ${paymentName(payment)}`}
+      message={balance > 0 ? `${money(balance)} is still to pay` : undefined}
+    >
+      {payment.change ? <BigFigure label="Change due" value={money(payment.change)} /> : null}
+    </Stage>
+  );
+}
+
+export function NeedsConnection(): ReactElement | null {
+  return useOnline() ? null : <Notice tone="bad" icon="cloud-offline" message={NEEDS_CONNECTION} />;
+}

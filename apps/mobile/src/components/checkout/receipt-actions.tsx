@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Invoice } from '@salon/core/contract/invoices';
+import type { Receipt, ReceiptSend } from '@salon/core/contract/receipts';
+import { conflict } from '@salon/core/refusal';
+import type { Tone } from '@/constants/theme';
+import { IconCircle, type IconName } from '@/components/ui/icon';
+import { LoadState } from '@/components/ui/load-state';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { Touch } from '@/components/ui/touch';
+import { useRead } from '@/hooks/use-read';
+import { useTask } from '@/hooks/use-task';
+import { useWrite } from '@/hooks/use-write';
+import { newId } from '@/lib/ids';
+import { printHtml } from '@/lib/print';
+import { composeText } from '@/lib/text-composer';
+
+const SEND_LOOKS: Record<ReceiptSend['status'], { tone: Tone; words: string }> = {
+  waiting: { tone: 'info', words: 'Sending to' },
+  sent: { tone: 'good', words: 'Sent to' },
+  failed: { tone: 'bad', words: 'Could not send to' },
+};
+
+interface ActionProps {
+  icon: IconName;
+  label: string;
+  detail: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function Action({ icon, label, detail, disabled, onPress }: ActionProps): ReactElement {
+  return (
+    <Touch
+      label={`${label}, ${detail}`}
+      disabled={disabled}
+      onPress={onPress}
+      className="flex-1 items-center rounded-card bg-card px-2 py-3"
+    >
+      <IconCircle name={icon} tone={disabled ? 'neutral' : 'accent'} />
+      <Text variant="strong" color={disabled ? 'ink-soft' : 'ink'} className="mt-1">
+        {label}
+      </Text>
+      <Text variant="caption" numberOfLines={1} className="max-w-full">
+        {detail}
+      </Text>
+    </Touch>
+  );
+}
+
+function Actions({ invoiceId, receipt }: { invoiceId: string; receipt: Receipt }): ReactElement {
+  const { write } = useWrite();
+  const { failure, run } = useTask();
+  const { email, phone, canEmail, canText } = receipt;
+  const oldestFirst = [...receipt.sends].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  const latest = new Map(oldestFirst.map((send) => [send.channel, send]));
+
+  async function send(channel: ReceiptSend['channel']): Promise<void> {
+    if (latest.get(channel)?.status === 'waiting') {
+      throw conflict('already_sending', 'This receipt is already on its way');
+    }
+    await write('sendReceipt', { params: { id: invoiceId }, body: { id: newId(), channel } });
+  }
+
+  async function text(): Promise<void> {
+    if (canText || !phone) return send('text');
+    if ((await composeText(phone, receipt.text)) === 'sent') showToast(`Sent to ${phone}`);
+  }
+
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <Action
+          icon="mail-outline"
+          label="E-mail"
+          detail={canEmail ? (email ?? 'None on file') : 'Not set up'}
+          disabled={!canEmail || !email}
+          onPress={() => void run(() => send('email'))}
+        />
+        <Action
+          icon="chatbubble-outline"
+          label="Text"
+          detail={phone ?? 'None on file'}
+          disabled={!phone}
+          onPress={() => void run(text)}
+        />
+        <Action
+          icon="print-outline"
+          label="Print"
+          detail="Paper or PDF"
+          onPress={() => void run(() => printHtml(receipt.html))}
+        />
+      </View>
+      <Notice tone="bad" message={failure} />
+      {[...latest.values()].map(({ channel, status, recipient, failureReason }) => (
+        <Notice
+          key={channel}
+          tone={SEND_LOOKS[status].tone}
+          message={[`${SEND_LOOKS[status].words} ${recipient}`, status !== 'sent' && failureReason]
+            .filter(Boolean)
+            .join('. ')}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Print, e-mail and text, with the true state of the latest send of each kind. */
+export function ReceiptActions({ invoice }: { invoice: Invoice }): ReactElement {
+  return (
+    <LoadState read={useRead('getReceipt', { params: { id: invoice.id } })}>
+      {(receipt) => <Actions invoiceId={invoice.id} receipt={receipt} />}
+    </LoadState>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { serviceProviders } from '@salon/core/checkout/lines';
+import type { Invoice } from '@salon/core/contract/invoices';
+import { BigFigure } from '@/components/checkout/big-figure';
+import { InvoiceFrame } from '@/components/checkout/invoice-frame';
+import { TipChoices } from '@/components/checkout/tip-card';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useWorkplace } from '@/context/workplace';
+import { useInvoiceEdits } from '@/hooks/use-invoice';
+import { useMoney } from '@/hooks/use-money';
+import { useTeam } from '@/hooks/use-team';
+import { useScreenAwake } from '@/lib/keep-awake';
+import { useAppNavigation, type ScreenProps } from '@/navigation/params';
+
+function GuestTip({ invoice }: { invoice: Invoice }): ReactElement {
+  const navigation = useAppNavigation();
+  const { business } = useWorkplace();
+  const { setTip } = useInvoiceEdits(invoice);
+  const { nameOf } = useTeam();
+  const money = useMoney();
+  useScreenAwake();
+  const names = serviceProviders(invoice.items).map((id) => nameOf(id).split(' ')[0]);
+
+  function choose(tip: number): void {
+    setTip(tip);
+    navigation.replace('Payment', { invoiceId: invoice.id });
+  }
+
+  return (
+    <Screen
+      guestFacing
+      title={business.name}
+      header={
+        <BigFigure
+          onDark
+          label="Your total before tip"
+          value={money(invoice.total - invoice.tip)}
+        />
+      }
+      footer={
+        <Button compact variant="quiet" label="Back to staff" onPress={() => navigation.pop()} />
+      }
+    >
+      <Text role="heading" aria-level={2} variant="figure" className="mt-6 text-center">
+        Would you like to add a tip?
+      </Text>
+      <Text color="ink-soft" className="mb-4 text-center">
+        All of it goes to {names.join(' and ')}.
+      </Text>
+      <TipChoices large invoice={invoice} onChoose={choose} />
+    </Screen>
+  );
+}
+
+export function TipScreen({ route }: ScreenProps<'Tip'>): ReactElement {
+  return (
+    <InvoiceFrame title="Tip" invoiceId={route.params.invoiceId}>
+      {(invoice) => <GuestTip invoice={invoice} />}
+    </InvoiceFrame>
+  );
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { can } from '@salon/core/access/permissions';
+import { invoiceOwners } from '@salon/core/checkout/invoice-actions';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { formatDate } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
@@ -27,13 +28,13 @@ export function GuestVisits({ guestId }: { guestId: string }): ReactElement {
 }
 
 function PurchaseRow({ invoice }: { invoice: Invoice }): ReactElement {
-  const { id, number, centerId, items, total, createdBy, createdAt, closedAt } = invoice;
+  const { id, number, centerId, items, total, createdAt, closedAt } = invoice;
   const navigation = useAppNavigation();
   const { employee } = useWorkplace();
   const money = useMoney();
   const zone = useCenterZone(centerId);
-  const owners = [createdBy, ...items.map(({ providerId }) => providerId)];
-  const opens = can(employee, 'invoices', owners) && employee.centerIds.includes(centerId);
+  const opens =
+    can(employee, 'invoices', invoiceOwners(invoice)) && employee.centerIds.includes(centerId);
   return (
     <ListRow
       title={items.map(({ name, qty }) => (qty > 1 ? `${qty} × ${name}` : name)).join(', ')}

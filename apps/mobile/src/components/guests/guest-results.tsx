@@ -26,6 +26,7 @@ function GuestRow({
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
+      badge={<WaitingMark entity="guest" id={guest.id} />}
       subtitle={guest.phone}
       onPress={() => onPick(guest)}
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Guest } from '@salon/core/contract/guests';
 import { formatDate } from '@salon/core/time/display';
+import { WaitingMark } from '@/components/offline/waiting-mark';
 import { Badge } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -33,6 +34,7 @@ export function GuestSummary({ guest }: { guest: Guest }): ReactElement {
   const { phone, email, dateOfBirth, notes, tags } = guest;
   return (
     <Card>
+      <WaitingMark entity="guest" id={guest.id} />
       <Detail icon="call-outline" text={phone} missing="No phone" />
       <Detail icon="mail-outline" text={email} missing="No e-mail" />
       <Detail

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardClear } from '@/lib/keyboard';
+import { Layer } from './layer';
 import { Text } from './text';
 
 interface DialogProps {
@@ -14,13 +15,7 @@ interface DialogProps {
 /** Open for as long as it is rendered: `{asking && <Dialog … />}`. */
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <KeyboardClear>
         <ScrollView
           className="bg-scrim"
@@ -36,6 +31,6 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
           </View>
         </ScrollView>
       </KeyboardClear>
-    </Modal>
+    </Layer>
   );
 }

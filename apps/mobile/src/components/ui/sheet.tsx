@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/constants/theme';
 import { useKeyboardHeight } from '@/lib/keyboard';
 import { DiscardDialog } from './confirm-dialog';
 import { IconButton } from './icon-button';
+import { Layer } from './layer';
 import { Text } from './text';
 
 const TALL = ['100%'];
@@ -38,10 +39,7 @@ function Handle(): ReactElement {
   );
 }
 
-/**
- * Open for as long as it is rendered: `{open && <Sheet … />}`. The modal around it keeps focus
- * inside and answers Escape and Android's Back.
- */
+/** Open for as long as it is rendered: `{open && <Sheet … />}`. */
 export function Sheet({
   title,
   onClose,
@@ -70,13 +68,7 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Layer label={title} onClose={close}>
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden
@@ -127,6 +119,6 @@ export function Sheet({
         </BottomSheet>
       </GestureHandlerRootView>
       {asking && <DiscardDialog onDiscard={onClose} onClose={() => setAsking(false)} />}
-    </Modal>
+    </Layer>
   );
 }

@@ -12,7 +12,7 @@ import { Select } from '@/components/ui/select';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { SwitchRow } from '@/components/ui/toggles';
-import { kindLooks } from '@/constants/catalog-kinds';
+import { kindLooks } from '@/components/checkout/catalog-kinds';
 import { useWorkplace } from '@/context/workplace';
 import { useCatalogForm, useWholeCatalog, type CatalogFormValues } from '@/hooks/use-catalog-form';
 import type { Form } from '@/hooks/use-form';

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import { kindLooks } from '@/constants/catalog-kinds';
+import { kindLooks } from '@/components/checkout/catalog-kinds';
 import { useWorkplace } from '@/context/workplace';
 import { useWholeCatalog } from '@/hooks/use-catalog-form';
 import { useMoney } from '@/hooks/use-money';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { can } from '@salon/core/access/permissions';
 import { SignOutDialog } from '@/components/account/sign-out-dialog';
+import { ReaderChoice } from '@/components/checkout/reader-choice';
 import { ManagerSettings } from '@/components/settings/manager-settings';
 import { PasswordSheet } from '@/components/settings/password-sheet';
 import { Card, RowGroup } from '@/components/ui/card';
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onChange={(id) => chooseCenter(id).catch(showFailure)}
         />
       </Card>
+      <ReaderChoice />
       {can(employee, 'manage') && <ManagerSettings />}
       <SectionTitle title={employee.name} />
       <RowGroup>

@@ -13,6 +13,9 @@ import type { z } from 'zod';
 import { Refusal } from '@salon/core/refusal';
 import { useTask } from './use-task';
 
+/** While `saving`, a form may leave by itself, but Back waits for the result. */
+export type Unsaved = boolean | 'saving';
+
 export interface Form<Values extends FieldValues> {
   /** For `useWatch` and `useFieldArray`. */
   control: Control<Values>;
@@ -22,7 +25,7 @@ export interface Form<Values extends FieldValues> {
   /** Why the last save failed, when no single field is to blame. */
   failure: string | null;
   /** For `<Screen unsaved>` and `<Sheet unsaved>`. */
-  unsaved: boolean;
+  unsaved: Unsaved;
 }
 
 interface FormOptions<Values extends FieldValues, Parsed> {
@@ -64,6 +67,6 @@ export function useForm<Values extends FieldValues, Parsed>({
     submit: () => void run(handleSubmit(save)),
     busy,
     failure,
-    unsaved: isDirty && !busy,
+    unsaved: isDirty && (busy ? 'saving' : true),
   };
 }

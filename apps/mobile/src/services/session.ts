@@ -112,7 +112,9 @@ export class Session {
     await this.keep({ accessToken, refreshToken, userId: employee.id });
     this.touchedAt = this.touchSavedAt = this.device.now();
     await this.device.storage.set(TOUCH_KEY, String(this.touchedAt));
-    await this.enter({ profile, centerId: null });
+    // An only center counts as chosen, so that joining a second does not interrupt the work.
+    const [first, second] = profile.centers;
+    await this.enter({ profile, centerId: first && !second ? first.id : null });
     await this.updateUser({});
   };
 

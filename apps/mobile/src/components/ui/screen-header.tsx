@@ -22,7 +22,7 @@ export interface ScreenHeaderProps {
 }
 
 /** The menu on a screen opened from the drawer, and Back on any other. */
-function WayOut(): ReactElement | null {
+function WayOut({ disabled }: { disabled: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const route = useRoute();
   const depth = useNavigationState((state) =>
@@ -35,19 +35,31 @@ function WayOut(): ReactElement | null {
     return wide ? null : <IconButton icon="menu" variant="onDark" label="Menu" onPress={open} />;
   }
   if (depth === 0) return null;
-  return <IconButton icon="arrow-back" variant="onDark" label="Back" onPress={navigation.goBack} />;
+  return (
+    <IconButton
+      icon="arrow-back"
+      variant="onDark"
+      label="Back"
+      disabled={disabled}
+      onPress={navigation.goBack}
+    />
+  );
 }
 
-export function ScreenHeader(
-  props: ScreenHeaderProps & { column: ViewStyle; locked?: boolean },
-): ReactElement {
-  const { title, subtitle, actions, header, column, locked } = props;
+interface FramedProps extends ScreenHeaderProps {
+  column: ViewStyle;
+  locked?: boolean;
+  saving: boolean;
+}
+
+export function ScreenHeader(props: FramedProps): ReactElement {
+  const { title, subtitle, actions, header, column, locked, saving } = props;
   const { top } = useSafeAreaInsets();
   return (
     <View className="rounded-b-header bg-ink pb-4" style={{ paddingTop: top + 12 }}>
       <View className="gap-3 px-5" style={column}>
         <View className="min-h-target flex-row items-center gap-3">
-          {!locked && <WayOut />}
+          {!locked && <WayOut disabled={saving} />}
           <View className="flex-1">
             <Text role="heading" aria-level={1} variant="title" color="card" numberOfLines={2}>
               {title}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { sizes } from '@/constants/theme';
+import type { Unsaved } from '@/hooks/use-form';
 import { KeyboardScroll, KeyboardSticky } from '@/lib/keyboard';
 import { GuestLock } from '@/navigation/guest-lock';
 import { LeaveGuard } from '@/navigation/leave-guard';
@@ -25,7 +26,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** An `AddButton`. */
   floating?: ReactNode;
   /** Asks before leaving. */
-  unsaved?: boolean;
+  unsaved?: Unsaved;
   /** Turns off Back and the drawer. The screen leaves by `pop`, `popTo` or `replace`. */
   guestFacing?: boolean;
   children?: ReactNode;
@@ -53,7 +54,12 @@ export function Screen(props: ScreenProps): ReactElement {
       className="flex-1 bg-page"
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <ScreenHeader {...header} column={column} locked={guestFacing} />
+      <ScreenHeader
+        {...header}
+        column={column}
+        locked={guestFacing}
+        saving={unsaved === 'saving'}
+      />
       {!guestFacing && (
         <View style={column}>
           <OfflineBanner />
@@ -91,7 +97,7 @@ export function Screen(props: ScreenProps): ReactElement {
         </KeyboardSticky>
       ) : null}
       {guestFacing && <GuestLock />}
-      {unsaved && <LeaveGuard />}
+      {unsaved === true && <LeaveGuard />}
     </View>
   );
 }

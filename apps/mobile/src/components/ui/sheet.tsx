@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/constants/theme';
+import type { Unsaved } from '@/hooks/use-form';
 import { useKeyboardHeight } from '@/lib/keyboard';
 import { DiscardDialog } from './confirm-dialog';
 import { IconButton } from './icon-button';
@@ -24,7 +25,7 @@ interface SheetProps {
   /** Goes under the title, such as a `SearchField`. */
   header?: ReactNode;
   /** Asks before closing. */
-  unsaved?: boolean;
+  unsaved?: Unsaved;
   children: ReactNode;
 }
 

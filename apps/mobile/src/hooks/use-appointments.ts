@@ -13,10 +13,11 @@ export function useDayAppointments(date: LocalDate): Read<Page<Appointment>> {
   return useRead('listDayAppointments', { params: { id: center.id }, query: { date } });
 }
 
-/** The appointments linked to one, itself included, by start. Undefined until they are known. */
-export function useVisit(appointment: Appointment | undefined): Appointment[] | undefined {
+/** The appointments linked to one, itself included, by start. */
+export function useVisit(appointment: Appointment | undefined): Read<Appointment[]> {
   const visit = useRead('getVisit', appointment ? { params: { id: appointment.visitId } } : null);
-  return appointment && visit.data && withRows(visit.data.appointments, [appointment]);
+  const data = appointment && visit.data && withRows(visit.data.appointments, [appointment]);
+  return { ...visit, data };
 }
 
 /** A guest's latest appointments, past and future: enough to tell their habits. */

@@ -1,6 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import {
   useImperativeHandle,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -50,7 +51,6 @@ export interface PinnedScrollProps {
   /** Under the children. Taps on it go to `onTap`. */
   backdrop: ReactNode;
   children: ReactNode;
-  initialOffset: Point;
   /** These two give a point of the content. Only a mouse hovers. */
   onTap(point: Point): void;
   onHover(point: Point | null): void;
@@ -60,7 +60,7 @@ export interface PinnedScrollProps {
 /** Content that scrolls both ways under a pinned top row and left column. */
 export function PinnedScroll(props: PinnedScrollProps): ReactElement {
   const { ref, label, content, corner, top, left, backdrop, children, onTap, drag } = props;
-  const [start] = useState(props.initialOffset);
+  const early = useRef<Point | null>({ x: 0, y: 0 });
   const [dragging, setDragging] = useState(false);
   const across = useAnimatedRef<Animated.ScrollView>();
   const down = useAnimatedRef<Animated.ScrollView>();
@@ -68,13 +68,21 @@ export function PinnedScroll(props: PinnedScrollProps): ReactElement {
   const y = useScrollOffset(down);
   const followsAcross = useAnimatedStyle(() => ({ transform: [{ translateX: -x.get() }] }));
 
+  function scrollTo(offset: Point): void {
+    if (early.current) early.current = offset;
+    across.current?.scrollTo({ x: offset.x, animated: false });
+    down.current?.scrollTo({ y: offset.y, animated: false });
+  }
   useImperativeHandle(ref, () => ({
-    offset: () => ({ x: x.get(), y: y.get() }),
-    scrollTo(offset) {
-      across.current?.scrollTo({ x: offset.x, animated: false });
-      down.current?.scrollTo({ y: offset.y, animated: false });
-    },
+    offset: () => early.current ?? { x: x.get(), y: y.get() },
+    scrollTo,
   }));
+
+  // A scroll that is asked for before the content has a size goes nowhere.
+  function catchUp(): void {
+    if (early.current) scrollTo(early.current);
+    early.current = null;
+  }
 
   const inView = (touch: Point): Point => ({ x: touch.x - corner.width, y: touch.y });
   const hold = Gesture.Pan()
@@ -95,24 +103,14 @@ export function PinnedScroll(props: PinnedScrollProps): ReactElement {
 
   return (
     <View aria-label={label} className="flex-1">
-      <View
-        className="overflow-hidden"
-        style={{ marginLeft: corner.width, height: corner.height }}
-      >
+      <View className="overflow-hidden" style={{ marginLeft: corner.width, height: corner.height }}>
         <Animated.View style={[{ width: content.width, height: corner.height }, followsAcross]}>
           {top}
         </Animated.View>
       </View>
       <GestureDetector gesture={hold}>
         <View collapsable={false} className="flex-1">
-          <Animated.ScrollView
-            ref={down}
-            scrollEnabled={!dragging}
-            // A starting offset sends no scroll event, so the first scroll is asked for instead.
-            onContentSizeChange={() =>
-              y.get() === 0 && down.current?.scrollTo({ y: start.y, animated: false })
-            }
-          >
+          <Animated.ScrollView ref={down} scrollEnabled={!dragging} onContentSizeChange={catchUp}>
             <View className="flex-row" style={{ height: content.height }}>
               <View style={{ width: corner.width }}>{left}</View>
               <Animated.ScrollView
@@ -120,9 +118,6 @@ export function PinnedScroll(props: PinnedScrollProps): ReactElement {
                 horizontal
                 bounces={false}
                 scrollEnabled={!dragging}
-                onContentSizeChange={() =>
-                  x.get() === 0 && across.current?.scrollTo({ x: start.x, animated: false })
-                }
               >
                 <View style={content}>
                   {backdrop}

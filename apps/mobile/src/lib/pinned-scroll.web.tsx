@@ -18,14 +18,15 @@ const pointOf = ({ nativeEvent }: MouseEvent): Point => ({
 /** One scroller with sticky edges, which the browser moves without waiting for any script. */
 export function PinnedScroll(props: PinnedScrollProps): ReactElement {
   const { ref, label, content, corner, top, left, backdrop, children, onTap, onHover } = props;
-  const { drag, initialOffset } = props;
+  const { drag } = props;
   const frame = useRef<HTMLDivElement>(null);
   // Reading the element's own offset would force a layout, and gives 0 under another screen.
-  const offset = useRef(initialOffset);
+  const offset = useRef({ x: 0, y: 0 });
+  const laidOut = useRef(false);
 
   function scrollTo(to: Point): void {
     offset.current = to;
-    frame.current?.scrollTo(to.x, to.y);
+    if (laidOut.current) frame.current?.scrollTo(to.x, to.y);
   }
   useImperativeHandle(ref, () => ({ offset: () => offset.current, scrollTo }));
 
@@ -39,7 +40,10 @@ export function PinnedScroll(props: PinnedScrollProps): ReactElement {
   useLayoutEffect(() => {
     const element = frame.current;
     if (!element) return;
-    const observer = new ResizeObserver(() => element.scrollTo(offset.current.x, offset.current.y));
+    const observer = new ResizeObserver(() => {
+      laidOut.current = true;
+      element.scrollTo(offset.current.x, offset.current.y);
+    });
     observer.observe(element);
     return () => observer.disconnect();
   }, []);

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Instant, LocalDate } from './calendar';
-import { wallTimeOf } from './zone';
+import { wallTimeOf, type Span } from './zone';
 
 const DATE_PATTERNS = {
   weekday: 'EEE',
@@ -20,6 +20,23 @@ export function formatDate(date: LocalDate, style: DateStyle = 'medium'): string
 export function formatClock(minute: number): string {
   const hour = Math.floor(minute / 60) % 24;
   return `${hour % 12 || 12}:${String(minute % 60).padStart(2, '0')} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** 780 → "1 PM". */
+export function formatHour(minute: number): string {
+  return formatClock(minute).replace(':00', '');
+}
+
+/** "9:00–10:30 AM", or "11:30 AM–1:00 PM". */
+export function formatClockSpan(fromMinute: number, toMinute: number): string {
+  const [from, to] = [formatClock(fromMinute), formatClock(toMinute)];
+  const sameHalf =
+    fromMinute < toMinute && Math.floor(fromMinute / 720) === Math.floor(toMinute / 720);
+  return `${sameHalf ? from.slice(0, -3) : from}–${to}`;
+}
+
+export function formatTimeSpan({ start, end }: Span, zone: string): string {
+  return formatClockSpan(wallTimeOf(start, zone).minute, wallTimeOf(end, zone).minute);
 }
 
 export function formatTime(instant: Instant, zone: string): string {

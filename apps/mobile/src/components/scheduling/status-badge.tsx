@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import type { AppointmentStatus } from '@salon/core/contract/appointments';
+import { statusRules } from '@salon/core/scheduling/status';
 import { Badge, type BadgeProps } from '@/components/ui/badge';
 
-export const statusLooks: Record<AppointmentStatus, Required<BadgeProps>> = {
-  booked: { label: 'Booked', tone: 'info', icon: 'calendar' },
-  checked_in: { label: 'Checked in', tone: 'warn', icon: 'enter' },
-  in_service: { label: 'In service', tone: 'accent', icon: 'cut' },
-  completed: { label: 'Completed', tone: 'good', icon: 'checkmark-circle' },
-  cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'close-circle' },
-  no_show: { label: 'No-show', tone: 'bad', icon: 'alert-circle' },
+export const statusLooks: Record<AppointmentStatus, Required<Omit<BadgeProps, 'label'>>> = {
+  booked: { tone: 'info', icon: 'calendar' },
+  checked_in: { tone: 'warn', icon: 'enter' },
+  in_service: { tone: 'accent', icon: 'cut' },
+  completed: { tone: 'good', icon: 'checkmark-circle' },
+  cancelled: { tone: 'neutral', icon: 'close-circle' },
+  no_show: { tone: 'bad', icon: 'alert-circle' },
 };
 
 export function StatusBadge({ status }: { status: AppointmentStatus }): ReactElement {
-  return <Badge {...statusLooks[status]} />;
+  return <Badge label={statusRules[status].label} {...statusLooks[status]} />;
 }

@@ -18,6 +18,8 @@ interface ListProps<Item> {
   onEndReached?: () => void;
   /** The list goes back to its top when this changes: the search text, for one. */
   topKey?: string;
+  /** The item to open at, instead of the first. */
+  startIndex?: number;
 }
 
 function Gap(): ReactElement {
@@ -26,13 +28,17 @@ function Gap(): ReactElement {
 
 /** A long list. It fills a `<Screen scroll={false}>` or a `<Sheet tall>`. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
-  const { items, keyOf, renderItem, header, footer, empty, onEndReached, topKey } = props;
+  const { items, keyOf, renderItem, header, footer, empty, onEndReached, topKey, startIndex } =
+    props;
   const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [topKey]);
+  useEffect(() => {
+    if (topKey !== undefined) list.current?.scrollToOffset({ offset: 0 });
+  }, [topKey]);
   return (
     <FlashList
       ref={list}
       data={items}
+      initialScrollIndex={startIndex}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
       ItemSeparatorComponent={Gap}

@@ -1,0 +1,127 @@
+import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { upcomingVisits } from '@salon/core/scheduling/habits';
+import { layOutVisit, type Placement } from '@salon/core/scheduling/layout';
+import type { Instant } from '@salon/core/time/calendar';
+import { formatDateTime } from '@salon/core/time/display';
+import { GuestPicker, GuestSheet } from '@/components/guests/guest-picker';
+import { FormField } from '@/components/ui/form-field';
+import { Notice } from '@/components/ui/notice';
+import { SaveBar } from '@/components/ui/save-bar';
+import { Screen } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { useWorkplace } from '@/context/workplace';
+import { useBookingForm, type BookingStart } from '@/hooks/use-booking-form';
+import { useNow } from '@/hooks/use-now';
+import { BookingSummary } from './booking-summary';
+import { DayChoice, onDate } from './day-choice';
+import { RebookWeeks } from './rebook-weeks';
+import { ServiceFields } from './service-fields';
+import { FirstAvailable } from './suggested-times';
+import { TimeChoice } from './time-choice';
+import { TwoPanes } from './two-panes';
+
+export function BookingForm(props: BookingStart): ReactElement {
+  const { params, offer, rebooking } = props;
+  const { center } = useWorkplace();
+  const now = useNow();
+  const booking = useBookingForm(props);
+  const { form, services, steps, date, start, diary, plan } = booking;
+  const { errors } = useFormState({ control: form.control });
+  // After a tap on a slot, who it is for is the only open question.
+  const [askingWho, setAskingWho] = useState(start !== null && booking.guestId === null);
+  const providerId = services[0]?.providerId ?? '';
+  const [nextVisit] = upcomingVisits(booking.history, now, rebooking?.from.visitId);
+  const firstError = errors.guestId ?? errors.services ?? errors.start;
+
+  /** Before a service is chosen, a start is judged by its first slot alone. */
+  const partsAt = (at: Instant): Placement[] =>
+    layOutVisit(
+      steps.length > 0 ? steps : [{ serviceId: '', providerId, minutes: center.slotMinutes }],
+      at,
+      center,
+    );
+
+  const who = (
+    <>
+      {nextVisit && !form.busy && (
+        <Notice
+          tone="warn"
+          icon="calendar"
+          title="Already booked"
+          message={`${nextVisit.serviceName} with ${nextVisit.providerName} on ${formatDateTime(nextVisit.start, center.timezone, 'short')}`}
+        />
+      )}
+      {plan?.substitutions.map(({ message }) => (
+        <Notice key={message} tone="warn" message={message} />
+      ))}
+      <FormField form={form} name="guestId" as={GuestPicker} />
+      {rebooking && <RebookWeeks booking={booking} {...rebooking} />}
+      <ServiceFields
+        offer={offer}
+        usual={booking.usual}
+        value={services}
+        error={errors.services?.message}
+        onChange={booking.setServices}
+      />
+    </>
+  );
+
+  const when = (
+    <>
+      <DayChoice
+        value={date}
+        onChange={(day) =>
+          start ? booking.setStart(onDate(start, day, center)) : booking.setDay(day)
+        }
+      />
+      {!rebooking && !params.start && <FirstAvailable booking={booking} offer={offer} />}
+      <TimeChoice
+        date={date}
+        diary={diary}
+        providerId={providerId}
+        partsAt={partsAt}
+        value={start}
+        error={errors.start?.message}
+        onChange={booking.setStart}
+      />
+      {!rebooking && params.start && <FirstAvailable booking={booking} offer={offer} />}
+      <FormField form={form} name="notes" as={TextField} label="Notes" multiline />
+    </>
+  );
+
+  return (
+    <Screen
+      title="New appointment"
+      subtitle={rebooking && `Rebooking ${rebooking.from.guestName}`}
+      unsaved={form.unsaved}
+      footer={
+        <>
+          {start && (
+            <BookingSummary
+              parts={partsAt(start)}
+              startOnly={steps.length === 0}
+              diary={diary}
+              providers={offer.employees}
+              quiet={form.busy || form.failure !== null}
+            />
+          )}
+          <SaveBar
+            form={{
+              ...form,
+              failure: form.failure ?? (firstError ? 'Some details are still missing' : null),
+            }}
+          />
+        </>
+      }
+    >
+      <TwoPanes first={who} second={when} />
+      {askingWho && (
+        <GuestSheet
+          onPick={({ id }) => form.setValue('guestId', id, { shouldValidate: true })}
+          onClose={() => setAskingWho(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,162 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Appointment } from '@salon/core/contract/appointments';
+import { limits } from '@salon/core/limits';
+import { formatDuration } from '@salon/core/time/display';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Chip, type Option } from '@/components/ui/chips';
+import { Select } from '@/components/ui/select';
+import { Text } from '@/components/ui/text';
+import { SwitchRow } from '@/components/ui/toggles';
+import { useMoney } from '@/hooks/use-money';
+import { nameIn, type CenterOffer } from '@/hooks/use-offer';
+import type { ServiceChoice } from './service-choices';
+
+/** A menu this short is also offered as chips, one tap each. */
+const SHORT_MENU = 6;
+/** Each service may bring a follow-on. */
+const MOST_SERVICES = limits.visitAppointments / 2;
+
+/** The services of a center, with the guest's usual one first. */
+export function useServiceOptions(offer: CenterOffer, usualId?: string): Option<string>[] {
+  const money = useMoney();
+  return [...offer.services]
+    .sort((a, b) => Number(b.id === usualId) - Number(a.id === usualId))
+    .map(({ id, name, durationMinutes, price }) => ({
+      value: id,
+      label: name,
+      detail: [id === usualId && 'Their usual', formatDuration(durationMinutes ?? 0), money(price)]
+        .filter(Boolean)
+        .join(' · '),
+    }));
+}
+
+interface ServiceFieldsProps {
+  offer: CenterOffer;
+  usual: Appointment | undefined;
+  value: ServiceChoice[];
+  onChange: (choices: ServiceChoice[]) => void;
+  error?: string;
+}
+
+interface ServiceCardProps extends Pick<ServiceFieldsProps, 'offer' | 'usual' | 'error'> {
+  index: number;
+  choice: ServiceChoice;
+  onChange: (choice: ServiceChoice) => void;
+  onRemove?: () => void;
+}
+
+function ServiceCard(props: ServiceCardProps): ReactElement {
+  const { offer, usual, error, index, choice, onChange, onRemove } = props;
+  const services = useServiceOptions(offer, usual?.serviceId);
+  const providers = offer.providers.map(({ id, name }) => ({
+    value: id,
+    label: name,
+    detail: id === usual?.providerId ? 'Their usual' : undefined,
+  }));
+  const service = offer.services.find(({ id }) => id === choice.serviceId);
+  const followOn = offer.services.find(({ id }) => id === service?.followOnServiceId);
+  const seesAnother = index === 0 && usual && usual.providerId !== choice.providerId;
+  const number = index === 0 ? '' : ` ${index + 1}`;
+  const pick = (serviceId: string): void => onChange({ ...choice, serviceId });
+
+  return (
+    <Card>
+      <Select
+        label={`Service${number}`}
+        options={services}
+        value={choice.serviceId}
+        onChange={pick}
+        hint={services.find(({ value }) => value === choice.serviceId)?.detail}
+        error={service ? undefined : error}
+      />
+      {!service && services.length <= SHORT_MENU && (
+        <View className="flex-row flex-wrap gap-2">
+          {services.map(({ value, label }) => (
+            <Chip key={value} label={label} onPress={() => pick(value)} />
+          ))}
+        </View>
+      )}
+      <Select
+        label={`Provider${number}`}
+        options={providers}
+        value={choice.providerId}
+        onChange={(providerId) => onChange({ ...choice, providerId })}
+        hint={seesAnother ? `Usually sees ${usual.providerName}` : undefined}
+        error={service && !choice.providerId ? error : undefined}
+      />
+      {service && followOn && (
+        <Select
+          label={`${followOn.name} with`}
+          options={providers}
+          value={choice.followOnProviderId ?? choice.providerId}
+          onChange={(followOnProviderId) => onChange({ ...choice, followOnProviderId })}
+          hint={
+            service.gapMinutes > 0
+              ? `Follows after ${formatDuration(service.gapMinutes)} of processing, when ${nameIn(offer.providers, choice.providerId ?? '')} is free for another guest.`
+              : `Follows ${service.name}.`
+          }
+        />
+      )}
+      {index > 0 && (
+        <SwitchRow
+          label="At the same time"
+          hint="Beside the first service, not after the last"
+          value={choice.alongsideAtMinute !== undefined}
+          onChange={(on) => onChange({ ...choice, alongsideAtMinute: on ? 0 : undefined })}
+        />
+      )}
+      {onRemove && (
+        <Button
+          compact
+          variant="quiet"
+          icon="trash-outline"
+          label="Remove"
+          spokenLabel={`Remove ${service?.name ?? `service${number}`}`}
+          onPress={onRemove}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The services of a visit, each with its provider. */
+export function ServiceFields({ value, onChange, ...shared }: ServiceFieldsProps): ReactElement {
+  const money = useMoney();
+  const priceOf = (id: string | null | undefined): number =>
+    shared.offer.services.find((service) => service.id === id)?.price ?? 0;
+  const total = shared.offer.services
+    .flatMap((service) =>
+      value.filter(({ serviceId }) => serviceId === service.id).map(() => service),
+    )
+    .reduce((sum, { price, followOnServiceId }) => sum + price + priceOf(followOnServiceId), 0);
+
+  return (
+    <>
+      {value.map((choice, index) => (
+        <ServiceCard
+          key={index}
+          {...shared}
+          index={index}
+          choice={choice}
+          onChange={(next) => onChange(value.map((each, at) => (at === index ? next : each)))}
+          onRemove={
+            value.length > 1 ? () => onChange(value.filter((_, at) => at !== index)) : undefined
+          }
+        />
+      ))}
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Button
+          compact
+          variant="tinted"
+          icon="add"
+          label="Add another service"
+          disabled={value.length >= MOST_SERVICES}
+          onPress={() => onChange([...value, { serviceId: null, providerId: null }])}
+        />
+        {total > priceOf(value[0]?.serviceId) && <Text variant="label">{money(total)} in all</Text>}
+      </View>
+    </>
+  );
+}

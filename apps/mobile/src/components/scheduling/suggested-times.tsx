@@ -1,0 +1,117 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { FreeStart } from '@salon/core/contract/availability';
+import type { Page } from '@salon/core/contract/shapes';
+import { formatDate, formatTime } from '@salon/core/time/display';
+import { localDateOf } from '@salon/core/time/zone';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chips';
+import { Text } from '@/components/ui/text';
+import { useWorkplace } from '@/context/workplace';
+import type { Booking } from '@/hooks/use-booking-form';
+import { useToday } from '@/hooks/use-now';
+import { nameIn, type CenterOffer } from '@/hooks/use-offer';
+import { useRead, type Read } from '@/hooks/use-read';
+
+const SHOWN = 4;
+
+const WHY_NONE: Record<Read<unknown>['status'], string> = {
+  ready: 'No free time was found.',
+  loading: 'Looking for free times…',
+  offline: 'Suggestions need a connection.',
+  failed: 'Suggestions could not be loaded.',
+};
+
+interface SuggestedTimesProps {
+  title: string;
+  action?: ReactNode;
+  read: Read<Page<FreeStart>>;
+  booking: Booking;
+  /** Given, each time names its provider. */
+  providers?: CenterOffer['providers'];
+  onPick: (free: FreeStart) => void;
+}
+
+export function SuggestedTimes(props: SuggestedTimesProps): ReactElement {
+  const { title, action, read, booking, providers, onPick } = props;
+  const { timezone } = useWorkplace().center;
+  const today = useToday();
+  const times = read.data?.items.slice(0, SHOWN) ?? [];
+  return (
+    <View role="group" aria-label={title} className="gap-1.5">
+      <View className="flex-row items-center gap-2">
+        <Text variant="label" className="flex-1">
+          {title}
+        </Text>
+        {action}
+      </View>
+      {times.length === 0 && <Text variant="secondary">{WHY_NONE[read.status]}</Text>}
+      <View className="flex-row flex-wrap gap-2">
+        {times.map((free) => {
+          const date = localDateOf(free.start, timezone);
+          const [day, time] = [
+            date === today ? 'Today' : formatDate(date, 'short'),
+            formatTime(free.start, timezone),
+          ];
+          return (
+            <Chip
+              key={free.start + free.providerId}
+              className={providers ? 'grow basis-[45%]' : 'grow'}
+              label={providers ? `${day}, ${time}` : time}
+              detail={providers ? nameIn(providers, free.providerId) : day}
+              selected={
+                free.start === booking.start && free.providerId === booking.services[0]?.providerId
+              }
+              onPress={() => onPick(free)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+/** The first free starts from the day in view onward, with anyone or with the chosen provider. */
+export function FirstAvailable({
+  booking,
+  offer,
+}: {
+  booking: Booking;
+  offer: CenterOffer;
+}): ReactElement | null {
+  const [withAnyone, setWithAnyone] = useState(true);
+  const [step, ...further] = booking.steps;
+  const query = step &&
+    further.length === 0 && {
+      serviceId: step.serviceId,
+      providerId: withAnyone ? undefined : step.providerId,
+      date: booking.date,
+    };
+  const input = query ? { params: { id: offer.center.id }, query } : null;
+  const read = useRead('listFreeTimes', input, { keepPrevious: true });
+  if (!query) return null;
+
+  return (
+    <SuggestedTimes
+      title="First available"
+      read={read}
+      booking={booking}
+      providers={offer.providers}
+      action={
+        offer.providers.length > 1 && (
+          <Button
+            compact
+            variant="quiet"
+            className="-mr-4 shrink"
+            label={withAnyone ? `Only ${nameIn(offer.providers, step.providerId)}` : 'Any provider'}
+            onPress={() => setWithAnyone(!withAnyone)}
+          />
+        )
+      }
+      onPick={({ start, providerId }) => {
+        booking.setServices([{ serviceId: step.serviceId, providerId }]);
+        booking.setStart(start);
+      }}
+    />
+  );
+}

@@ -9,6 +9,7 @@ import {
   type LocalFile,
   type PendingChange,
 } from '@/offline/pending-change';
+import { useOnline } from './use-online';
 
 /** The one write path for edits that may happen offline. */
 export function useOutbox(): Pick<Account, 'save'> {
@@ -22,6 +23,15 @@ export function localFile(bytes: Uint8Array, type: string): LocalFile {
 
 export function usePendingChanges(): readonly PendingChange[] {
   return useStore(useAccount().outbox.state, (state) => state.changes);
+}
+
+/** Whether changes have to wait, as opposed to going at their first attempt. */
+export function useHeldUp(): boolean {
+  const online = useOnline();
+  const failed = useStore(useAccount().outbox.state, ({ changes }) =>
+    changes.some(({ attempts }) => attempts > 0),
+  );
+  return failed || !online;
 }
 
 export type RowState = 'waiting' | 'review' | null;

@@ -35,7 +35,6 @@ function GuestRow({
           ? `Last visit ${formatDate(localDateOf(guest.lastVisitAt, timezone))}`
           : 'No visits yet'}
       </Text>
-      <WaitingMark entity="guest" id={guest.id} />
     </ListRow>
   );
 }

@@ -16,6 +16,12 @@ export function useOutbox(): Pick<Account, 'save'> {
   return { save: useAccount().save };
 }
 
+/** Tries the waiting changes at once, without waiting for the next retry. */
+export function useSendNow(): () => void {
+  const { sender } = useAccount();
+  return () => void sender.flush();
+}
+
 /** A file for a change's `input.files`. Put its `path` in the effect's `…Path` field. */
 export function localFile(bytes: Uint8Array, type: string): LocalFile {
   return { bytes, type, path: LOCAL_PATH + newId() };

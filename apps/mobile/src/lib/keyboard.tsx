@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
   useKeyboardState,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 /** Room under the focused field for its error and for a pinned footer. */
@@ -16,12 +17,16 @@ export function KeyboardRoot({ children }: { children: ReactNode }): ReactElemen
 }
 
 /** Scrolls the focused field into view. */
-export function KeyboardScroll(props: ScrollViewProps): ReactElement {
+export function KeyboardScroll({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       {...props}
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
     />
   );
 }

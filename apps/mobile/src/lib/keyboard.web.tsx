@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 // The browser makes room for its own keyboard.
@@ -8,7 +8,7 @@ export function KeyboardRoot({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Takes focus, so that a page without controls still scrolls by keyboard. */
-export function KeyboardScroll(props: ScrollViewProps): ReactElement {
+export function KeyboardScroll(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return <ScrollView tabIndex={0} {...props} />;
 }
 

@@ -10,7 +10,7 @@ const loaders: (() => Promise<unknown>)[] = [];
  */
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
+): (props: Props) => ReactElement {
   type Outcome = { Loaded?: ComponentType<Props>; error?: unknown };
   const cache: Outcome = {};
   const fetchScreen = async (): Promise<Outcome> => Object.assign(cache, { Loaded: await load() });

@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { can, type Person } from '@salon/core/access/permissions';
+import { AnnotatedCopies } from '@/components/treatments/annotated-copies';
 import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { colors, sizes } from '@/constants/theme';
 import { useWorkplace } from '@/context/workplace';
@@ -63,6 +64,7 @@ export function StaffNavigator(): ReactElement {
 
   return (
     <NavigationRoot paths={{ Staff: { initialRouteName: 'Home', screens: paths } as never }}>
+      <AnnotatedCopies />
       <Drawer.Navigator
         drawerContent={(props) => !guestHolding && <DrawerMenu {...props} permanent={permanent} />}
         screenOptions={{

@@ -22,6 +22,8 @@ const VERDICT_MS = 4_000;
 export interface SaveOptions {
   /** When online, wait briefly: a refusal then withdraws the change and is thrown to the screen. */
   awaitVerdict?: boolean;
+  /** For autosave: stores now, and sends once no further save has come for this long. */
+  sendAfterMs?: number;
 }
 
 /** The signed-in user's data on this device: what they have read, and what they have changed. */
@@ -72,11 +74,12 @@ export class Account {
   /** The one path for edits that may happen offline. Resolves once the change is on the disk. */
   readonly save = async <Name extends WriteName>(
     change: NewChange<Name>,
-    { awaitVerdict = false }: SaveOptions = {},
+    { awaitVerdict = false, sendAfterMs }: SaveOptions = {},
   ): Promise<void> => {
     assertValid(routes[change.route], change.input as AnyInput);
     const { id, name } = this.profile.employee;
     const pending = await this.outbox.add(change as unknown as NewChange, { id, name });
+    if (sendAfterMs) return this.sender.flushAfter(sendAfterMs);
     if (!awaitVerdict) return void this.sender.flush();
     const refusal = await this.sender.verdictOn(pending, VERDICT_MS);
     if (refusal) throw refusal;

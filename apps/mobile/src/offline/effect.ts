@@ -32,6 +32,8 @@ export interface Effect {
   fields?: object;
   /** Added to, or replaced by id in, the lists inside the record. */
   within?: Record<string, Row[]>;
+  /** The items of `within` hold only some fields, which are laid over those that are there. */
+  partial?: true;
 }
 
 export function created<Kind extends RowKind>(entity: Kind, row: Rows[Kind]): Effect {
@@ -56,14 +58,29 @@ export function putWithin<Kind extends RowKind>(
   return { ...effect, row: applyEffect(before, effect) };
 }
 
+/** For some fields of one item, whose others may change while this waits. */
+export function changedWithin<Kind extends RowKind>(
+  entity: Kind,
+  before: Rows[Kind],
+  list: keyof RowLists<Rows[Kind]>,
+  item: Row,
+): Effect {
+  const within = { [list]: [item] };
+  const effect: Effect = { entity, id: before.id, row: before, within, partial: true };
+  return { ...effect, row: applyEffect(before, effect) };
+}
+
 export function isCreation(effect: Effect): boolean {
   return !effect.fields && !effect.within;
 }
 
-export function applyEffect(row: Row, { fields, within = {} }: Effect): Row {
+export function applyEffect(row: Row, { fields, within = {}, partial }: Effect): Row {
   const result: Row & Record<string, unknown> = { ...row, ...fields };
   for (const [field, items] of Object.entries(within)) {
-    result[field] = withRows((result[field] ?? []) as Row[], items);
+    const rows = (result[field] ?? []) as Row[];
+    result[field] = partial
+      ? rows.map((old) => ({ ...old, ...items.find(({ id }) => id === old.id) }))
+      : withRows(rows, items);
   }
   return result;
 }

@@ -52,6 +52,12 @@ export class Sender {
     });
   }
 
+  /** Sends later, in place of any send that was planned. */
+  flushAfter(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (!this.stopped) this.timer = setTimeout(() => void this.flush(), delayMs);
+  }
+
   /** Sends, and waits briefly. A refusal in that time withdraws the change and is returned. */
   verdictOn(change: PendingChange, patienceMs: number): Promise<Refusal | null> {
     return new Promise((resolve) => {
@@ -82,8 +88,7 @@ export class Sender {
       }
     } catch (error) {
       if (!isPassing(error) && !hasStatus(error, 401)) console.error('Sending failed', error);
-      const delayMs = retryDelayMs((change?.attempts ?? 0) + 1);
-      if (!this.stopped) this.timer = setTimeout(() => void this.flush(), delayMs);
+      this.flushAfter(retryDelayMs((change?.attempts ?? 0) + 1));
     } finally {
       this.running = undefined;
     }

@@ -6,6 +6,8 @@ import { pointSchema, strokeSchema } from './signatures';
 export const inkColors = ['red', 'yellow', 'blue'] as const;
 export type InkColor = (typeof inkColors)[number];
 
+export const labelText = line(limits.labelLength).min(1, 'Cannot be empty');
+
 const ink = {
   color: z.enum(inkColors),
   /** The width of the line. An arrow's head and a label's letters are sized from it. */
@@ -21,7 +23,7 @@ export const markSchema = z.discriminatedUnion('kind', [
     ...ink,
     /** The middle of the text. */
     at: pointSchema,
-    text: line(limits.labelLength).min(1, 'Cannot be empty'),
+    text: labelText,
   }),
 ]);
 export type Mark = z.infer<typeof markSchema>;

@@ -1,6 +1,8 @@
 import { can, type Person } from '../access/permissions';
 import type { Appointment } from '../contract/appointments';
 import type { Phase, Photo, TreatmentRecord } from '../contract/treatments';
+import { limits } from '../limits';
+import { Refusal } from '../refusal';
 
 export const phaseLabels: Record<Phase, string> = { before: 'Before', after: 'After' };
 
@@ -40,4 +42,14 @@ export function photosOf({ photos }: TreatmentRecord, phase?: Phase): Photo[] {
   return photos
     .filter((photo) => !retaken.has(photo.id) && photo.phase === (phase ?? photo.phase))
     .sort((a, b) => b.phase.localeCompare(a.phase) || a.takenAt.localeCompare(b.takenAt));
+}
+
+export function lacksCopy({ marks, annotatedPath }: Photo): boolean {
+  return marks.length > 0 && annotatedPath === null;
+}
+
+/** Said at the shutter, rather than after a long upload. */
+export function assertPhotoBytes(count: number): void {
+  if (count > limits.photoBytes)
+    throw new Refusal(413, 'too_large', `A photo can be at most ${limits.photoBytes / 2 ** 20} MB`);
 }

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Mark } from '@salon/core/contract/marks';
 import { formatDate, formatDateTime } from '@salon/core/time/display';
+import { describeMarks } from '@salon/core/treatments/marks';
+import { noteText } from '@salon/core/treatments/note';
 import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
 import { useRead } from '@/hooks/use-read';
@@ -15,21 +18,12 @@ const FIELD_LABELS: Record<string, string> = {
   notes: 'Notes',
   tags: 'Tags',
   noteHtml: 'Treatment note',
+  marks: 'Marks on the photo',
   start: 'Time',
   providerId: 'Provider',
   serviceId: 'Service',
   returnInWeeks: 'Back in (weeks)',
 };
-
-const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', nbsp: ' ' };
-
-function noteText(html: string): string {
-  return html
-    .replace(/<\/p>|<br\s*\/?>/g, '\n')
-    .replace(/<[^>]*>/g, '')
-    .replace(/&(\w+);/g, (entity, name: string) => ENTITIES[name] ?? entity)
-    .trim();
-}
 
 function useValueWords(): (field: string, value: unknown) => string {
   const { center } = useWorkplace();
@@ -37,6 +31,7 @@ function useValueWords(): (field: string, value: unknown) => string {
   const catalog =
     useRead('listCatalog', { params: { id: center.id }, query: {} }).data?.items ?? [];
   return (field, value) => {
+    if (field === 'marks') return describeMarks(value as Mark[]);
     const text = Array.isArray(value) ? value.join(', ') : String(value ?? '');
     if (text === '') return '(empty)';
     if (field === 'noteHtml') return noteText(text);

@@ -3,9 +3,11 @@ import { fullName } from '@salon/core/guests/name';
 import { GuestPurchases, GuestVisits } from '@/components/guests/guest-history';
 import { GuestMemberships } from '@/components/guests/guest-memberships';
 import { GuestSummary } from '@/components/guests/guest-summary';
+import { TreatmentHistory } from '@/components/treatments/treatment-history';
 import { Button } from '@/components/ui/button';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { Screen } from '@/components/ui/screen';
+import { SectionTitle } from '@/components/ui/section-title';
 import { useGuest } from '@/hooks/use-guests';
 import type { ScreenProps } from '@/navigation/params';
 
@@ -40,6 +42,8 @@ export function GuestProfileScreen({
     >
       <GuestSummary guest={guest.data} />
       <GuestVisits guestId={guestId} />
+      <SectionTitle title="Treatments" />
+      <TreatmentHistory guestId={guestId} />
       <GuestMemberships guestId={guestId} />
       <GuestPurchases guestId={guestId} />
     </Screen>

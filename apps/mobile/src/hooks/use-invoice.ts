@@ -6,6 +6,7 @@ import {
   withLineRemoved,
   withTip,
 } from '@salon/core/checkout/edit-invoice';
+import { paymentInFlight } from '@salon/core/checkout/invoice-actions';
 import type { LineChanges } from '@salon/core/checkout/lines';
 import type { Guest } from '@salon/core/contract/guests';
 import type { Invoice, InvoiceItem } from '@salon/core/contract/invoices';
@@ -17,6 +18,8 @@ import { isPassing, messageOf } from '@/services/errors';
 import { useRead, type Read } from './use-read';
 import { useWaitingUpgrades } from './use-upgrades';
 import { useWrite } from './use-write';
+
+const IN_FLIGHT_POLL_MS = 3_000;
 
 type Apply = (invoice: Invoice) => Invoice;
 
@@ -58,6 +61,9 @@ function tryApply(invoice: Invoice, apply: Apply): Invoice {
 /** An invoice with this device's unsent edits and upgrades laid over it. */
 export function useInvoice(id: string): Read<Invoice> {
   const read = useRead('getInvoice', { params: { id } });
+  // No notice tells that a reader's answer has become overdue.
+  const isOnReader = read.data !== undefined && paymentInFlight(read.data) !== undefined;
+  useRead('getInvoice', isOnReader ? { params: { id } } : null, { pollMs: IN_FLIGHT_POLL_MS });
   const upgrades = useWaitingUpgrades(read.data?.visitId).filter(({ refused }) => !refused);
   const edits = [...upgrades.map(adding), ...unsentOf(useUnsent(), id).map(({ apply }) => apply)];
   return { ...read, data: read.data && edits.reduce(tryApply, read.data) };

@@ -12,6 +12,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { useWorkplace } from '@/context/workplace';
 import { useMoney } from '@/hooks/use-money';
 import { useAppNavigation } from '@/navigation/params';
+import { SettleByHand } from './settle-by-hand';
 import { VoidDialog } from './void-dialog';
 import { entryLabels, methodLooks, paymentName } from './wording';
 
@@ -36,6 +37,7 @@ function PaymentRow({ invoice, payment }: { invoice: Invoice; payment: Payment }
   const [voiding, setVoiding] = useState<{ outside: boolean } | null>(null);
   const { entryMode, tendered, change, reversal } = payment;
   const voidable = canVoid(employee, invoice, payment);
+  const reversalIsOverdue = reversal === 'pending' && payment.overdue;
   const detail = [
     entryMode && entryLabels[entryMode],
     tendered && change && `${money(tendered)} tendered, ${money(change)} change`,
@@ -68,8 +70,9 @@ function PaymentRow({ invoice, payment }: { invoice: Invoice; payment: Payment }
           {payment.signatureId && <Badge label="Signed" />}
         </View>
       </ListRow>
-      {(reversal === 'refused' || payment.disagreement) && (
+      {(reversal === 'refused' || reversalIsOverdue || payment.disagreement) && (
         <View className="gap-2 px-4 pb-3">
+          {reversalIsOverdue && <SettleByHand payment={payment} />}
           <Notice tone="bad" title="The reader disagrees" message={payment.disagreement} />
           {reversal === 'refused' && <Notice tone="bad" message={payment.reversalFailure} />}
           {reversal === 'refused' && voidable && (

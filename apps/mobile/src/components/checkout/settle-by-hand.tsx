@@ -9,41 +9,36 @@ import { useWorkplace } from '@/context/workplace';
 import { useMoney } from '@/hooks/use-money';
 import { useWrite } from '@/hooks/use-write';
 
-const OUTCOMES = {
-  succeeded: { label: 'It was charged', verb: 'charged', proof: 'Approved on the reader’s slip' },
-  failed: {
-    label: 'It was not charged',
-    verb: 'not charged',
-    proof: 'Not in the reader’s history',
-  },
-} as const;
-type Outcome = keyof typeof OUTCOMES;
+const PROOFS = { succeeded: 'Shown on the reader’s slip', failed: 'Not in the reader’s history' };
+type Outcome = keyof typeof PROOFS;
 
-/** For a payment that the terminal never answered. */
+/** For a payment, or its reversal, that the terminal never answered. */
 export function SettleByHand({ payment }: { payment: Payment }): ReactElement {
   const manages = can(useWorkplace().employee, 'manage');
   const { write } = useWrite();
   const amount = useMoney()(payment.amount);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const deed = payment.reversal === 'pending' ? 'reversed' : 'charged';
+  const verdict = (chosen: Outcome): string => (chosen === 'succeeded' ? deed : `not ${deed}`);
   const advice = manages
     ? 'Look it up on the reader or its slip, then record what happened.'
-    : 'Ask a manager to open this payment and settle it by hand.';
+    : 'Ask a manager to open this invoice and settle it by hand.';
 
   return (
     <Notice
       tone="warn"
       title="The reader has not answered"
-      message={`Do not charge the card again. ${advice}`}
+      message={`The card may or may not have been ${deed}. ${advice}`}
     >
       {manages && (
         <View className="mt-1 flex-row flex-wrap gap-2">
-          {(Object.keys(OUTCOMES) as Outcome[]).map((each) => (
+          {(['succeeded', 'failed'] as const).map((each) => (
             <Button
               key={each}
               compact
               variant="outline"
               className="grow"
-              label={OUTCOMES[each].label}
+              label={`It was ${verdict(each)}`}
               onPress={() => setOutcome(each)}
             />
           ))}
@@ -51,10 +46,10 @@ export function SettleByHand({ payment }: { payment: Payment }): ReactElement {
       )}
       {outcome && (
         <ReasonDialog
-          title={`Record ${amount} as ${OUTCOMES[outcome].verb}?`}
+          title={`Record ${amount} as ${verdict(outcome)}?`}
           message="This goes on the record under your name. If the reader later says otherwise, Day summary shows it."
           confirmLabel="Settle by hand"
-          suggestions={[OUTCOMES[outcome].proof]}
+          suggestions={[PROOFS[outcome]]}
           onConfirm={(reason) =>
             write('settlePayment', { params: { id: payment.id }, body: { outcome, reason } })
           }

@@ -1,11 +1,10 @@
 import { CheckoutQueueScreen } from '@/screens/checkout/checkout-queue-screen';
-import { DaySummaryScreen } from '@/screens/checkout/day-summary-screen';
 import { InvoiceScreen } from '@/screens/checkout/invoice-screen';
 import { PaymentScreen } from '@/screens/checkout/payment-screen';
-import { ReadersScreen } from '@/screens/checkout/readers-screen';
 import { ReceiptScreen } from '@/screens/checkout/receipt-screen';
 import { SignatureScreen } from '@/screens/checkout/signature-screen';
 import { TipScreen } from '@/screens/checkout/tip-screen';
+import { lazyScreen } from '../lazy-screen';
 import type { ScreenTable } from '../screen-table';
 
 export type CheckoutParams = {
@@ -36,12 +35,16 @@ export const checkoutScreens: ScreenTable<CheckoutParams> = {
     title: 'Card readers',
     path: 'readers',
     permission: 'manage',
-    component: ReadersScreen,
+    component: lazyScreen(
+      async () => (await import('@/screens/checkout/readers-screen')).ReadersScreen,
+    ),
   },
   DaySummary: {
     title: 'Day summary',
     path: 'day-summary',
     permission: 'manage',
-    component: DaySummaryScreen,
+    component: lazyScreen(
+      async () => (await import('@/screens/checkout/day-summary-screen')).DaySummaryScreen,
+    ),
   },
 };

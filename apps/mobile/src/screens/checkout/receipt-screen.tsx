@@ -12,6 +12,7 @@ import { Columns, SideFooter } from '@/components/checkout/till-layout';
 import { TimelineButton } from '@/components/checkout/timeline-button';
 import { TotalsCard } from '@/components/checkout/totals-card';
 import { invoiceCaption } from '@/components/checkout/wording';
+import { RebookCard } from '@/components/rebooking/rebook-card';
 import { Button } from '@/components/ui/button';
 import { IconCircle } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
@@ -51,7 +52,7 @@ function Summary({ invoice, paymentId }: SummaryProps): ReactElement {
   const navigation = useAppNavigation();
   const exit = useTillExit();
   const { startSale, opening } = useOpenCheckout();
-  const { guestId, status } = invoice;
+  const { appointmentId, guestId, status } = invoice;
   const isPaid = status === 'paid';
 
   const main = (
@@ -65,6 +66,7 @@ function Summary({ invoice, paymentId }: SummaryProps): ReactElement {
         <>
           <SectionTitle title="Give the receipt" />
           <ReceiptActions invoice={invoice} />
+          {appointmentId && <RebookCard appointmentId={appointmentId} guestId={guestId} />}
         </>
       )}
       <PaymentList invoice={invoice} />

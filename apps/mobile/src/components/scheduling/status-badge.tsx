@@ -2,16 +2,22 @@ import type { ReactElement } from 'react';
 import type { AppointmentStatus } from '@salon/core/contract/appointments';
 import { statusRules } from '@salon/core/scheduling/status';
 import { Badge, type BadgeProps } from '@/components/ui/badge';
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/constants/theme';
 
-export const statusLooks: Record<AppointmentStatus, Required<Omit<BadgeProps, 'label'>>> = {
-  booked: { tone: 'info', icon: 'calendar' },
-  checked_in: { tone: 'warn', icon: 'enter' },
-  in_service: { tone: 'accent', icon: 'cut' },
-  completed: { tone: 'good', icon: 'checkmark-circle' },
-  cancelled: { tone: 'neutral', icon: 'close-circle' },
-  no_show: { tone: 'bad', icon: 'alert-circle' },
+function lookOf(status: AppointmentStatus, tone: Tone, icon: IconName): Required<BadgeProps> {
+  return { label: statusRules[status].label, tone, icon };
+}
+
+export const statusLooks: Record<AppointmentStatus, Required<BadgeProps>> = {
+  booked: lookOf('booked', 'info', 'calendar'),
+  checked_in: lookOf('checked_in', 'warn', 'hourglass'),
+  in_service: lookOf('in_service', 'accent', 'cut'),
+  completed: lookOf('completed', 'good', 'checkmark-circle'),
+  cancelled: lookOf('cancelled', 'neutral', 'close-circle'),
+  no_show: lookOf('no_show', 'bad', 'alert-circle'),
 };
 
 export function StatusBadge({ status }: { status: AppointmentStatus }): ReactElement {
-  return <Badge label={statusRules[status].label} {...statusLooks[status]} />;
+  return <Badge {...statusLooks[status]} />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { QueueEntry } from '@salon/core/contract/invoices';
 import { sum } from '@salon/core/money/shares';
+import { statusRules } from '@salon/core/scheduling/status';
 import { formatDate, formatTime } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
 import { buyerName, methodLooks } from '@/components/checkout/wording';
@@ -27,8 +28,8 @@ import { useTeam } from '@/hooks/use-team';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
 
 const STAGES: Record<QueueEntry['stage'], BadgeProps> = {
-  checked_in: statusLooks.checked_in,
-  in_service: statusLooks.in_service,
+  checked_in: { ...statusLooks.checked_in, label: statusRules.checked_in.label },
+  in_service: { ...statusLooks.in_service, label: statusRules.in_service.label },
   open: { label: 'Open', tone: 'neutral', icon: 'receipt' },
   part_paid: { label: 'Part paid', tone: 'good', icon: 'pie-chart' },
   paying: { label: 'On the reader', tone: 'info', icon: 'card' },

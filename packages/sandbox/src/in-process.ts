@@ -8,10 +8,13 @@ import { handlers } from '@salon/server/http/handlers';
 import type { Services } from '@salon/server/services';
 import type { AnyInput } from './api-client';
 
-export type Act = <Name extends RouteName>(
+type CallRoute = <Name extends RouteName>(
   name: Name,
   input: RouteInput<Routes[Name], Buffer>,
 ) => Promise<RouteOutput<Routes[Name]>>;
+
+/** `write` is for what no route does. */
+export type Act = CallRoute & Pick<Call, 'write'>;
 
 /**
  * Lets an employee use the server's own handlers at any moment of the past, without HTTP. With
@@ -25,7 +28,7 @@ export function actAs(services: Services, employee: Employee, now: Instant, batc
     return batch ? run(batch) : services.database.write(employee.businessId, run);
   };
   const call: Call = { services, address: '', actor, read: write, write };
-  return (name, input) => {
+  const callRoute: CallRoute = (name, input) => {
     const route: Route = routes[name];
     const { params, query = {}, body = {}, files } = input as AnyInput;
     const args = {
@@ -36,4 +39,5 @@ export function actAs(services: Services, employee: Employee, now: Instant, batc
     };
     return (handlers[name] as (call: Call, args: unknown) => Promise<never>)(call, args);
   };
+  return Object.assign(callRoute, { write });
 }

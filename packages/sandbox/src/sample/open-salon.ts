@@ -86,7 +86,7 @@ export async function openSalon(
     services,
     employee,
     openedAt,
-  )('createCenter', { body: { ...riverside, timezone, requireSignature: true } });
+  )('createCenter', { body: { ...riverside, timezone } });
   const centerIds = [center.id, second.id];
   const manager = { ...employee, centerIds };
   const act = actAs(services, manager, openedAt);

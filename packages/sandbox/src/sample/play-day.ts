@@ -1,7 +1,10 @@
 import type { Appointment } from '@salon/core/contract/appointments';
+import { newPayment } from '@salon/core/contract/payments';
 import { percentOf } from '@salon/core/money/percent';
 import { addMinutes, type Instant } from '@salon/core/time/calendar';
 import { instantAt, wallTimeOf } from '@salon/core/time/zone';
+import { paymentSucceeded } from '@salon/server/checkout/payment-results';
+import { takePayment } from '@salon/server/checkout/take-payment';
 import { chanceFrom, type Chance } from '../chance';
 import type { Act } from '../in-process';
 import type { SampleDay } from './book-day';
@@ -30,6 +33,23 @@ async function addUpgrade(act: Act, lead: Appointment, chance: Chance): Promise<
   });
 }
 
+/** No terminal saw the past, so its card payments are given their results here. */
+async function payByCard(act: Act, invoiceId: string, chance: Chance): Promise<void> {
+  const entryMode = chance.pick(['tap', 'tap', 'dip', 'wallet'] as const);
+  const body = newPayment.parse({ method: entryMode === 'wallet' ? 'wallet' : 'card' });
+  const card = {
+    entryMode,
+    cardBrand: chance.pick(['Visa', 'Visa', 'Mastercard', 'Amex']),
+    cardLast4: String(1000 + chance.below(9000)),
+    approvalCode: String(100_000 + chance.below(900_000)),
+  };
+  await act.write((scope) =>
+    takePayment(scope, { params: { id: invoiceId }, body }, (_, pending) =>
+      paymentSucceeded(scope, pending, card),
+    ),
+  );
+}
+
 async function checkOut(act: Act, lead: Appointment, chance: Chance): Promise<void> {
   const params = await act('openInvoice', { body: { appointmentId: lead.id } });
   const tip = Math.round(percentOf(params.subtotal, chance.pick([0, 15, 18, 20, 20])) / 100) * 100;
@@ -39,6 +59,7 @@ async function checkOut(act: Act, lead: Appointment, chance: Chance): Promise<vo
       body: { catalogItemId: itemId(lead.centerId, chance.pick(memberships).name) },
     });
   const { total } = await act('updateInvoice', { params, body: { tip } });
+  if (chance.percent(80)) return payByCard(act, params.id, chance);
   await act('takePayment', {
     params,
     body: { method: 'cash', amount: total, tendered: Math.ceil(total / 2000) * 2000 },

@@ -62,6 +62,13 @@ async function fillDay(
   });
 }
 
+/** At the second center, and only from now on, so that its past lacks none. */
+async function askForSignatures(services: Services, { manager, centers }: Progress): Promise<void> {
+  const act = actAs(services, manager, services.database.now());
+  for (const params of centers.slice(1))
+    await act('updateCenter', { params, body: { requireSignature: true } });
+}
+
 /**
  * Brings the sample salon up to today: eight weeks of history, a full day under way, and three
  * weeks of bookings ahead. What people have done in the demo since its last run stays.
@@ -91,6 +98,7 @@ export async function fillSampleSalon(
       }
     }
   }
+  if (!filledOn) await askForSignatures(services, progress);
   await writeFile(file, JSON.stringify({ ...progress, filledOn: today }));
   return progress;
 }

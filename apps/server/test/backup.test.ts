@@ -1,0 +1,129 @@
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { addDays } from '@salon/core/time/calendar';
+import { scratchStorage } from '@salon/sandbox/scratch-storage';
+import { fillSampleSalon } from '@salon/sandbox/sample/sample-salon';
+import { signInAs, smallSalon } from '@salon/sandbox/small-salon';
+import { startTestServer } from '@salon/sandbox/test-server';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { readConfig } from '../src/config';
+import { migrations } from '../src/db/migrate';
+import { openDatabase } from '../src/db/open';
+import { withSqlite } from '../src/db/snapshot';
+import { backUp, moveToPostgres, restore } from '../src/operations/backup';
+import { keepHouse } from '../src/operations/housekeeping';
+import { contentsOf } from './contents';
+import { serverForFile } from './harness';
+
+const source = await serverForFile();
+await fillSampleSalon(source.services, 'America/Chicago');
+
+async function scratch(postgresUrl = '') {
+  const { environment, remove } = await scratchStorage(postgresUrl);
+  onTestFinished(remove);
+  return environment;
+}
+
+async function serverWith(environment = {}) {
+  const server = await startTestServer({}, environment);
+  onTestFinished(() => server.close());
+  return server;
+}
+
+async function backupOf({ services }) {
+  const folder = path.join((await scratch()).DATA_DIR, 'backup');
+  await backUp(services.database, services.config, folder);
+  return folder;
+}
+
+const restoreTo = ({ services }, folder, overwrite = false) => restore(services.database, services.config, folder, overwrite);
+const onSqlite = { DATABASE_URL: undefined };
+
+describe('a backup', () => {
+  it('restores to the same rows, files and key', async () => {
+    const target = await serverWith();
+    await restoreTo(target, await backupOf(source));
+    const contents = await contentsOf(source.services);
+    expect(contents.tables.invoices.length).toBeGreaterThan(500);
+    expect(await contentsOf(target.services)).toEqual(contents);
+  });
+
+  it('is of one moment, though sales go on while it is made', async () => {
+    const server = await serverWith();
+    const { desk, center, product } = await smallSalon(server);
+    let selling = true;
+    const sell = async () => {
+      const params = await desk.api.openInvoice({ body: { centerId: center.id } });
+      await desk.api.addLine({ params, body: { catalogItemId: product.id } });
+      await desk.api.takePayment({ params, body: { method: 'cash' } });
+    };
+    await sell();
+    const sales = (async () => {
+      while (selling) await sell();
+    })();
+    const folder = await backupOf(server);
+    selling = false;
+    await sales;
+
+    const { invoices, payments } = (await contentsOf((await serverWith({ ...onSqlite, DATA_DIR: folder })).services)).tables;
+    const paidIds = invoices.filter(({ status }) => status === 'paid').map(({ id }) => id);
+    expect(payments.map(({ invoiceId }) => invoiceId).sort()).toEqual(paidIds);
+  });
+
+  it('replaces a business only when asked, and keeps a copy of what it replaced', async () => {
+    const [other, target] = [await serverWith(), await serverWith()];
+    const [kept, replaced] = [await smallSalon(other), await smallSalon(target)];
+    const folder = await backupOf(other);
+    await expect(restoreTo(target, folder)).rejects.toThrow('Add --overwrite');
+    await restoreTo(target, folder, true);
+    expect((await signInAs(target.url, kept.desk.username)).id).toBe(kept.desk.id);
+
+    const copies = path.join(target.services.config.DATA_DIR, 'copies');
+    await restoreTo(target, path.join(copies, readdirSync(copies).find((name) => name.startsWith('before-restore'))), true);
+    expect((await signInAs(target.url, replaced.desk.username)).id).toBe(replaced.desk.id);
+  });
+
+  it('is not written over anything, and nothing else passes for one', async () => {
+    const { DATA_DIR: folder } = await scratch();
+    writeFileSync(path.join(folder, 'salon.sqlite'), 'a shopping list');
+    await expect(backUp(source.services.database, source.services.config, folder)).rejects.toThrow('is not empty');
+    await expect(restoreTo(await serverWith(), folder)).rejects.toThrow('is not a Salon POS backup');
+    expect(readFileSync(path.join(folder, 'salon.sqlite'), 'utf8')).toBe('a shopping list');
+  });
+});
+
+it.runIf(process.env.TEST_DATABASE_URL)('moves a salon from SQLite to PostgreSQL whole', async () => {
+  const { services } = await serverWith({ DATA_DIR: await backupOf(source) });
+  await moveToPostgres(services.database, services.config, false);
+  expect(await contentsOf(services)).toEqual(await contentsOf(source.services));
+});
+
+describe('the embedded database', () => {
+  const open = (environment) => openDatabase(readConfig(environment), { onConnectionLost: console.error });
+
+  it('keeps a copy a day, for two weeks', async () => {
+    const server = await serverWith(onSqlite);
+    await smallSalon(server);
+    for (let day = 0; day < 16; day += 1) {
+      server.travelTo(`${addDays('2030-01-01', day)}T03:00:00Z`);
+      await keepHouse(server.services);
+    }
+    const copies = readdirSync(path.join(server.services.config.DATA_DIR, 'copies'));
+    expect([copies.length, copies[0]]).toEqual([14, 'daily-2030-01-03.sqlite']);
+  });
+
+  it('is copied before a migration, and then refused by the older server', async () => {
+    const environment = await scratch();
+    await (await open(environment)).close();
+    const copies = path.join(environment.DATA_DIR, 'copies');
+    expect(existsSync(copies)).toBe(false);
+
+    migrations.push((schema) => schema.table('later', { id: 'text' }));
+    await open(environment)
+      .then((database) => database.close())
+      .finally(() => migrations.pop());
+    await expect(open(environment)).rejects.toThrow('newer Salon POS');
+    const [copy] = readdirSync(copies);
+    expect(await withSqlite(path.join(copies, copy), async () => 'opens in this release')).toBe('opens in this release');
+  });
+});

@@ -36,7 +36,8 @@ async function backupOf({ services }) {
   return folder;
 }
 
-const restoreTo = ({ services }, folder, overwrite = false) => restore(services.database, services.config, folder, overwrite);
+const restoreTo = ({ services }, folder, overwrite = false) =>
+  restore(services.database, services.config, folder, overwrite);
 const onSqlite = { DATABASE_URL: undefined };
 
 describe('a backup', () => {
@@ -65,7 +66,9 @@ describe('a backup', () => {
     selling = false;
     await sales;
 
-    const { invoices, payments } = (await contentsOf((await serverWith({ ...onSqlite, DATA_DIR: folder })).services)).tables;
+    const { invoices, payments } = (
+      await contentsOf((await serverWith({ ...onSqlite, DATA_DIR: folder })).services)
+    ).tables;
     const paidIds = invoices.filter(({ status }) => status === 'paid').map(({ id }) => id);
     expect(payments.map(({ invoiceId }) => invoiceId).sort()).toEqual(paidIds);
   });
@@ -79,27 +82,42 @@ describe('a backup', () => {
     expect((await signInAs(target.url, kept.desk.username)).id).toBe(kept.desk.id);
 
     const copies = path.join(target.services.config.DATA_DIR, 'copies');
-    await restoreTo(target, path.join(copies, readdirSync(copies).find((name) => name.startsWith('before-restore'))), true);
+    await restoreTo(
+      target,
+      path.join(
+        copies,
+        readdirSync(copies).find((name) => name.startsWith('before-restore')),
+      ),
+      true,
+    );
     expect((await signInAs(target.url, replaced.desk.username)).id).toBe(replaced.desk.id);
   });
 
   it('is not written over anything, and nothing else passes for one', async () => {
     const { DATA_DIR: folder } = await scratch();
     writeFileSync(path.join(folder, 'salon.sqlite'), 'a shopping list');
-    await expect(backUp(source.services.database, source.services.config, folder)).rejects.toThrow('is not empty');
-    await expect(restoreTo(await serverWith(), folder)).rejects.toThrow('is not a Salon POS backup');
+    await expect(backUp(source.services.database, source.services.config, folder)).rejects.toThrow(
+      'is not empty',
+    );
+    await expect(restoreTo(await serverWith(), folder)).rejects.toThrow(
+      'is not a Salon POS backup',
+    );
     expect(readFileSync(path.join(folder, 'salon.sqlite'), 'utf8')).toBe('a shopping list');
   });
 });
 
-it.runIf(process.env.TEST_DATABASE_URL)('moves a salon from SQLite to PostgreSQL whole', async () => {
-  const { services } = await serverWith({ DATA_DIR: await backupOf(source) });
-  await moveToPostgres(services.database, services.config, false);
-  expect(await contentsOf(services)).toEqual(await contentsOf(source.services));
-});
+it.runIf(process.env.TEST_DATABASE_URL)(
+  'moves a salon from SQLite to PostgreSQL whole',
+  async () => {
+    const { services } = await serverWith({ DATA_DIR: await backupOf(source) });
+    await moveToPostgres(services.database, services.config, false);
+    expect(await contentsOf(services)).toEqual(await contentsOf(source.services));
+  },
+);
 
 describe('the embedded database', () => {
-  const open = (environment) => openDatabase(readConfig(environment), { onConnectionLost: console.error });
+  const open = (environment) =>
+    openDatabase(readConfig(environment), { onConnectionLost: console.error });
 
   it('keeps a copy a day, for two weeks', async () => {
     const server = await serverWith(onSqlite);
@@ -124,6 +142,8 @@ describe('the embedded database', () => {
       .finally(() => migrations.pop());
     await expect(open(environment)).rejects.toThrow('newer Salon POS');
     const [copy] = readdirSync(copies);
-    expect(await withSqlite(path.join(copies, copy), async () => 'opens in this release')).toBe('opens in this release');
+    expect(await withSqlite(path.join(copies, copy), async () => 'opens in this release')).toBe(
+      'opens in this release',
+    );
   });
 });

@@ -5,7 +5,9 @@ import { batchesOf, layoutOf } from '../src/db/copy-tables';
 import { withSqlite } from '../src/db/snapshot';
 
 const { environment, remove } = await scratchStorage('');
-const layout = await withSqlite(path.join(environment.DATA_DIR, 'empty.sqlite'), ({ root }) => layoutOf(root));
+const layout = await withSqlite(path.join(environment.DATA_DIR, 'empty.sqlite'), ({ root }) =>
+  layoutOf(root),
+);
 await remove();
 
 /** Every row of every table. */
@@ -23,7 +25,9 @@ export async function tablesOf(database) {
 /** All that a server has stored. */
 export async function contentsOf({ database, config }) {
   const folder = path.join(config.DATA_DIR, 'files');
-  const names = existsSync(folder) ? readdirSync(folder, { recursive: true }).filter((name) => path.extname(name)) : [];
+  const names = existsSync(folder)
+    ? readdirSync(folder, { recursive: true }).filter((name) => path.extname(name))
+    : [];
   const read = (name) => readFileSync(path.join(config.DATA_DIR, name), 'base64');
   const files = Object.fromEntries(names.map((name) => [name, read(path.join('files', name))]));
   return { tables: await tablesOf(database), files, key: read('secret.key') };

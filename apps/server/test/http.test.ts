@@ -1,8 +1,7 @@
-import { CHANGED_EVENT } from '@salon/core/contract/route';
 import { smallSalon } from '@salon/sandbox/small-salon';
-import { io } from 'socket.io-client';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { serverForFile } from './harness';
+import { listen } from './live';
 
 const server = await serverForFile();
 const { desk } = await smallSalon(server);
@@ -40,24 +39,11 @@ it.each([
   });
 });
 
-async function listen(token) {
-  const socket = io(server.url, {
-    transports: ['websocket'],
-    auth: { token },
-    reconnection: false,
-  });
-  onTestFinished(() => void socket.close());
-  const heard = [];
-  socket.on(CHANGED_EVENT, (notices) => heard.push(...notices));
-  await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
-  return heard;
-}
-
 it('tells devices of changes in their own business only', async () => {
   const other = await smallSalon(server);
   const [ours, theirs] = await Promise.all([
-    listen(desk.accessToken),
-    listen(other.desk.accessToken),
+    listen(server.url, desk.accessToken),
+    listen(server.url, other.desk.accessToken),
   ]);
   const ourGuest = await desk.api.createGuest({ body: { firstName: 'Ines' } });
   const theirGuest = await other.desk.api.createGuest({ body: { firstName: 'Omar' } });
@@ -66,5 +52,5 @@ it('tells devices of changes in their own business only', async () => {
 });
 
 it('turns away a socket without a valid token', async () => {
-  await expect(listen('wrong')).rejects.toThrow('Sign in to continue');
+  await expect(listen(server.url, 'wrong')).rejects.toThrow('Sign in to continue');
 });

@@ -25,7 +25,9 @@ it.each([
   [{ DATABASE_URL: 'postgres://salon:secret@127.0.0.1:1/salon' }, 'Cannot open the database'],
   [{ DATA_DIR: '/dev/null/data' }, 'Cannot open the database'],
 ])('stops with one line on %j', async (settings, words) => {
-  const { message } = await start({ ...(await storageOn('SQLite')), ...settings }).catch((error) => error);
+  const { message } = await start({ ...(await storageOn('SQLite')), ...settings }).catch(
+    (error) => error,
+  );
   expect(message.trim().split('\n')).toEqual([expect.stringContaining(words)]);
   expect(message).not.toContain('secret');
 });
@@ -33,13 +35,17 @@ it.each([
 it.each(['SQLite', 'PostgreSQL'])('stops with one line on a busy port, on %s', async (kind) => {
   const environment = await storageOn(kind);
   const { port } = new URL((await start(environment)).url);
-  await expect(start({ ...environment, PORT: port })).rejects.toThrow(new Error(`Port ${port} is in use. Stop what uses it, or set PORT\n`));
+  await expect(start({ ...environment, PORT: port })).rejects.toThrow(
+    new Error(`Port ${port} is in use. Stop what uses it, or set PORT\n`),
+  );
 });
 
 it('keeps its data and key from other users of the machine', async () => {
   const DATA_DIR = path.join((await storageOn('SQLite')).DATA_DIR, 'new');
   await start({ DATA_DIR });
-  const modes = ['.', 'secret.key', 'salon.sqlite', 'salon.sqlite-wal'].map((name) => statSync(path.join(DATA_DIR, name)).mode & 0o777);
+  const modes = ['.', 'secret.key', 'salon.sqlite', 'salon.sqlite-wal'].map(
+    (name) => statSync(path.join(DATA_DIR, name)).mode & 0o777,
+  );
   expect(modes).toEqual([0o700, 0o600, 0o600, 0o600]);
 });
 
@@ -47,12 +53,19 @@ it('lets a request finish after SIGTERM', async () => {
   const environment = await storageOn('SQLite');
   const server = await start(environment);
   const { desk } = await salonOn(server, environment);
-  const headers = { authorization: `Bearer ${desk.accessToken}`, 'content-type': 'application/json', expect: '100-continue' };
+  const headers = {
+    authorization: `Bearer ${desk.accessToken}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
   const slow = request(`${server.url}/guests`, { method: 'POST', headers });
   await once(slow, 'continue');
 
   const stopped = server.stop();
-  await vi.waitFor(() => expect(apiClient(server.url).health()).rejects.toThrow('fetch failed'), 10_000);
+  await vi.waitFor(
+    () => expect(apiClient(server.url).health()).rejects.toThrow('fetch failed'),
+    10_000,
+  );
   const [response] = await once(slow.end('{"firstName":"Ines"}'), 'response');
   expect([response.statusCode, JSON.parse(await text(response)).firstName]).toEqual([201, 'Ines']);
   await stopped;
@@ -68,7 +81,14 @@ it('logs no password, token or note', async () => {
   await desk.api.send('updateGuest', { params: guest, body: { notes: ['pregnant'] } });
   await desk.api.searchGuests({ query: { q: 'davila' } });
   await server.stop();
-  for (const secret of [TEST_PASSWORD, 'mistyped', desk.accessToken, desk.refreshToken, 'pregnant', 'davila']) {
+  for (const secret of [
+    TEST_PASSWORD,
+    'mistyped',
+    desk.accessToken,
+    desk.refreshToken,
+    'pregnant',
+    'davila',
+  ]) {
     expect(server.output()).not.toContain(secret);
   }
 });

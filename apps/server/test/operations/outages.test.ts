@@ -13,19 +13,37 @@ it('says that the disk is full, keeps answering reads, and recovers when there i
   const { DATA_DIR } = environment;
   execFileSync('mount', ['-t', 'tmpfs', '-o', 'size=16m', 'tmpfs', DATA_DIR]);
   onTestFinished(() => void execFileSync('umount', [DATA_DIR]));
-  const { manager, center, guest, provider, service } = await salonOn(await startProcess(environment), environment);
+  const { manager, center, guest, provider, service } = await salonOn(
+    await startProcess(environment),
+    environment,
+  );
   const { api } = manager;
   const params = await api.createAppointment({
-    body: { centerId: center.id, guestId: guest.id, providerId: provider.id, serviceId: service.id, start: '2030-01-01T15:00:00Z' },
+    body: {
+      centerId: center.id,
+      guestId: guest.id,
+      providerId: provider.id,
+      serviceId: service.id,
+      start: '2030-01-01T15:00:00Z',
+    },
   });
-  const original = await sharp(randomBytes(300 * 300 * 3), { raw: { width: 300, height: 300, channels: 3 } }).jpeg().toBuffer();
+  const original = await sharp(randomBytes(300 * 300 * 3), {
+    raw: { width: 300, height: 300, channels: 3 },
+  })
+    .jpeg()
+    .toBuffer();
   const addPhoto = () => api.addPhoto({ params, body: { phase: 'before' }, files: { original } });
   const addGuest = () => api.createGuest({ body: { firstName: 'Ines', notes: 'x'.repeat(9_000) } });
 
   const filler = path.join(DATA_DIR, 'filler');
   const { bavail, bsize } = statfsSync(DATA_DIR);
   writeFileSync(filler, Buffer.alloc(bavail * bsize));
-  await expectRefusal(addPhoto(), 507, 'disk_full', "The server's disk is full, so nothing was saved");
+  await expectRefusal(
+    addPhoto(),
+    507,
+    'disk_full',
+    "The server's disk is full, so nothing was saved",
+  );
   let saved = 0;
   const addUntilRefused = async () => {
     for (; saved < 1_000; saved += 1) await addGuest();
@@ -36,7 +54,9 @@ it('says that the disk is full, keeps answering reads, and recovers when there i
   rmSync(filler);
   await addGuest();
   await addPhoto();
-  expect((await api.searchGuests({ query: { q: 'ines', limit: 200 } })).items).toHaveLength(saved + 1);
+  expect((await api.searchGuests({ query: { q: 'ines', limit: 200 } })).items).toHaveLength(
+    saved + 1,
+  );
 });
 
 it('says that PostgreSQL is away, and recovers, live updates included, when it is back', async () => {
@@ -44,7 +64,8 @@ it('says that PostgreSQL is away, and recovers, live updates included, when it i
   const [server, other] = [await startProcess(environment), await startProcess(environment)];
   const { desk, guest } = await salonOn(server, environment);
   const heard = await listen(other.url, desk.accessToken);
-  const edit = () => desk.api.updateGuest({ params: guest, body: { notes: String(Math.random()) } });
+  const edit = () =>
+    desk.api.updateGuest({ params: guest, body: { notes: String(Math.random()) } });
 
   execFileSync(process.env.TEST_POSTGRES_CONTROL, ['stop']);
   try {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatMoney, plainAmount } from './currency';
+import { briefAmount, formatMoney, plainAmount } from './currency';
 import { percentOf } from './percent';
 import { equalShares, sum } from './shares';
 import { parseAmount, parsePercent } from './typed-number';
@@ -99,5 +99,17 @@ describe('parsePercent', () => {
 
   it('refuses more than the whole', () => {
     expect(parsePercent('101')).toEqual({ ok: false, message: 'The most is 100%' });
+  });
+});
+
+describe('briefAmount', () => {
+  it.each([
+    [42_050, 'USD', '421'],
+    [-4_200, 'USD', '-42'],
+    [999_950, 'USD', '10k'],
+    [48_000, 'JPY', '48k'],
+    [2_350_001, 'VND', '2.4M'],
+  ])('shows %i %s as %s', (minor, currency, text) => {
+    expect(briefAmount(minor, currency)).toBe(text);
   });
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { fullName } from '@salon/core/guests/name';
+import { BookingActions } from '@/components/guests/booking-actions';
 import { GuestPurchases, GuestVisits } from '@/components/guests/guest-history';
 import { GuestMemberships } from '@/components/guests/guest-memberships';
 import { GuestSummary } from '@/components/guests/guest-summary';
@@ -32,13 +33,7 @@ export function GuestProfileScreen({
           onPress={() => navigation.navigate('GuestForm', { guestId })}
         />
       }
-      footer={
-        <Button
-          icon="calendar-outline"
-          label="Book appointment"
-          onPress={() => navigation.navigate('NewAppointment', { guestId })}
-        />
-      }
+      footer={<BookingActions guest={guest.data} />}
     >
       <GuestSummary guest={guest.data} />
       <GuestVisits guestId={guestId} />

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { addMinutes } from '../time/calendar';
 import { actionsFor, nextActionFor } from './actions';
-import { rhythmWeeks, upcomingVisits, usualBooking } from './habits';
+import { openingWeeks, rhythmWeeks, upcomingVisits, usualBooking } from './habits';
 import { planRebooking } from './rebook-plan';
+import { previewTurn } from './standing';
 
 const day = (n) => addMinutes('2026-01-06T15:00:00.000Z', n * 24 * 60);
 const visitOn = (n, others = {}) => ({
@@ -112,4 +113,30 @@ describe('a rebooking plan', () => {
     expect(planRebooking(visit, offer).steps[1].alongsideAtMinute).toBe(15);
     expect(planRebooking(visit, offer, 'Ben').steps[1].alongsideAtMinute).toBeUndefined();
   });
+});
+
+test('the weeks offered first are the advice, an overdue rhythm, or else 4', () => {
+  expect(openingWeeks({ advised: 6, rhythm: 3 }, day(0), day(30))).toBe(6);
+  expect(openingWeeks({ advised: null, rhythm: 3 }, day(0), day(25))).toBe(3);
+  expect(openingWeeks({ advised: null, rhythm: 3 }, day(0), day(1))).toBe(4);
+});
+
+test("a standing turn keeps a pick only while it is free, and leaves the guest's own booking alone", () => {
+  const grid = { timezone: 'UTC', slotMinutes: 15 };
+  const turn = (...days) => ({ target: day(7), options: days.map((n) => ({ start: day(n) })) });
+  expect(previewTurn(turn(7, 8), undefined, [day(3)], grid)).toMatchObject({
+    state: 'free',
+    start: day(7),
+  });
+  expect(previewTurn(turn(7), undefined, [day(10)], grid)).toMatchObject({
+    state: 'booked',
+    start: null,
+  });
+  expect(previewTurn(turn(6, 8), day(8), [], grid)).toMatchObject({
+    state: 'clash',
+    start: day(8),
+  });
+  expect(previewTurn(turn(6, 9), day(8), [], grid).start).toBe(day(6));
+  expect(previewTurn(turn(6), null, [], grid).start).toBeNull();
+  expect(previewTurn(turn(), undefined, [], grid).start).toBeNull();
 });

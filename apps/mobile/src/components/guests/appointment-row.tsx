@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { can } from '@salon/core/access/permissions';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { formatDateTime } from '@salon/core/time/display';
+import { RebookSheet } from '@/components/rebooking/rebook-sheet';
 import { StatusBadge } from '@/components/scheduling/status-badge';
+import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { useWorkplace } from '@/context/workplace';
 import { useCenterZone } from '@/hooks/use-center-zone';
@@ -12,6 +14,31 @@ interface AppointmentRowProps {
   appointment: Appointment;
   /** The other party: the provider in a guest's list, the guest in a provider's. */
   withName: string;
+}
+
+/** For a colleague's past visit, whose own screen a provider cannot open. */
+function RebookButton({ appointment }: { appointment: Appointment }): ReactElement {
+  const { id, guestId, guestName, serviceName } = appointment;
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        compact
+        variant="tinted"
+        label="Rebook"
+        spokenLabel={`Rebook ${serviceName}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <RebookSheet
+          appointmentId={id}
+          guestId={guestId}
+          guestName={guestName}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
 }
 
 export function AppointmentRow({ appointment, withName }: AppointmentRowProps): ReactElement {
@@ -26,6 +53,7 @@ export function AppointmentRow({ appointment, withName }: AppointmentRowProps): 
       title={serviceName}
       subtitle={`${formatDateTime(start, zone)} · ${withName}`}
       badge={<StatusBadge status={status} />}
+      trailing={!opens && status === 'completed' && <RebookButton appointment={appointment} />}
       onPress={
         opens ? () => navigation.navigate('AppointmentDetail', { appointmentId: id }) : undefined
       }

@@ -123,14 +123,14 @@ test("the desk sees a future booking, the provider's advice and the guest's rhyt
   const expectTarget = (days) =>
     expect(timesOn(page).first()).toHaveAccessibleName(`${when(at(days))}, same time`);
   await expect(card.getByRole('status')).toContainText(`Already booked${when(at(10, 15))}`);
-  await expect(card.getByRole('button', { name: 'Provider: back in 3 weeks' })).toBeVisible();
+  await expect(card).toContainText('Their provider advises 3 weeks. Usually every 5 weeks.');
   await expectTarget(21);
-  await card.getByRole('button', { name: 'Usually every 5 weeks' }).tap();
+  await card.getByRole('radio', { name: '5 weeks' }).tap();
   await expectTarget(35);
   await card.getByRole('radio', { name: '8 weeks' }).tap();
   await expectTarget(56);
   await card.getByRole('radio', { name: 'Other' }).tap();
-  await card.getByRole('button', { name: 'Increase weeks' }).tap();
+  await card.getByLabel('Number of weeks').fill('9');
   await expectTarget(63);
 });
 
@@ -219,4 +219,28 @@ test("a provider rebooks a colleague's past visit from the profile, offline too"
   await context.setOffline(false);
   await expect.poll(booked).toMatchObject([{ start: at(21), providerName: 'Ana Reyes' }]);
   await expect(cardOn(page)).not.toContainText('Waiting to send');
+});
+
+test("Other times keeps the chosen weeks, from a colleague's visit too", async ({
+  page,
+  salon,
+}) => {
+  const { at, visited, booked } = bookOf(salon);
+  const { appointment } = await visited(-7);
+  await signIn(page, salon.otherProvider);
+  await page.goto(`/app/guests/${salon.guest.id}`);
+  await page.getByRole('button', { name: 'Rebook Haircut' }).tap();
+  await page.getByRole('radio', { name: '6 weeks' }).tap();
+  await page.getByRole('button', { name: 'Other times' }).tap();
+  await page.getByRole('button', { name: /^Save/ }).tap();
+  await expect.poll(booked).toMatchObject([{ start: at(35), rebookedFromId: appointment.id }]);
+});
+
+test('a past visit offers its rebooking on its own screen', async ({ page, salon }) => {
+  const { at, visited, booked } = bookOf(salon);
+  const { appointment } = await visited(-7);
+  await signIn(page, salon.provider);
+  await page.goto(`/app/appointments/${appointment.id}`);
+  await bookFirstTime(page);
+  await expect.poll(booked).toMatchObject([{ start: at(21) }]);
 });

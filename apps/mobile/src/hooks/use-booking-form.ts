@@ -3,8 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { can } from '@salon/core/access/permissions';
 import type { Appointment } from '@salon/core/contract/appointments';
-import { id, instant, localDate, notes } from '@salon/core/contract/fields';
+import { id, instant, localDate, notes, queryNumber } from '@salon/core/contract/fields';
 import { fullName } from '@salon/core/guests/name';
+import { limits } from '@salon/core/limits';
 import { malformed } from '@salon/core/refusal';
 import { assertNoConflict } from '@salon/core/scheduling/conflict';
 import { snapDown, snapNearest } from '@salon/core/scheduling/grid';
@@ -35,6 +36,8 @@ import type { CenterOffer } from './use-offer';
 
 const required = (message: string): z.ZodType<string, string | null> =>
   z.string().nullable().pipe(z.string(message));
+
+const givenWeeks = queryNumber(1, limits.rebookWeeks).catch(DEFAULT_REBOOK_WEEKS);
 
 const schema = z.object({
   guestId: required('Choose a guest'),
@@ -86,7 +89,7 @@ export function useBookingForm(given: BookingStart): Booking {
   const now = useNow();
   const today = useToday();
   const plan = planOf(given);
-  const [weeks, setWeeks] = useState(DEFAULT_REBOOK_WEEKS);
+  const [weeks, setWeeks] = useState(givenWeeks.parse(params.weeks));
   const [day, setDay] = useState(localDate.safeParse(params.date).data ?? today);
 
   /** Null once it has gone by: the first free times are offered instead. */
@@ -102,7 +105,7 @@ export function useBookingForm(given: BookingStart): Booking {
     initial: {
       guestId: rebooking?.from.guestId ?? id.safeParse(params.guestId).data ?? null,
       services: plan?.steps.length ? plan.steps.map(choiceOf) : [{ serviceId, providerId }],
-      start: givenStart ? snapDown(givenStart, center) : targetIn(DEFAULT_REBOOK_WEEKS),
+      start: givenStart ? snapDown(givenStart, center) : targetIn(weeks),
       notes: '',
     },
     onSubmit: save,

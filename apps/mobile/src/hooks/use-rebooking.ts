@@ -1,4 +1,5 @@
 import type { Appointment } from '@salon/core/contract/appointments';
+import type { Page } from '@salon/core/contract/shapes';
 import {
   advisedWeeks,
   rhythmWeeks,
@@ -10,6 +11,7 @@ import { planRebooking, type RebookPlan } from '@salon/core/scheduling/rebook-pl
 import type { Instant } from '@salon/core/time/calendar';
 import { useWorkplace } from '@/context/workplace';
 import { useAppointmentEdits } from './use-appointment-edits';
+import { useVisit } from './use-appointments';
 import { useNow } from './use-now';
 import { useOffer, type CenterOffer } from './use-offer';
 import { useRead, type Read } from './use-read';
@@ -28,27 +30,20 @@ export interface Rebooking extends Intervals {
 
 export interface RebookingSource {
   appointmentId: string;
-  /** Lets a provider rebook from a colleague's visit, which only the guest's history shows them. */
   guestId?: string | null;
 }
 
-function useAppointmentInHistory({ appointmentId, guestId }: RebookingSource): {
-  read: Read<unknown>;
-  appointment: Appointment | undefined;
-  history: Appointment[];
-} {
-  const historyInput = (id?: string | null): { params: { id: string }; query: object } | null =>
-    id ? { params: { id }, query: {} } : null;
-  const named = useRead('listGuestAppointments', historyInput(guestId));
-  const listed = named.data?.items.find(({ id }) => id === appointmentId);
-  const waits = Boolean(listed) || (Boolean(guestId) && named.status === 'loading');
-  const single = useRead('getAppointment', waits ? null : { params: { id: appointmentId } });
-  const appointment = listed ?? single.data;
-  const history = useRead('listGuestAppointments', historyInput(appointment?.guestId));
-  // Without the history a future booking would go unnoticed, so the card waits for it.
-  return history.data
-    ? { read: history, appointment, history: history.data.items }
-    : { read: appointment ? history : single, appointment: undefined, history: [] };
+function useHistory(guestId: string | null | undefined): Read<Page<Appointment>> {
+  return useRead('listGuestAppointments', guestId ? { params: { id: guestId }, query: {} } : null);
+}
+
+/** An appointment to rebook from. A provider sees a colleague's only in the guest's history. */
+export function usePastAppointment(id?: string, guestId?: string | null): Read<Appointment> {
+  const history = useHistory(id && guestId);
+  const listed = history.data?.items.find((row) => row.id === id);
+  const waits = !id || listed || (guestId && history.status === 'loading');
+  const single = useRead('getAppointment', waits ? null : { params: { id } });
+  return listed ? { ...history, data: listed } : single;
 }
 
 export function useRebooking(source: RebookingSource, standInId?: string): Read<Rebooking> {
@@ -56,22 +51,26 @@ export function useRebooking(source: RebookingSource, standInId?: string): Read<
   const now = useNow();
   const { bookVisit } = useAppointmentEdits();
   const offer = useOffer();
-  const { read, appointment, history } = useAppointmentInHistory(source);
-  const visit = useRead('getVisit', appointment ? { params: { id: appointment.visitId } } : null);
-  if (!appointment) return { ...read, data: undefined };
+  const past = usePastAppointment(source.appointmentId, source.guestId);
+  const appointment = past.data;
+  const history = useHistory(appointment?.guestId);
+  const visit = useVisit(appointment);
+  if (!appointment) return { ...past, data: undefined };
+  // Without the history a future booking would go unnoticed, so the card waits for it.
+  if (!history.data) return { ...history, data: undefined };
   if (!visit.data) return { ...visit, data: undefined };
   if (!offer.data) return { ...offer, data: undefined };
 
-  const others = visit.data.appointments.filter(({ id }) => id !== appointment.id);
+  const others = visit.data.filter(({ id }) => id !== appointment.id);
   const plan = planRebooking([appointment, ...others], offer.data, standInId);
   const data: Rebooking = {
     appointment,
     offer: offer.data,
     plan,
     standInId,
-    advised: advisedWeeks([appointment, ...others]),
-    rhythm: rhythmWeeks(history),
-    upcoming: upcomingVisits(history, now, appointment.visitId),
+    advised: advisedWeeks(visit.data),
+    rhythm: rhythmWeeks(history.data.items),
+    upcoming: upcomingVisits(history.data.items, now, appointment.visitId),
     async book(start) {
       const [first] = await bookVisit({
         guest: { id: appointment.guestId, name: appointment.guestName },

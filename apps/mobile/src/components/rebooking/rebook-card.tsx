@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { openingWeeks } from '@salon/core/scheduling/habits';
 import { providersOf } from '@salon/core/scheduling/layout';
+import { formatDate } from '@salon/core/time/display';
+import { localDateOf } from '@salon/core/time/zone';
 import { WaitingMark } from '@/components/offline/waiting-mark';
+import { WeeksChoice } from '@/components/scheduling/weeks-choice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon';
@@ -14,11 +17,10 @@ import { useWorkplace } from '@/context/workplace';
 import { useNow } from '@/hooks/use-now';
 import { nameIn } from '@/hooks/use-offer';
 import { useRebooking, type Rebooking, type RebookingSource } from '@/hooks/use-rebooking';
-import { useAppNavigation } from '@/navigation/params';
+import { useAppNavigation, type ScreenParams } from '@/navigation/params';
 import { BookedNotice, Substitutions } from './rebook-notices';
 import { RebookTimes } from './rebook-times';
 import { StandingSheet } from './standing-sheet';
-import { WeekChoice } from './week-choice';
 
 function summaryOf({ plan, offer }: Rebooking): string {
   const services = plan.steps.map(({ serviceId }) => nameIn(offer.catalog, serviceId));
@@ -59,7 +61,7 @@ function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps
   const { id, guestId } = appointment;
   const alreadyBooked = <BookedNotice tone="info" title="Already booked" visits={upcoming} />;
 
-  function bookByHand(params: { guestId: string; rebookFromId?: string }): void {
+  function bookByHand(params: ScreenParams['NewAppointment']): void {
     onLeave?.();
     navigation.navigate('NewAppointment', params);
   }
@@ -86,7 +88,13 @@ function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps
       <Heading summary={summaryOf(rebooking)} />
       {alreadyBooked}
       <Substitutions rebooking={rebooking} onStandIn={onStandIn} />
-      <WeekChoice value={weeks} onChange={setWeeks} advised={advised} rhythm={rhythm} />
+      <WeeksChoice
+        label={`Weeks after ${formatDate(localDateOf(plan.start, center.timezone), 'short')}`}
+        value={weeks}
+        onChange={setWeeks}
+        advised={advised}
+        rhythm={rhythm}
+      />
       <RebookTimes rebooking={rebooking} weeks={weeks} onBooked={onBooked} />
       <View className="flex-row flex-wrap gap-2">
         <Button
@@ -94,7 +102,7 @@ function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps
           variant="tinted"
           className="grow"
           label="Other times"
-          onPress={() => bookByHand({ guestId, rebookFromId: id })}
+          onPress={() => bookByHand({ guestId, rebookFromId: id, weeks: String(weeks) })}
         />
         <Button
           compact

@@ -39,7 +39,7 @@ export function RebookTimes({ rebooking, weeks, onBooked }: RebookTimesProps): R
     <View className="gap-3">
       {target < now && (
         <Text variant="secondary">
-          {`That was over ${formatWeeks(weeks)} ago, so these are the first free times.`}
+          {`The visit was over ${formatWeeks(weeks)} ago, so these are the first free times.`}
         </Text>
       )}
       {options.status === 'loading' ? (

@@ -16,8 +16,6 @@ export interface Option<Value> {
 }
 
 interface ChipProps extends Omit<Option<unknown>, 'value'> {
-  /** Says more than the label: "4 weeks" for "4". */
-  spokenLabel?: string;
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   className?: string;
@@ -29,7 +27,7 @@ export function Chip(props: ChipProps): ReactElement {
   const color = selected ? 'card' : 'ink';
   return (
     <Touch
-      label={props.spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
+      label={detail ? `${label}, ${detail}` : label}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { classNames } from '@/lib/class-names';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -27,7 +28,11 @@ export function Stepper(props: StepperProps): ReactElement {
         disabled={disabled || value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text aria-live="polite" variant="strong" className="min-w-8 px-1 text-center">
+      <Text
+        aria-live="polite"
+        variant="strong"
+        className={classNames('px-1 text-center', valueText ? 'min-w-20' : 'min-w-8')}
+      >
         {valueText ?? value}
       </Text>
       <IconButton

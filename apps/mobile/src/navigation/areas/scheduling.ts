@@ -24,6 +24,8 @@ export type SchedulingParams = {
         /** The day to offer times on, when there is no `start`. */
         date?: string;
         rebookFromId?: string;
+        /** With `rebookFromId`: how many weeks on, if not the default. */
+        weeks?: string;
       }
     | undefined;
   AppointmentDetail: { appointmentId: string };

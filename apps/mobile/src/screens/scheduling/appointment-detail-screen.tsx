@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { actionsFor, appointmentActions, nextActionFor } from '@salon/core/scheduling/actions';
-import { isDropped } from '@salon/core/scheduling/status';
+import { isOpen } from '@salon/core/scheduling/status';
 import { formatDateTime } from '@salon/core/time/display';
 import { VisitUpgrades } from '@/components/checkout/visit-upgrades';
+import { RebookCard } from '@/components/rebooking/rebook-card';
 import { actionIcons, ActionTiles, StatusActions } from '@/components/scheduling/action-buttons';
 import { ActionPrompt } from '@/components/scheduling/action-prompt';
 import { AppointmentSummary } from '@/components/scheduling/appointment-summary';
@@ -29,7 +30,7 @@ function Detail({ appointment }: { appointment: Appointment }): ReactElement {
   const { perform, busy, prompt, closePrompt } = useAppointmentActions(appointment, visit);
   const next = nextActionFor(employee, appointment);
   const others = actionsFor(employee, appointment).filter((action) => action !== next);
-  const hasArrived = appointment.status !== 'booked' && !isDropped(appointment);
+  const isServed = appointment.status !== 'booked' && isOpen(appointment);
 
   return (
     <Screen
@@ -53,7 +54,8 @@ function Detail({ appointment }: { appointment: Appointment }): ReactElement {
             <ActionTiles actions={others} onPress={perform} />
             <LinkedAppointments appointment={appointment} visit={visit} />
             <VisitUpgrades appointment={appointment} />
-            {hasArrived && <ReturnAdvice appointment={appointment} />}
+            {isServed && <ReturnAdvice appointment={appointment} />}
+            {appointment.status === 'completed' && <RebookCard appointmentId={appointment.id} />}
           </>
         }
         second={

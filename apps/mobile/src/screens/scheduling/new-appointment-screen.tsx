@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { useWorkplace } from '@/context/workplace';
 import { useVisit } from '@/hooks/use-appointments';
 import { useOffer } from '@/hooks/use-offer';
-import { useRead } from '@/hooks/use-read';
+import { usePastAppointment } from '@/hooks/use-rebooking';
 import type { ScreenProps } from '@/navigation/params';
 
 export function NewAppointmentScreen({
@@ -17,7 +17,7 @@ export function NewAppointmentScreen({
   const { employee } = useWorkplace();
   const offer = useOffer();
   const { rebookFromId } = params;
-  const past = useRead('getAppointment', rebookFromId ? { params: { id: rebookFromId } } : null);
+  const past = usePastAppointment(rebookFromId, params.guestId);
   const pastVisit = useVisit(past.data);
   const rebooking = past.data && pastVisit.data && { from: past.data, visit: pastVisit.data };
 

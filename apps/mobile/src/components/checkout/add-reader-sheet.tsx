@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { newReader } from '@salon/core/contract/readers';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { Choice } from '@/components/ui/chips';
 import { FormField } from '@/components/ui/form-field';
 import { SaveBar } from '@/components/ui/save-bar';
@@ -50,6 +51,7 @@ export function AddReaderSheet({ onClose }: { onClose: () => void }): ReactEleme
 
   return (
     <Sheet title="Add a card reader" unsaved={form.unsaved} onClose={onClose}>
+      <NeedsConnection />
       <Text color="ink-soft">
         Your payment provider gives you these details. The key stays on the server and is never
         shown again.

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Payment } from '@salon/core/contract/payments';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { FigureRow } from '@/components/ui/figure-row';
 import { LoadState } from '@/components/ui/load-state';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
@@ -58,6 +59,7 @@ export function VoidDialog({ payment, refundedOutside, onClose }: VoidDialogProp
       }
       onClose={onClose}
     >
+      <NeedsConnection action="Voiding" />
       <VoidPreview paymentId={payment.id} />
     </ReasonDialog>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { businessFields } from '@salon/core/contract/business';
 import { editBetween } from '@salon/core/edits/edit';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { FormField } from '@/components/ui/form-field';
 import { PercentField } from '@/components/ui/number-fields';
 import { SaveBar } from '@/components/ui/save-bar';
@@ -36,6 +37,7 @@ export function BusinessSheet({ onClose }: { onClose: () => void }): ReactElemen
   });
   return (
     <Sheet title="Business and tax" unsaved={form.unsaved} onClose={onClose}>
+      <NeedsConnection />
       <FormField form={form} name="name" as={TextField} kind="name" label="Business name" />
       <FormField
         form={form}

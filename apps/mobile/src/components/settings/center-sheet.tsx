@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { centerFields, type Center } from '@salon/core/contract/business';
 import { editBetween } from '@salon/core/edits/edit';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { FormField } from '@/components/ui/form-field';
 import { SaveBar } from '@/components/ui/save-bar';
 import { Select } from '@/components/ui/select';
@@ -48,6 +49,7 @@ export function CenterSheet({
       unsaved={form.unsaved}
       onClose={onClose}
     >
+      <NeedsConnection />
       <FormField form={form} name="name" as={TextField} kind="name" label="Center name" />
       <FormField
         form={form}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { passwordChange } from '@salon/core/contract/auth';
 import { limits } from '@salon/core/limits';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { FormField } from '@/components/ui/form-field';
 import { SaveBar } from '@/components/ui/save-bar';
 import { Sheet } from '@/components/ui/sheet';
@@ -23,6 +24,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   const field = { form, as: TextField, kind: 'password', onSubmitEditing: form.submit } as const;
   return (
     <Sheet title="Change password" unsaved={form.unsaved} onClose={onClose}>
+      <NeedsConnection />
       <FormField
         {...field}
         name="currentPassword"

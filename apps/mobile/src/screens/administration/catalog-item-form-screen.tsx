@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { catalogKinds, type CatalogItem } from '@salon/core/contract/catalog';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { Card } from '@/components/ui/card';
 import { Choice } from '@/components/ui/chips';
 import { FormField } from '@/components/ui/form-field';
@@ -84,6 +85,7 @@ function CatalogItemForm({ item }: { item?: CatalogItem }): ReactElement {
       unsaved={form.unsaved}
       footer={<SaveBar form={form} />}
     >
+      <NeedsConnection />
       <Card>
         {!item && (
           <FormField form={form} name="kind" as={Choice} fill label="Kind" options={KIND_OPTIONS} />

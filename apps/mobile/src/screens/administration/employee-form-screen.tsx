@@ -5,6 +5,7 @@ import { isBookableByDefault } from '@salon/core/access/providers';
 import type { Employee } from '@salon/core/contract/employees';
 import { limits } from '@salon/core/limits';
 import { FutureBookings } from '@/components/administration/future-bookings';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { Card, RowGroup } from '@/components/ui/card';
 import { Choice, MultiChoice } from '@/components/ui/chips';
 import { FormField } from '@/components/ui/form-field';
@@ -62,6 +63,7 @@ function EmployeeForm({ employee }: { employee?: Employee }): ReactElement {
       unsaved={form.unsaved}
       footer={<SaveBar form={form} />}
     >
+      <NeedsConnection />
       <Card>
         <FormField form={form} name="name" as={TextField} kind="name" label="Name" />
         <FormField form={form} name="username" as={TextField} kind="code" label="Username" />

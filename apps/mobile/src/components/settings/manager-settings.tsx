@@ -7,6 +7,7 @@ import { useAppNavigation } from '@/navigation/params';
 import { BusinessSheet } from './business-sheet';
 import { CenterPreferences } from './center-preferences';
 import { CenterSheet } from './center-sheet';
+import { ReceiptSettings } from './receipt-settings';
 
 export function ManagerSettings(): ReactElement {
   const navigation = useAppNavigation();
@@ -53,6 +54,7 @@ export function ManagerSettings(): ReactElement {
         />
         <ListRow icon="add" title="Add a center" onPress={() => setSheet('newCenter')} />
       </RowGroup>
+      <ReceiptSettings />
       {sheet === 'center' && <CenterSheet center={center} onClose={close} />}
       {sheet === 'newCenter' && <CenterSheet onClose={close} />}
       {sheet === 'business' && <BusinessSheet onClose={close} />}

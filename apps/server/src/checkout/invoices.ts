@@ -1,29 +1,36 @@
 import { assertCan, can } from '@salon/core/access/permissions';
 import { awaitsSignature, invoiceOwners, isInFlight } from '@salon/core/checkout/invoice-actions';
 import { amountPaidBy } from '@salon/core/checkout/totals';
+import type { Center } from '@salon/core/contract/business';
 import type { Invoice } from '@salon/core/contract/invoices';
 import type { Payment } from '@salon/core/contract/payments';
-import { fullName } from '@salon/core/guests/name';
 import { notFound } from '@salon/core/refusal';
 import type { Instant } from '@salon/core/time/calendar';
+import type { SelectQueryBuilder } from 'kysely';
 import { assertWorksAt } from '../business/centers';
 import type { Reading, Writing } from '../db/database';
+import type { Tables } from '../db/tables';
+import { joinedName } from '../guests/guests';
 import type { ReadScope, WriteScope } from '../http/handler';
 import { appointmentsOfVisit } from '../scheduling/visits';
 import type { InvoiceRow, PaymentRow } from './tables';
 
 // What the contract does not name is stripped from an answer, so use cases return these as is.
 export type StoredPayment = PaymentRow & Payment;
-export type StoredInvoice = InvoiceRow & Omit<Invoice, 'payments'> & { payments: StoredPayment[] };
+export type StoredInvoice = InvoiceHead & Omit<Invoice, 'payments'> & { payments: StoredPayment[] };
+
+/** A row with what the till needs to know of its guest and its center. */
+type InvoiceHead = InvoiceRow &
+  Pick<Invoice, 'guestName'> &
+  Pick<Center, 'timezone' | 'requireSignature'>;
+
+type InvoiceQuery = SelectQueryBuilder<Tables, 'invoices', object>;
 
 export function paymentAt(now: Instant, row: PaymentRow): StoredPayment {
   return { ...row, overdue: isInFlight(row) && row.overdueAt !== null && row.overdueAt <= now };
 }
 
-export function withPayments(
-  invoice: InvoiceRow & Pick<Invoice, 'guestName'>,
-  payments: StoredPayment[],
-): StoredInvoice {
+export function withPayments(invoice: InvoiceHead, payments: StoredPayment[]): StoredInvoice {
   const amountPaid = amountPaidBy(payments);
   return {
     ...invoice,
@@ -34,16 +41,18 @@ export function withPayments(
   };
 }
 
-/** Invoices with their payments and guests' names, in two queries however many there are. */
-export async function invoicesFrom(
+/** The invoices that `narrow` picks, whole, in two queries however many there are. */
+export async function findInvoices(
   { db, now }: Reading,
-  rows: readonly InvoiceRow[],
+  narrow: (all: InvoiceQuery) => InvoiceQuery,
 ): Promise<StoredInvoice[]> {
+  const rows = await narrow(db.from('invoices'))
+    .innerJoin('centers', 'centers.id', 'invoices.centerId')
+    .leftJoin('guests', 'guests.id', 'invoices.guestId')
+    .selectAll('invoices')
+    .select(['timezone', 'requireSignature', 'firstName', 'lastName'])
+    .execute();
   if (rows.length === 0) return [];
-  const guests = await db.findAll(
-    'guests',
-    rows.flatMap(({ guestId }) => guestId ?? []),
-  );
   const payments = await db
     .from('payments')
     .selectAll()
@@ -54,32 +63,26 @@ export async function invoicesFrom(
     )
     .orderBy('position')
     .execute();
-  const names = new Map(guests.map((guest) => [guest.id, fullName(guest)]));
   return rows.map((row) =>
     withPayments(
-      { ...row, guestName: names.get(row.guestId ?? '') ?? null },
+      { ...row, guestName: joinedName(row) },
       payments.filter(({ invoiceId }) => invoiceId === row.id).map((paid) => paymentAt(now, paid)),
     ),
   );
 }
 
 export async function getInvoice(scope: Reading, id: string): Promise<StoredInvoice> {
-  const [invoice] = await invoicesFrom(scope, await scope.db.findAll('invoices', [id]));
+  const [invoice] = await findInvoices(scope, (all) => all.where('invoices.id', '=', id));
   if (!invoice) throw notFound('Invoice');
   return invoice;
 }
 
 export async function openInvoicesAt(scope: Reading, centerId: string): Promise<StoredInvoice[]> {
-  const rows = await scope.db
-    .from('invoices')
-    .selectAll()
-    .where('centerId', '=', centerId)
-    .where('status', '=', 'open')
-    .execute();
-  return invoicesFrom(
-    scope,
-    rows.sort((a, b) => a.number - b.number),
+  const open = await findInvoices(scope, (all) =>
+    all.where('centerId', '=', centerId).where('status', '=', 'open'),
   );
+  // Sorted here, as ordering in the query would draw SQLite to the index of every number.
+  return open.sort((a, b) => a.number - b.number);
 }
 
 /** The one invoice of a visit that has not been discarded. */
@@ -87,13 +90,10 @@ export async function findVisitInvoice(
   scope: Reading,
   visitId: string,
 ): Promise<StoredInvoice | undefined> {
-  const rows = await scope.db
-    .from('invoices')
-    .selectAll()
-    .where('visitId', '=', visitId)
-    .where('status', '!=', 'voided')
-    .execute();
-  return (await invoicesFrom(scope, rows))[0];
+  const [live] = await findInvoices(scope, (all) =>
+    all.where('visitId', '=', visitId).where('status', '!=', 'voided'),
+  );
+  return live;
 }
 
 /** Every change of money starts here. A visit's invoice shares the lock of its appointments. */

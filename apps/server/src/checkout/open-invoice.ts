@@ -42,6 +42,7 @@ async function createInvoice(
 ): Promise<StoredInvoice> {
   const { db, actor, now } = scope;
   const guestName = sale.guestId && fullName(await getGuest(scope, sale.guestId));
+  const { timezone, requireSignature } = await getOwnCenter(scope, sale.centerId);
   const { currency, taxRate } = await db.business();
   const row = {
     ...sale,
@@ -61,7 +62,7 @@ async function createInvoice(
   await db.insert('invoices', row);
   const lines = bill.items.map((line) => describeLine(line, currency)).join(', ');
   await recordEvent(scope, row, lines ? `Opened the invoice with ${lines}` : 'Opened the invoice');
-  return withPayments({ ...row, guestName }, []);
+  return withPayments({ ...row, guestName, timezone, requireSignature }, []);
 }
 
 /** The visit of an appointment, for a caller who may ring it up. */
@@ -119,8 +120,8 @@ export async function openInvoice(
     return visit.invoice ? scope.repeated(visit.invoice) : createVisitInvoice(scope, visit, id);
   }
 
-  if (!body.centerId) throw malformed('centerId: Name a center', { field: 'centerId' });
-  const { id: centerId } = await getOwnCenter(scope, body.centerId);
+  const { centerId } = body;
+  if (!centerId) throw malformed('centerId: Name a center', { field: 'centerId' });
   const sale = { id, centerId, guestId, appointmentId, visitId: null };
   return createInvoice(scope, sale, NOTHING_BILLED);
 }

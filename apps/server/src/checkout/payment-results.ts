@@ -1,7 +1,8 @@
 import { isCovered } from '@salon/core/checkout/edit-invoice';
 import { paymentLabel } from '@salon/core/checkout/payment-label';
 import { formatMoney } from '@salon/core/money/currency';
-import { enterInDayBook, todayAt } from './day-book';
+import { localDateOf } from '@salon/core/time/zone';
+import { enterInDayBook } from './day-book';
 import type { StoredPayment } from './invoices';
 import { changePayment, type InvoicePayment, type PaymentFields } from './payments';
 import { reopenInvoice, settleInvoice } from './settlement';
@@ -34,7 +35,7 @@ export async function paymentSucceeded(
     settledAt: scope.now,
   });
   const { invoice, payment } = taken;
-  const date = await todayAt(scope, invoice.centerId);
+  const date = localDateOf(scope.now, invoice.timezone);
   await enterInDayBook(scope, invoice, { date, kind: payment.method, amount: payment.amount });
   await recordEvent(scope, invoice, `${describePayment(taken)} succeeded${successDetail(taken)}`);
   if (isCovered(invoice)) await settleInvoice(scope, invoice);
@@ -63,7 +64,7 @@ export async function paymentVoided(
 ): Promise<StoredPayment> {
   const voided = await changePayment(scope, succeeded, { ...fields, status: 'voided' });
   const { invoice, payment } = voided;
-  const date = await todayAt(scope, invoice.centerId);
+  const date = localDateOf(scope.now, invoice.timezone);
   await enterInDayBook(scope, invoice, { date, kind: payment.method, amount: -payment.amount });
   await recordEvent(scope, invoice, `${describePayment(voided)} voided: ${fields.voidReason}`);
   if (invoice.settlementId) {

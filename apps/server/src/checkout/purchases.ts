@@ -4,7 +4,7 @@ import { getOwnCenter } from '../business/centers';
 import { pageFrom, pastCursor } from '../db/paging';
 import { getGuest } from '../guests/guests';
 import type { Answer, Args, ReadScope } from '../http/handler';
-import { invoicesFrom } from './invoices';
+import { findInvoices } from './invoices';
 
 /** Only recent sales count, which keeps the picks in season and their query bounded. */
 const RECENT_SALES = { centerId: 200, guestId: 20 };
@@ -15,18 +15,16 @@ export async function listPurchases(
   { params, query }: Args<'listPurchases'>,
 ): Promise<Page<Invoice>> {
   await getGuest(scope, params.id);
-  const rows = await scope.db
-    .from('invoices')
-    .selectAll()
-    .where('guestId', '=', params.id)
-    .where('status', '=', 'paid')
-    .where(pastCursor(query.cursor, ['closedAt', 'id'], 'desc'))
-    .orderBy('closedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(query.limit + 1)
-    .execute();
-  const page = pageFrom(rows, query.limit, ({ closedAt, id }) => [closedAt ?? '', id]);
-  return { ...page, items: await invoicesFrom(scope, page.items) };
+  const paid = await findInvoices(scope, (all) =>
+    all
+      .where('guestId', '=', params.id)
+      .where('status', '=', 'paid')
+      .where(pastCursor(query.cursor, ['closedAt', 'invoices.id'], 'desc'))
+      .orderBy('closedAt', 'desc')
+      .orderBy('invoices.id', 'desc')
+      .limit(query.limit + 1),
+  );
+  return pageFrom(paid, query.limit, ({ closedAt, id }) => [closedAt ?? '', id]);
 }
 
 /** Latest first. */

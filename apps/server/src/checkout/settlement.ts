@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { localDateOf } from '@salon/core/time/zone';
 import { reverseEarnings, writeEarnings } from '../earnings/record-earnings';
 import { cancelSoldMemberships, startMemberships } from '../memberships/memberships';
 import { completeVisit } from '../scheduling/complete-visit';
-import { enterInDayBook, todayAt } from './day-book';
+import { enterInDayBook } from './day-book';
 import type { StoredInvoice } from './invoices';
 import { recordEvent, type TillScope } from './timeline';
 
@@ -22,7 +23,7 @@ export async function settleInvoice(
   invoice: StoredInvoice,
 ): Promise<StoredInvoice> {
   const { total, tax, tip } = invoice;
-  const date = await todayAt(scope, invoice.centerId);
+  const date = localDateOf(scope.now, invoice.timezone);
   const settlement = { id: randomUUID(), date, invoice };
   const paid = { status: 'paid', closedAt: scope.now, settlementId: settlement.id } as const;
   await scope.db.change('invoices', invoice.id, paid);

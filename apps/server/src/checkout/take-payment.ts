@@ -3,7 +3,6 @@ import { assertInvoiceAllows } from '@salon/core/checkout/invoice-actions';
 import { tenderFor } from '@salon/core/checkout/tender';
 import type { Payment } from '@salon/core/contract/payments';
 import { conflict } from '@salon/core/refusal';
-import { getCenter } from '../business/centers';
 import type { Args, WriteScope } from '../http/handler';
 import { lockOwnInvoice, paymentAt, withPayments, type StoredInvoice } from './invoices';
 import { paymentSucceeded } from './payment-results';
@@ -74,7 +73,7 @@ async function insertPending(
     method: request.method,
     askedAmount: tender.amount,
     status: 'pending',
-    signatureRequired: (await getCenter(scope, invoice.centerId)).requireSignature,
+    signatureRequired: invoice.requireSignature,
     createdAt: scope.now,
   };
   await scope.db.insert('payments', row);

@@ -1,5 +1,6 @@
 import type { Invoice, InvoiceEvent } from '@salon/core/contract/invoices';
 import { wholePage, type Page } from '@salon/core/contract/shapes';
+import { sql } from 'kysely';
 import type { Writing } from '../db/database';
 import type { Args, ReadScope } from '../http/handler';
 import { getOwnInvoice } from './invoices';
@@ -13,16 +14,9 @@ export async function recordEvent(
   invoice: Pick<Invoice, 'id' | 'centerId'>,
   text: string,
 ): Promise<void> {
-  const last = await scope.db
-    .from('invoiceEvents')
-    .select('position')
-    .where('invoiceId', '=', invoice.id)
-    .orderBy('position', 'desc')
-    .limit(1)
-    .executeTakeFirst();
   await scope.db.insert('invoiceEvents', {
     invoiceId: invoice.id,
-    position: (last?.position ?? 0) + 1,
+    position: sql<number>`(select count(*) + 1 from "invoiceEvents" where "invoiceId" = ${invoice.id})`,
     at: scope.now,
     employeeId: scope.actor?.id ?? null,
     text,

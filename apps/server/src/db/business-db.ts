@@ -2,6 +2,7 @@ import type { Business } from '@salon/core/contract/business';
 import type {
   DeleteQueryBuilder,
   DeleteResult,
+  Expression,
   SelectQueryBuilder,
   UpdateQueryBuilder,
   UpdateResult,
@@ -15,6 +16,11 @@ export type OwnedTable = {
 type KeyedTable = { [T in OwnedTable]: Tables[T] extends { id: string } ? T : never }[OwnedTable];
 
 export type NewRow<T extends OwnedTable> = Omit<Tables[T], 'businessId'>;
+
+/** A row to insert, whose values the database may work out. */
+type Inserted<T extends OwnedTable> = {
+  [Column in keyof NewRow<T>]: NewRow<T>[Column] | Expression<NewRow<T>[Column]>;
+};
 
 /** Kysely cannot type a query on a table that is itself a type parameter; this one stands in. */
 type AnyTable = 'guests';
@@ -65,7 +71,7 @@ export class BusinessDb {
       .where('businessId', '=', this.businessId) as never;
   }
 
-  async insert<T extends OwnedTable>(table: T, rows: NewRow<T> | NewRow<T>[]): Promise<void> {
+  async insert<T extends OwnedTable>(table: T, rows: Inserted<T> | Inserted<T>[]): Promise<void> {
     const owned = (Array.isArray(rows) ? rows : [rows]).map((row) => ({
       ...row,
       businessId: this.businessId,

@@ -1,10 +1,11 @@
 import { assertCan } from '@salon/core/access/permissions';
 import type { DayEarnings } from '@salon/core/contract/earnings';
 import { earningTotals } from '@salon/core/earnings/invoice-earnings';
-import { fullName } from '@salon/core/guests/name';
 import { weekOf } from '@salon/core/time/calendar';
-import { todayAt } from '../checkout/day-book';
+import { localDateOf } from '@salon/core/time/zone';
+import { getCenter } from '../business/centers';
 import { getEmployee } from '../employees/employees';
+import { joinedName } from '../guests/guests';
 import type { Args, ReadScope } from '../http/handler';
 
 export async function getEarnings(
@@ -13,7 +14,8 @@ export async function getEarnings(
 ): Promise<DayEarnings> {
   const { id, centerIds } = await getEmployee(scope, params.id);
   assertCan(scope.actor, 'earnings', [id]);
-  const date = query.date ?? (await todayAt(scope, centerIds[0] ?? ''));
+  const date =
+    query.date ?? localDateOf(scope.now, (await getCenter(scope, centerIds[0] ?? '')).timezone);
   const week = weekOf(date);
   const theirs = scope.db.from('earningLines').where('employeeId', '=', id);
 
@@ -32,10 +34,7 @@ export async function getEarnings(
     .groupBy('date')
     .execute();
 
-  const lines = rows.map(({ firstName, lastName, ...line }) => ({
-    ...line,
-    guestName: firstName && fullName({ firstName, lastName: lastName ?? '' }),
-  }));
+  const lines = rows.map((row) => ({ ...row, guestName: joinedName(row) }));
   return {
     date,
     lines,

@@ -1,7 +1,6 @@
 import type { Center } from '@salon/core/contract/business';
 import type { DaySummary } from '@salon/core/contract/earnings';
 import { earningTotals } from '@salon/core/earnings/invoice-earnings';
-import { fullName } from '@salon/core/guests/name';
 import { sum } from '@salon/core/money/shares';
 import { byName } from '@salon/core/text/fold';
 import { addDays, type LocalDate } from '@salon/core/time/calendar';
@@ -10,6 +9,7 @@ import { getOwnCenter } from '../business/centers';
 import { openInvoicesAt } from '../checkout/invoices';
 import type { DayBookRow } from '../checkout/tables';
 import type { Reading } from '../db/database';
+import { joinedName } from '../guests/guests';
 import type { Args, ReadScope } from '../http/handler';
 
 /** A terminal can answer days late, so a disagreement stays on the summaries that follow. */
@@ -30,10 +30,7 @@ async function dayBookOf({ db }: Reading, centerId: string, date: LocalDate): Pr
     .where('dayBook.centerId', '=', centerId)
     .where('date', '=', date)
     .execute();
-  return rows.map(({ firstName, lastName, ...entry }) => ({
-    ...entry,
-    guestName: firstName && fullName({ firstName, lastName: lastName ?? '' }),
-  }));
+  return rows.map((row) => ({ ...row, guestName: joinedName(row) }));
 }
 
 /** What each invoice came to that day. One that was paid and reopened within it is left out. */

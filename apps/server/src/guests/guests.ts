@@ -1,5 +1,6 @@
 import type { Guest } from '@salon/core/contract/guests';
 import type { Page } from '@salon/core/contract/shapes';
+import { fullName, type Named } from '@salon/core/guests/name';
 import { notFound } from '@salon/core/refusal';
 import type { Instant } from '@salon/core/time/calendar';
 import type { Reading, Writing } from '../db/database';
@@ -11,6 +12,14 @@ export async function getGuest({ db }: Reading, id: string): Promise<GuestRow> {
   const guest = await db.find('guests', id);
   if (!guest) throw notFound('Guest');
   return guest;
+}
+
+/** The name in a row that was joined to its guest, or null when it has none. */
+export function joinedName({
+  firstName,
+  lastName,
+}: Record<keyof Named, string | null>): string | null {
+  return firstName && fullName({ firstName, lastName: lastName ?? '' });
 }
 
 export async function listGuestsBy(

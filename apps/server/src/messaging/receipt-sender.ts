@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Background } from '../readers/background';
+import { Background } from '../background';
 import { attemptSend, type SenderParts } from './attempt-send';
 
 const LOOK = 'receipts';

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../db/database';
-import type { Background } from './background';
+import type { Background } from '../background';
 import type { ReaderRow } from './tables';
 import type { Health } from './terminal';
 import type { Terminals } from './terminals';

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../db/database';
 import type { Vault } from '../secrets/vault';
-import { Background } from './background';
+import { Background } from '../background';
 import { ReaderMonitor } from './monitor';
 import { TerminalWorker } from './payments/worker';
 import { Terminals } from './terminals';

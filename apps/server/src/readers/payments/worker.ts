@@ -3,7 +3,7 @@ import { READER_NOT_CONNECTED } from '@salon/core/contract/readers';
 import { lockPayment, type InvoicePayment } from '../../checkout/payments';
 import { recordEvent } from '../../checkout/timeline';
 import type { Database, Writing } from '../../db/database';
-import type { Background } from '../background';
+import type { Background } from '../../background';
 import type { ReaderMonitor } from '../monitor';
 import type { TerminalRequestRow as Request } from '../tables';
 import type { Outcome, Terminal, Verdict } from '../terminal';

@@ -4,7 +4,7 @@ import { serveDemoReaders } from '@salon/sandbox/terminal/demo-reader';
 import { pairStandIn, resultOf } from '@salon/sandbox/terminal/pair-stand-in';
 import { startTestServer } from '@salon/sandbox/test-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { cardTill, until } from './card';
+import { cardTill } from './card';
 import { expectRefusal, serverForFile } from './harness';
 
 const server = await serverForFile();
@@ -238,6 +238,6 @@ it('the demo gives each center one stand-in, whose guest can be played', async (
   const play = { params: { id: before.readers[0].id }, body: { play: 'half' } };
   await expectRefusal(api.playCard(play), 409, 'not_waiting');
   const payment = await api.takePayment({ params, body: { method: 'card' } });
-  await until(async () => (await api.send('playCard', play)).status === 200);
+  await api.playCard(play);
   expect(await resultOf(api, payment)).toMatchObject({ status: 'succeeded', amount: 1100 });
 });

@@ -4,8 +4,6 @@ import type { Output } from '@/services/route-types';
 import { useKept } from './use-kept';
 import { useRead, type Read } from './use-read';
 
-export const READER_NOT_CONNECTED = 'Reader not connected';
-
 const STATUS_POLL_MS = 3_000;
 
 export interface PairedReader {

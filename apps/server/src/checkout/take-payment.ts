@@ -87,7 +87,7 @@ export type StartCardPayment = (scope: WriteScope, pending: InvoicePayment) => P
 export async function takePayment(
   scope: WriteScope,
   { params, body }: Args<'takePayment'>,
-  startCard?: StartCardPayment,
+  startCard: StartCardPayment,
 ): Promise<Payment> {
   if (body.id) await lockPaymentId(scope, body.id);
   const invoice = await lockOwnInvoice(scope, params.id);
@@ -97,6 +97,5 @@ export async function takePayment(
   assertInvoiceAllows('pay', invoice);
   const pending = await insertPending(scope, invoice, body);
   if (body.method === 'cash') return paymentSucceeded(scope, pending);
-  if (!startCard) throw conflict('reader_not_connected', 'Reader not connected');
   return startCard(scope, pending);
 }

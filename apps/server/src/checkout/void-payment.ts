@@ -15,7 +15,7 @@ export type ReverseCardPayment = (scope: WriteScope, paid: InvoicePayment) => Pr
 export async function voidPayment(
   scope: WriteScope,
   { params, body }: Args<'voidPayment'>,
-  reverseCard?: ReverseCardPayment,
+  reverseCard: ReverseCardPayment,
 ): Promise<Payment> {
   const paid = await lockOwnPayment(scope, params.id);
   const { invoice, payment } = paid;
@@ -31,7 +31,6 @@ export async function voidPayment(
     detail: body.reason,
   });
   if (payment.method === 'cash') return paymentVoided(scope, paid, { voidReason: body.reason });
-  if (!reverseCard) throw conflict('reader_not_connected', 'Reader not connected');
   return reverseCard(scope, paid);
 }
 

@@ -1,7 +1,9 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { CardPlay } from '@salon/core/contract/demo';
 import { conflict, notFound } from '@salon/core/refusal';
 import { assertWorksAt } from '@salon/server/business/centers';
 import { bindRoute } from '@salon/server/http/bind-routes';
+import { occupiedReaders } from '@salon/server/readers/payments/requests';
 import { getReader, saveReader } from '@salon/server/readers/readers';
 import type { ServerOptions } from '@salon/server/server';
 import type { Services } from '@salon/server/services';
@@ -10,6 +12,8 @@ import { StandInTerminal } from './stand-in-terminal';
 
 /** Time to try the control, after which callers of the bare API get their approval. */
 const APPROVE_AFTER_MS = 8_000;
+const PROMPT_POLL_MS = 50;
+const PROMPT_POLLS = 100;
 
 function endingOf(play: CardPlay, asked: number): Ending {
   if (play === 'decline' || play === 'cancel') return { does: play };
@@ -61,6 +65,11 @@ export const serveDemoReaders: NonNullable<ServerOptions['extend']> = async (app
     });
     const terminal = reader.standIn && (await terminals.get(reader.centerId));
     if (!terminal) throw notFound('Demo reader');
+    // A quick tap can get here before the payment has reached the terminal.
+    for (let poll = 0; poll < PROMPT_POLLS && !terminal.waitingFor; poll += 1) {
+      if (!(await call.read(occupiedReaders)).has(reader.id)) break;
+      await delay(PROMPT_POLL_MS);
+    }
     if (!terminal.waitingFor) throw conflict('not_waiting', 'The reader is not asking for a card');
     terminal.play(endingOf(body.play, terminal.waitingFor.amount));
     return { ok: true as const };

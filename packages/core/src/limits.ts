@@ -32,6 +32,9 @@ export const limits = {
   photoPixels: 50_000_000,
 
   formFields: 100,
+  formLabelLength: 1_000,
+  formWordingLength: 50_000,
+  formServices: 1_000,
 
   /** Android gives AsyncStorage 6 MB in all and 2 MB a value; a browser gives about 5 MB. */
   deviceCacheBytes: 3_000_000,

@@ -1,4 +1,5 @@
 import type { Appointment } from '@salon/core/contract/appointments';
+import { formsDueFor } from '@salon/core/forms/due';
 import { draftVisit } from '@salon/core/scheduling/booking';
 import { durationOf, type Placement, type Service } from '@salon/core/scheduling/layout';
 import type { StatusStep } from '@salon/core/scheduling/status';
@@ -18,6 +19,7 @@ import {
 import type { NewChange } from '@/offline/pending-change';
 import { nameIn, useOffer } from './use-offer';
 import { useOutbox } from './use-outbox';
+import { useRead } from './use-read';
 
 export interface NewVisit extends Partial<Pick<Appointment, 'notes' | 'rebookedFromId'>> {
   guest: { id: string; name: string };
@@ -52,6 +54,8 @@ export function useAppointmentEdits(): AppointmentEdits {
   const { center } = useWorkplace();
   const { catalog = [], employees = [] } = useOffer().data ?? {};
 
+  const templates = useRead('listFormTemplates', {}).data?.items ?? [];
+
   async function send(change: NewChange | null): Promise<void> {
     if (change) await save(change, { awaitVerdict: true });
   }
@@ -66,7 +70,7 @@ export function useAppointmentEdits(): AppointmentEdits {
           serviceName: nameIn(catalog, record.serviceId),
           providerName: nameIn(employees, record.providerId),
           newGuest: false,
-          formsDue: [],
+          formsDue: formsDueFor(record, templates, []),
         })),
       );
       await send(visitBooking(visit, center.timezone));

@@ -1,17 +1,26 @@
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync, type PrintOptions } from 'expo-print';
 
 /** Points. iOS takes its margins from here, and Android from the page's own `@page` rule. */
 const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
-/** Opens the system's print dialog for a whole HTML document. */
-export async function printHtml(html: string): Promise<void> {
+async function openPrintDialog(options: PrintOptions): Promise<void> {
   try {
-    await printAsync({ html, margins: MARGINS });
+    await printAsync(options);
   } catch (error) {
     // iOS reports closing the dialog as a failure.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
   }
+}
+
+/** Opens the system's print dialog for a whole HTML document. */
+export function printHtml(html: string): Promise<void> {
+  return openPrintDialog({ html, margins: MARGINS });
+}
+
+/** Shows a PDF, given as a `data:` URI, in the system's print preview. */
+export function showPdf(uri: string): Promise<void> {
+  return openPrintDialog({ uri });
 }
 
 /** A whole HTML document as the bytes of a PDF. No file stays on the device. */

@@ -30,6 +30,12 @@ export async function printHtml(html: string): Promise<void> {
   lastPrinted.contentWindow?.print();
 }
 
+/** Shows a PDF, given as a `data:` URI, in a tab of its own. */
+export async function showPdf(uri: string): Promise<void> {
+  const url = URL.createObjectURL(await (await fetch(uri)).blob());
+  if (!window.open(url)) throw new Error('Allow pop-ups for this address to see the PDF');
+}
+
 /** Where a page that starts at `top` ends: at the last even row of pixels, so no line is cut. */
 function pageEnd(picture: HTMLCanvasElement, top: number, height: number): number {
   if (top + height >= picture.height) return picture.height;

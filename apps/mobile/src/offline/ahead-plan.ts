@@ -38,6 +38,7 @@ export function aheadPlan(centerId: string, today: LocalDate): Planned[] {
     { name: 'listEmployees', input: {}, patienceMs: 0 },
     { name: 'listCatalog', input: { params, query: {} }, patienceMs: 0 },
     { name: 'listCatalog', input: { params, query: { archived: 'include' } }, patienceMs: 0 },
+    { name: 'listFormTemplates', input: {}, patienceMs: 0 },
     { name: 'listHours', input: { params }, patienceMs: 0 },
     // Every changed guest comes to the top of this short list, which keeps the directory current.
     { name: 'listRecentGuests', input: { query: { limit: 100 } }, patienceMs: 0 },

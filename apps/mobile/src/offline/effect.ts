@@ -1,5 +1,6 @@
 import type { Appointment } from '@salon/core/contract/appointments';
 import type { CatalogItem } from '@salon/core/contract/catalog';
+import type { FormSubmission } from '@salon/core/contract/forms';
 import type { Guest } from '@salon/core/contract/guests';
 import type { Invoice, InvoiceItem } from '@salon/core/contract/invoices';
 import type { TreatmentRecord } from '@salon/core/contract/treatments';
@@ -13,6 +14,7 @@ export interface Rows {
   /** A line on its way to the invoice of a visit, which may not exist yet. */
   upgrade: InvoiceItem & Pick<Appointment, 'visitId'>;
   treatmentRecord: TreatmentRecord;
+  formSubmission: FormSubmission;
 }
 export type RowKind = keyof Rows;
 

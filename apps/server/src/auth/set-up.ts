@@ -4,6 +4,7 @@ import { assertKnownCurrency } from '../business/business';
 import { BusinessDb } from '../db/business-db';
 import type { Database } from '../db/database';
 import { findByUsername, newEmployeeRow, shownTo, usernameTaken } from '../employees/employees';
+import { addStarterTemplates } from '../forms/templates';
 import type { Answer, Args, PublicCall } from '../http/handler';
 import { hashPassword, hashToken, newToken } from './secrets';
 
@@ -73,6 +74,7 @@ export async function setUp(
     const db = new BusinessDb(connection, business.id);
     await db.insert('centers', center);
     await db.insert('employees', manager);
+    await addStarterTemplates(db);
   });
   return { business, center, employee: shownTo(manager, manager) };
 }

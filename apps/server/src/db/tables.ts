@@ -6,6 +6,7 @@ import type { CheckoutTables } from '../checkout/tables';
 import type { EarningTables } from '../earnings/tables';
 import type { EmployeeTables } from '../employees/tables';
 import type { FileTables } from '../files/tables';
+import type { FormTables } from '../forms/tables';
 import type { GuestTables } from '../guests/tables';
 import type { HttpTables } from '../http/tables';
 import type { MembershipTables } from '../memberships/tables';
@@ -27,6 +28,7 @@ export type Tables = AuditTables &
   EmployeeTables &
   FileTables &
   TreatmentTables &
+  FormTables &
   GuestTables &
   HttpTables &
   MembershipTables &

@@ -7,6 +7,7 @@ import { invoiceHandlers } from '../checkout/routes';
 import { earningHandlers } from '../earnings/routes';
 import { employeeHandlers } from '../employees/routes';
 import { fileHandlers } from '../files/routes';
+import { formHandlers } from '../forms/routes';
 import { guestHandlers } from '../guests/routes';
 import { membershipHandlers } from '../memberships/routes';
 import { receiptHandlers } from '../messaging/routes';
@@ -25,6 +26,7 @@ export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> 
   ...earningHandlers,
   ...employeeHandlers,
   ...fileHandlers,
+  ...formHandlers,
   ...guestHandlers,
   ...invoiceHandlers,
   ...membershipHandlers,

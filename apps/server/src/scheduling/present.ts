@@ -5,6 +5,7 @@ import { notFound } from '@salon/core/refusal';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Reading } from '../db/database';
 import type { Tables } from '../db/tables';
+import { formsDueAmong } from '../forms/forms-due';
 import type { ReadScope } from '../http/handler';
 
 export type AppointmentQuery = SelectQueryBuilder<Tables, 'appointments', object>;
@@ -22,11 +23,12 @@ export async function presentAppointments(
     .select(['guests.firstName', 'guests.lastName', 'guests.lastVisitAt'])
     .select(['catalogItems.name as serviceName', 'employees.name as providerName'])
     .execute();
+  const formsDue = await formsDueAmong(scope, rows);
   return rows.map((row) =>
     Object.assign(row, {
       guestName: fullName(row),
       newGuest: row.lastVisitAt === null,
-      formsDue: [],
+      formsDue: formsDue(row),
     }),
   );
 }

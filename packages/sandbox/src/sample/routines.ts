@@ -8,7 +8,7 @@ import { providers, type SampleProvider } from './people';
 // same guests keep their rhythm however long afterwards it is started again.
 
 const REGULARS_EACH = 64;
-const REGULARS = REGULARS_EACH * providers.length;
+export const REGULARS = REGULARS_EACH * providers.length;
 export const GUESTS = REGULARS + 72;
 
 export interface Wish {

@@ -9,6 +9,7 @@ import { daySpan, localDateOf } from '@salon/core/time/zone';
 import type { Services } from '@salon/server/services';
 import { actAs } from '../in-process';
 import { bookDay, type SampleDay } from './book-day';
+import { addSampleForms } from './forms';
 import { employeeId, openSalon } from './open-salon';
 import { frontDesk, providers } from './people';
 import { playDay, type ActAt } from './play-day';
@@ -37,6 +38,7 @@ async function begin(services: Services, timezone: string): Promise<Progress> {
     daySpan(addDays(firstRun, -2 * DAYS_OF_HISTORY), timezone).start,
     firstRun,
   );
+  await addSampleForms(services, manager);
   const { items: centers } = await actAs(services, manager, now)('listCenters', {});
   return { manager, centers, firstRun, filledOn: null };
 }

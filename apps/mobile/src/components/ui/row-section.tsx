@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Page } from '@salon/core/contract/shapes';
 import type { Read } from '@/hooks/use-read';
 import { Button } from './button';
@@ -12,6 +12,7 @@ const MORE_ROWS = 20;
 
 interface RowSectionProps<Item> {
   title: string;
+  action?: ReactNode;
   read: Read<Page<Item>> & { loadMore?: () => void };
   /** One quiet line, since a page holds several sections. */
   empty: string;
@@ -21,6 +22,7 @@ interface RowSectionProps<Item> {
 /** A titled part of a page that shows the first rows of a list, and more on request. */
 export function RowSection<Item>({
   title,
+  action,
   read,
   empty,
   renderRow,
@@ -35,7 +37,7 @@ export function RowSection<Item>({
 
   return (
     <>
-      <SectionTitle title={title} />
+      <SectionTitle title={title} action={action} />
       <LoadState read={read}>
         {() =>
           items.length === 0 ? (

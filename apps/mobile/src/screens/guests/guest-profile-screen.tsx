@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { fullName } from '@salon/core/guests/name';
 import { BookingActions } from '@/components/guests/booking-actions';
+import { GuestForms } from '@/components/forms/guest-forms';
 import { GuestPurchases, GuestVisits } from '@/components/guests/guest-history';
 import { GuestMemberships } from '@/components/guests/guest-memberships';
 import { GuestSummary } from '@/components/guests/guest-summary';
@@ -39,6 +40,7 @@ export function GuestProfileScreen({
       <GuestVisits guestId={guestId} />
       <SectionTitle title="Treatments" />
       <TreatmentHistory guestId={guestId} />
+      <GuestForms guestId={guestId} />
       <GuestMemberships guestId={guestId} />
       <GuestPurchases guestId={guestId} />
     </Screen>

@@ -5,6 +5,7 @@ import { isOpen } from '@salon/core/scheduling/status';
 import { formatDateTime } from '@salon/core/time/display';
 import { VisitUpgrades } from '@/components/checkout/visit-upgrades';
 import { RebookCard } from '@/components/rebooking/rebook-card';
+import { FormsDue } from '@/components/forms/forms-due';
 import { actionIcons, ActionTiles, StatusActions } from '@/components/scheduling/action-buttons';
 import { ActionPrompt } from '@/components/scheduling/action-prompt';
 import { AppointmentSummary } from '@/components/scheduling/appointment-summary';
@@ -52,6 +53,7 @@ function Detail({ appointment }: { appointment: Appointment }): ReactElement {
           <>
             <AppointmentSummary appointment={appointment} />
             <ActionTiles actions={others} onPress={perform} />
+            <FormsDue appointment={appointment} />
             <LinkedAppointments appointment={appointment} visit={visit} />
             <VisitUpgrades appointment={appointment} />
             {isServed && <ReturnAdvice appointment={appointment} />}

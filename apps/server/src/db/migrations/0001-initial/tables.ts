@@ -2,6 +2,7 @@ import type { Schema } from '../../columns';
 import { createBusinessTables } from './business';
 import { createCheckoutTables } from './checkout';
 import { createFileTables } from './files';
+import { createFormTables } from './forms';
 import { createGuestTables } from './guests';
 import { createReaderTables } from './readers';
 import { createSchedulingTables } from './scheduling';
@@ -15,6 +16,7 @@ export async function createInitialTables(schema: Schema): Promise<void> {
   await createGuestTables(schema);
   await createSchedulingTables(schema);
   await createCheckoutTables(schema);
+  await createFormTables(schema);
   await createReaderTables(schema);
   await createTreatmentTables(schema);
 }

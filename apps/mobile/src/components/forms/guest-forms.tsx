@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import type { FormSubmission } from '@salon/core/contract/forms';
+import { isOpen } from '@salon/core/scheduling/status';
+import { formatDateTime } from '@salon/core/time/display';
+import { WaitingMark } from '@/components/offline/waiting-mark';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { RowSection } from '@/components/ui/row-section';
+import { OptionSheet } from '@/components/ui/select';
+import { useWorkplace } from '@/context/workplace';
+import { usePagedRead, useRead } from '@/hooks/use-read';
+import { useAppNavigation } from '@/navigation/params';
+import { PendingFormRow } from './forms-due';
+
+function SignedFormRow({ form }: { form: FormSubmission }): ReactElement {
+  const navigation = useAppNavigation();
+  const { timezone } = useWorkplace().center;
+  return (
+    <ListRow
+      icon="document-text-outline"
+      title={form.title}
+      subtitle={formatDateTime(form.signedAt, timezone)}
+      badge={<Badge label="Signed" tone="good" />}
+      onPress={() => navigation.navigate('SignedForm', { submissionId: form.id })}
+    >
+      <WaitingMark entity="formSubmission" id={form.id} />
+    </ListRow>
+  );
+}
+
+/** A guest's signed forms, and those pending: intake, and the consents for their next appointment. */
+export function GuestForms({ guestId }: { guestId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const { timezone } = useWorkplace().center;
+  const ofGuest = { params: { id: guestId }, query: {} };
+  const signed = usePagedRead('listGuestForms', ofGuest);
+  const next = usePagedRead('listGuestAppointments', ofGuest).data?.items.findLast(isOpen);
+  const templates =
+    useRead('listFormTemplates', {}).data?.items.filter(({ active }) => active) ?? [];
+  const [choosing, setChoosing] = useState(false);
+
+  const isWholeList = signed.data?.nextCursor === null && !signed.partial;
+  const pending = templates.filter(({ id, kind }) =>
+    kind === 'intake' && isWholeList
+      ? !signed.data?.items.some(({ templateId }) => templateId === id)
+      : next?.formsDue.includes(id),
+  );
+
+  return (
+    <>
+      <RowSection
+        title="Forms"
+        action={
+          <Button
+            compact
+            variant="quiet"
+            icon="add"
+            label="New form"
+            onPress={() => setChoosing(true)}
+          />
+        }
+        read={signed}
+        empty="No signed forms"
+        renderRow={(form) => <SignedFormRow key={form.id} form={form} />}
+      />
+      <RowGroup>
+        {pending.map((template) => (
+          <PendingFormRow
+            key={template.id}
+            template={template}
+            guestId={guestId}
+            appointmentId={next?.id}
+            subtitle={
+              next
+                ? `For ${formatDateTime(next.start, timezone, 'short')}`
+                : 'Before the first treatment'
+            }
+          />
+        ))}
+      </RowGroup>
+      {choosing && (
+        <OptionSheet
+          title="Which form?"
+          options={templates.map(({ id, title }) => ({ value: id, label: title }))}
+          onChange={(templateId) => navigation.navigate('FormFill', { templateId, guestId })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -13,6 +13,7 @@ import { addSampleForms } from './forms';
 import { employeeId, openSalon } from './open-salon';
 import { frontDesk, providers } from './people';
 import { playDay, type ActAt } from './play-day';
+import { addSampleTreatments } from './treatments';
 
 const DAYS_OF_HISTORY = 8 * 7;
 const DAYS_AHEAD = 3 * 7;
@@ -101,6 +102,7 @@ export async function fillSampleSalon(
     }
   }
   if (!filledOn) await askForSignatures(services, progress);
+  for (const center of centers) await addSampleTreatments(services, progress.manager, center);
   await writeFile(file, JSON.stringify({ ...progress, filledOn: today }));
   return progress;
 }

@@ -25,6 +25,10 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px Canvas;
       }
+      /* expo-camera mirrors any webcam, which would not match its photos or the Before laid over it. */
+      video {
+        transform: none !important;
+      }
     </style>
   </head>
   <body>

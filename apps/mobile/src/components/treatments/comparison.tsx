@@ -79,9 +79,9 @@ export function Comparison({ treatment }: { treatment: Treatment }): ReactElemen
     );
   }
 
-  const captionOf = (photo: Photo): string => {
+  const captionOf = (photo: Photo): string[] => {
     const visit = records.find((candidate) => candidate.photos.includes(photo));
-    return `${phaseLabels[photo.phase]} · ${dateOf(visit?.start ?? photo.takenAt)}`;
+    return [phaseLabels[photo.phase], dateOf(visit?.start ?? photo.takenAt)];
   };
   const visitCard = (visit: TreatmentRecord): ReactElement => (
     <Card>
@@ -118,8 +118,8 @@ export function Comparison({ treatment }: { treatment: Treatment }): ReactElemen
                 variant="onDark"
                 icon="chevron-down"
                 className="flex-1"
-                label={captionOf(pair[side])}
-                spokenLabel={`${side ? 'Second' : 'First'} photo: ${captionOf(pair[side])}`}
+                label={captionOf(pair[side]).join('\n')}
+                spokenLabel={`${side ? 'Second' : 'First'} photo: ${captionOf(pair[side]).join(' · ')}`}
                 onPress={() => setChoosing(side)}
               />
             ))}

@@ -3,7 +3,6 @@ import { Text as Span, View } from 'react-native';
 import { noteLines } from '@salon/core/treatments/note';
 import { Text } from '@/components/ui/text';
 import { classNames } from '@/lib/class-names';
-import { plural } from '@/lib/plural';
 
 const INDENT = 16;
 
@@ -16,7 +15,7 @@ export function NoteText({
   maxLines?: number;
 }): ReactElement | null {
   const all = noteLines(html);
-  const lines = all.slice(0, maxLines);
+  const lines = maxLines && all.length > maxLines + 1 ? all.slice(0, maxLines) : all;
   const more = all.length - lines.length;
   if (all.length === 0) return null;
   return (
@@ -42,7 +41,7 @@ export function NoteText({
           </Text>
         </View>
       ))}
-      {more > 0 && <Text variant="secondary">{`${more} more ${plural(more, 'line')}`}</Text>}
+      {more > 0 && <Text variant="secondary">{`${more} more lines`}</Text>}
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
 import { usePagedRead } from '@/hooks/use-read';
+import { NoteText } from './note-text';
 
 /** Past this, a comparison would be slow, and the two texts show whole instead. */
 const MOST_EDITS = 400;
@@ -85,7 +86,11 @@ export function NoteVersions(props: NoteVersionsProps): ReactElement {
             />
           )}
         </View>
-        <Changes revision={revision} />
+        {revision.previousHtml ? (
+          <Changes revision={revision} />
+        ) : (
+          <NoteText html={revision.noteHtml} />
+        )}
       </Card>
     );
   }

@@ -73,7 +73,7 @@ export function SketchTools({ store }: Props): ReactElement {
       <Text variant="secondary" color="ink-pale" className="-my-1 text-center">
         {full ? FULL : tool !== 'look' && TOOLS[tool].hint}
       </Text>
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row items-center gap-1">
         <Colors store={store} />
         {hasSelection && (
           <IconButton

@@ -61,10 +61,10 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
           {ghost && (
             <View
               testID="ghost"
-              // The front camera's preview is a mirror image, and its photos are not.
+              // A phone's front preview is a mirror image, and its photos are not.
               className={classNames(
                 'absolute inset-0 opacity-30',
-                facing === 'front' && '-scale-x-100',
+                facing === 'front' && 'native:-scale-x-100',
               )}
             >
               <PhotoView photo={ghost} />

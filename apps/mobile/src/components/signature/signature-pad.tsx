@@ -8,6 +8,7 @@ import { limits } from '@salon/core/limits';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { classNames } from '@/lib/class-names';
+import { ownTouches } from '@/lib/own-touches';
 import { signaturePng } from '@/lib/signature-png';
 
 const PEN = {
@@ -89,6 +90,7 @@ export function SignaturePad(props: SignaturePadProps): ReactElement {
       </View>
       <GestureDetector gesture={draw}>
         <View
+          ref={ownTouches}
           accessible
           role="img"
           aria-label={label}

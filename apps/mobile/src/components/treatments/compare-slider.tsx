@@ -6,6 +6,7 @@ import { clamp } from '@salon/core/drawing/geometry';
 import { scaleOf, wholeView } from '@salon/core/drawing/viewport';
 import { Icon } from '@/components/ui/icon';
 import { useSize } from '@/hooks/use-size';
+import { ownTouches } from '@/lib/own-touches';
 import { PhotoView } from './photo-view';
 
 const STEPS: Record<string, number> = {
@@ -36,6 +37,7 @@ export function CompareSlider({ pair: [left, right], marked }: CompareSliderProp
     <View className="absolute inset-0 items-center justify-center" onLayout={onLayout}>
       <GestureDetector gesture={drag}>
         <View
+          ref={ownTouches}
           accessible
           role="slider"
           tabIndex={0}

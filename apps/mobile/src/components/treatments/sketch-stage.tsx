@@ -20,6 +20,7 @@ import {
 } from '@salon/core/treatments/sketch-touches';
 import { colors } from '@/constants/theme';
 import type { SketchStore } from '@/hooks/use-sketch';
+import { ownTouches } from '@/lib/own-touches';
 import { MarkShapes } from './mark-shapes';
 import { PrivateImage } from './private-image';
 
@@ -128,6 +129,7 @@ export function SketchStage({ store, uri, showsMarks }: SketchStageProps): React
   return (
     <GestureDetector gesture={touchesTo(store)}>
       <View
+        ref={ownTouches}
         role="img"
         aria-label={`Photo. ${description}`}
         collapsable={false}

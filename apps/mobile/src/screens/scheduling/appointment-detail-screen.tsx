@@ -14,6 +14,7 @@ import { LinkedAppointments } from '@/components/scheduling/linked-appointments'
 import { ReturnAdvice } from '@/components/scheduling/return-advice';
 import { StatusTimeline } from '@/components/scheduling/status-timeline';
 import { TwoPanes } from '@/components/scheduling/two-panes';
+import { LastTreatmentNote } from '@/components/treatments/last-treatment-note';
 import { Button } from '@/components/ui/button';
 import { LoadState } from '@/components/ui/load-state';
 import { Screen } from '@/components/ui/screen';
@@ -63,6 +64,7 @@ function Detail({ appointment }: { appointment: Appointment }): ReactElement {
         second={
           <>
             <GuestCard appointment={appointment} />
+            <LastTreatmentNote appointment={appointment} maxLines={4} />
             <StatusTimeline appointment={appointment} />
             <StatusActions actions={others} onPress={perform} />
           </>

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { pairStandIn } from '@salon/sandbox/terminal/pair-stand-in';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { expectRefusal } from './harness';
 import { salonWithTill, serverWithClock, TODAY } from './till';
 
@@ -154,6 +155,19 @@ describe("a visit's invoice", () => {
     const cancel = patch(booking, { status: 'cancelled', cancelReason: 'Ill' });
     await expectRefusal(cancel, 422, 'below_amount_paid');
     expect(await visitOf(booking)).toMatchObject([{ status: 'booked' }]);
+  });
+
+  test('holds its visit still while a card is being taken, apart from the time', async () => {
+    const salon = await salonWithTill(server);
+    const { book, bill, cash, patch, at, otherProvider, desk, of } = salon;
+    const terminal = await pairStandIn(salon);
+    onTestFinished(() => terminal.close());
+    terminal.payments.push({ does: 'wait' });
+    const booking = await patch(await book('10:00'), { status: 'checked_in' });
+    await cash(await bill(booking), { method: 'card' });
+    await expectRefusal(patch(booking, { providerId: otherProvider.id }), 409, 'payment_pending');
+    await expectRefusal(desk.api.undoCheckIn(of(booking)), 409, 'invoice_in_use');
+    expect((await patch(booking, { start: at('11:00') })).start).toBe(at('11:00'));
   });
 
   test('can be discarded by a manager while unpaid, and is then made afresh', async () => {

@@ -1,4 +1,6 @@
-export const ANSWER_TIMEOUT_MS = 15_000;
+export const SEND_TIMEOUT_MS = 15_000;
+/** Shorter than a device waits, so that a wrong address is not mistaken for being offline. */
+export const CHECK_TIMEOUT_MS = 5_000;
 
 export interface Message {
   /** The same on every attempt, so that the other side can tell a repeat. */

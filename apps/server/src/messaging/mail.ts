@@ -1,6 +1,6 @@
 import type { MailServer } from '@salon/core/contract/receipts';
 import type { Transporter } from 'nodemailer';
-import { ANSWER_TIMEOUT_MS, DeliveryError, type Courier } from './delivery';
+import { CHECK_TIMEOUT_MS, DeliveryError, SEND_TIMEOUT_MS, type Courier } from './delivery';
 
 function explained(error: unknown): DeliveryError {
   const {
@@ -26,7 +26,10 @@ export function mailCourier({
   password,
   from,
 }: MailServer): Courier {
-  async function connected(use: (transport: Transporter) => Promise<unknown>): Promise<void> {
+  async function connected(
+    timeoutMs: number,
+    use: (transport: Transporter) => Promise<unknown>,
+  ): Promise<void> {
     // Loaded on first use, so that the server starts fast.
     const { createTransport } = await import('nodemailer');
     const transport = createTransport({
@@ -36,10 +39,10 @@ export function mailCourier({
       requireTLS: security === 'starttls',
       ignoreTLS: security === 'none',
       auth: username ? { user: username, pass: password } : undefined,
-      dnsTimeout: ANSWER_TIMEOUT_MS,
-      connectionTimeout: ANSWER_TIMEOUT_MS,
-      greetingTimeout: ANSWER_TIMEOUT_MS,
-      socketTimeout: ANSWER_TIMEOUT_MS,
+      dnsTimeout: timeoutMs,
+      connectionTimeout: timeoutMs,
+      greetingTimeout: timeoutMs,
+      socketTimeout: timeoutMs,
     });
     try {
       await use(transport);
@@ -51,9 +54,9 @@ export function mailCourier({
   }
 
   return {
-    check: () => connected((transport) => transport.verify()),
+    check: () => connected(CHECK_TIMEOUT_MS, (transport) => transport.verify()),
     deliver: async ({ id, recipient, sender, subject, text, html }) => {
-      await connected((transport) =>
+      await connected(SEND_TIMEOUT_MS, (transport) =>
         transport.sendMail({
           messageId: `<${id}@${from.split('@').at(-1)}>`,
           from: { name: sender, address: from },

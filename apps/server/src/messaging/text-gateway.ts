@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { TextGateway } from '@salon/core/contract/receipts';
 import { dialable } from '@salon/core/guests/phone';
 import { z } from 'zod';
-import { ANSWER_TIMEOUT_MS, DeliveryError, type Courier } from './delivery';
+import { CHECK_TIMEOUT_MS, DeliveryError, SEND_TIMEOUT_MS, type Courier } from './delivery';
 
 // Speaks to android-sms-gateway in its local mode. The gateway only queues a message, and refuses
 // an id that it already holds, so a message is posted under one id until its state is final.
@@ -38,7 +38,7 @@ export function textCourier({ url, username, password }: TextGateway): Courier {
         },
         body: JSON.stringify(body),
         redirect: 'manual',
-        signal: AbortSignal.timeout(ANSWER_TIMEOUT_MS),
+        signal: AbortSignal.timeout(body ? SEND_TIMEOUT_MS : CHECK_TIMEOUT_MS),
       });
     } catch {
       throw new DeliveryError('The text gateway did not answer');

@@ -93,6 +93,9 @@ test('rebooking from Receipt takes 2 taps, for the whole visit without its upgra
 
   await expect(timesOn(page)).toHaveCount(3);
   await expect(timesOn(page).first()).toHaveAccessibleName(`${when(at(28))}, same time`);
+  await expect(page.getByRole('button', { name: 'Pick a time to book' })).toBeInViewport({
+    ratio: 1,
+  });
   await page.evaluate(() => {
     window.taps = 0;
     addEventListener('touchend', () => (window.taps += 1), true);

@@ -27,7 +27,7 @@ export function extentOf(spans: readonly Span[]): Span {
 }
 
 /** The same time as the fewest spans, in order. */
-export function joinSpans(spans: readonly Span[]): Span[] {
+function joinSpans(spans: readonly Span[]): Span[] {
   const joined: Span[] = [];
   for (const { start, end } of [...spans].sort(byStart)) {
     const last = joined.at(-1);

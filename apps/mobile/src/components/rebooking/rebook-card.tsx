@@ -8,7 +8,7 @@ import { localDateOf } from '@salon/core/time/zone';
 import { WaitingMark } from '@/components/offline/waiting-mark';
 import { WeeksChoice } from '@/components/scheduling/weeks-choice';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Card, Divider } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
@@ -88,6 +88,9 @@ function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps
       <Heading summary={summaryOf(rebooking)} />
       {alreadyBooked}
       <Substitutions rebooking={rebooking} onStandIn={onStandIn} />
+      {/* The times come before their options, so that Receipt shows them without scrolling. */}
+      <RebookTimes rebooking={rebooking} weeks={weeks} onBooked={onBooked} />
+      <Divider />
       <WeeksChoice
         label={`Weeks after ${formatDate(localDateOf(plan.start, center.timezone), 'short')}`}
         value={weeks}
@@ -95,7 +98,6 @@ function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps
         advised={advised}
         rhythm={rhythm}
       />
-      <RebookTimes rebooking={rebooking} weeks={weeks} onBooked={onBooked} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           compact

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
-import { formatWeeks } from '@salon/core/scheduling/habits';
+import { formatWeeks, type Intervals } from '@salon/core/scheduling/habits';
 import { weeksLater } from '@salon/core/scheduling/rebook-options';
 import type { Instant } from '@salon/core/time/calendar';
 import { formatDateTime } from '@salon/core/time/display';
@@ -24,6 +24,13 @@ interface RebookTimesProps {
   onBooked: (visits: Appointment[]) => void;
 }
 
+function captionOf({ advised, rhythm }: Intervals, weeks: number, hasPassed: boolean): string {
+  const interval = formatWeeks(weeks);
+  if (hasPassed) return `First free times, as ${interval} on has passed`;
+  if (weeks === advised) return `${interval} on, as their provider advises`;
+  return weeks === rhythm ? `${interval} on, as usual` : `${interval} on`;
+}
+
 /** The best free times: one tap picks, and a second books. */
 export function RebookTimes({ rebooking, weeks, onBooked }: RebookTimesProps): ReactElement {
   const { timezone } = useWorkplace().center;
@@ -37,11 +44,7 @@ export function RebookTimes({ rebooking, weeks, onBooked }: RebookTimesProps): R
 
   return (
     <View className="gap-3">
-      {target < now && (
-        <Text variant="secondary">
-          {`The visit was over ${formatWeeks(weeks)} ago, so these are the first free times.`}
-        </Text>
-      )}
+      <Text variant="label">{captionOf(rebooking, weeks, target < now)}</Text>
       {options.status === 'loading' ? (
         // As high as the tiles, so that the buttons below stay put when the weeks change.
         <View className="h-[72px] justify-center">

@@ -1,0 +1,47 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '@/app';
+import { session } from '@/services/app-session';
+
+// Jest has no XMLHttpRequest or WebSocket, so requests go out through Node and no notice comes in.
+jest.mock('axios', () => {
+  const folder = require('node:path').dirname(require.resolve('axios/package.json'));
+  return jest
+    .requireActual(`${folder}/dist/node/axios.cjs`)
+    .create({ adapter: 'http', proxy: false });
+});
+jest.mock('@/services/live', () => ({ listenLive: () => () => {} }));
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** The sandbox's small salon on a real server, for the tests of one file. */
+export function salonForFile() {
+  const salon = {};
+  let child;
+  beforeAll(async () => {
+    child = fork(path.join(__dirname, 'salon-process.mts'), { execArgv: ['--import', 'tsx'] });
+    Object.assign(salon, (await once(child, 'message'))[0]);
+  });
+  afterAll(async () => {
+    await session.suspend();
+    child.disconnect();
+    await once(child, 'exit');
+  });
+  return salon;
+}
+
+export async function tap(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+/** The whole app, on Home. */
+export async function launchAs({ url, password }, { username }) {
+  await render(<App />);
+  await fireEvent.changeText(await screen.findByLabelText('Username'), username);
+  await fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await fireEvent.changeText(screen.getByLabelText('Server address'), url);
+  await tap('Sign in');
+  await screen.findByRole('button', { name: 'Menu' });
+}

@@ -164,5 +164,8 @@ test('the guest chooses a tip on a screen with no way into the rest', async ({ p
 
   await page.goBack();
   await button(page, '20%, $10.00').click();
+  await expect(figure(page, 'Your total $65.00')).toBeVisible();
+  await expect(button(page, /^(Back|Menu)$/)).toBeHidden();
+  await button(page, 'Continue to payment').click();
   await expect(figure(page, 'Amount due $65.00')).toBeVisible();
 });

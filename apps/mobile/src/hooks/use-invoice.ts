@@ -7,13 +7,16 @@ import {
   withTip,
 } from '@salon/core/checkout/edit-invoice';
 import { paymentInFlight } from '@salon/core/checkout/invoice-actions';
-import type { LineChanges } from '@salon/core/checkout/lines';
+import { lineFor, type LineChanges } from '@salon/core/checkout/lines';
+import type { CatalogItem } from '@salon/core/contract/catalog';
 import type { Guest } from '@salon/core/contract/guests';
 import type { Invoice, InvoiceItem } from '@salon/core/contract/invoices';
 import { editBetween } from '@salon/core/edits/edit';
 import { fullName } from '@salon/core/guests/name';
 import { Refusal } from '@salon/core/refusal';
 import { showToast } from '@/components/ui/toast';
+import { useWorkplace } from '@/context/workplace';
+import { newId } from '@/lib/ids';
 import { isPassing, messageOf } from '@/services/errors';
 import { useRead, type Read } from './use-read';
 import { useWaitingUpgrades } from './use-upgrades';
@@ -88,7 +91,8 @@ function enqueue(invoice: Invoice, apply: Apply, send: () => Promise<unknown>): 
 
 /** Each shows at once and is sent in order. One that breaks a rule throws, and changes nothing. */
 export interface InvoiceEdits {
-  addLine(line: InvoiceItem): void;
+  /** One more of a product joins its line. With no `providerId`, a provider sells as themselves. */
+  addItem(item: CatalogItem, providerId?: string): void;
   changeLine(line: InvoiceItem, changes: LineChanges): void;
   removeLine(line: InvoiceItem): void;
   setTip(tip: number): void;
@@ -98,21 +102,33 @@ export interface InvoiceEdits {
 export function useInvoiceEdits(invoice: Invoice): InvoiceEdits {
   const { write } = useWrite();
   const params = { id: invoice.id };
+  const { employee } = useWorkplace();
+  const self = employee.role === 'provider' ? employee.id : undefined;
+
+  function changeLine(line: InvoiceItem, changes: LineChanges): void {
+    const body = editBetween(line, changes);
+    if (!body) return;
+    enqueue(
+      invoice,
+      (shown) => withLineChanged(shown, line.id, body),
+      () => write('updateLine', { params: { ...params, itemId: line.id }, body }),
+    );
+  }
+
+  function addItem(item: CatalogItem, by = self): void {
+    const same = invoice.items.find(
+      (line) => line.catalogItemId === item.id && line.kind === 'product' && line.discount === 0,
+    );
+    if (same) return changeLine(same, { qty: same.qty + 1 });
+    const line = lineFor(item, { id: newId(), providerId: by });
+    const { id, catalogItemId, unitPrice, providerId } = line;
+    const body = { id, catalogItemId, unitPrice, providerId };
+    enqueue(invoice, adding(line), () => write('addLine', { params, body }));
+  }
+
   return {
-    addLine(line) {
-      const { id, catalogItemId, qty, unitPrice, providerId } = line;
-      const body = { id, catalogItemId, qty, unitPrice, providerId };
-      enqueue(invoice, adding(line), () => write('addLine', { params, body }));
-    },
-    changeLine(line, changes) {
-      const body = editBetween(line, changes);
-      if (!body) return;
-      enqueue(
-        invoice,
-        (shown) => withLineChanged(shown, line.id, body),
-        () => write('updateLine', { params: { ...params, itemId: line.id }, body }),
-      );
-    },
+    addItem,
+    changeLine,
     removeLine: ({ id }) =>
       enqueue(
         invoice,

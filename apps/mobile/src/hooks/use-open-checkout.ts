@@ -21,14 +21,16 @@ export interface CheckoutOpener {
 export function useOpenCheckout(): CheckoutOpener {
   const navigation = useAppNavigation();
   const { center } = useWorkplace();
-  const { sender } = useAccount();
+  const { sender, outbox } = useAccount();
   const { write, putAnswer } = useWrite();
   const online = useOnline();
   const { busy, run } = useTask();
 
   async function create(body: Input<'openInvoice'>['body'], providerId?: string): Promise<void> {
     // The guest, the booking or its check-in may still be on their way.
-    await sender.flush();
+    if (outbox.changes.some(({ entity }) => entity === 'guest' || entity === 'appointment')) {
+      await sender.flush();
+    }
     const invoice = await write('openInvoice', { body: { id: newId(), ...body } });
     putAnswer('getInvoice', { params: { id: invoice.id } }, invoice);
     navigation.navigate('Invoice', { invoiceId: invoice.id, ...(providerId && { providerId }) });

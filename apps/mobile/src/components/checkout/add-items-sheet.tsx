@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { lineFor, serviceProviders } from '@salon/core/checkout/lines';
+import { serviceProviders } from '@salon/core/checkout/lines';
 import { catalogKinds, type CatalogItem } from '@salon/core/contract/catalog';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { sum } from '@salon/core/money/shares';
@@ -11,7 +11,6 @@ import { useInvoiceEdits } from '@/hooks/use-invoice';
 import { useMoney } from '@/hooks/use-money';
 import { useSellableItems } from '@/hooks/use-sellable-items';
 import { useTeam } from '@/hooks/use-team';
-import { newId } from '@/lib/ids';
 import { messageOf } from '@/services/errors';
 import { CatalogSheet } from './catalog-sheet';
 
@@ -38,13 +37,9 @@ export function AddItemsSheet({ invoice, providerId, onClose }: AddItemsSheetPro
   const self = employee.role === 'provider' ? employee.id : undefined;
   const obvious = candidates.length === 1 ? candidates[0] : (providerId ?? self);
 
-  function add(item: CatalogItem, by: string | undefined): void {
-    const same = invoice.items.find(
-      (line) => line.catalogItemId === item.id && line.kind === 'product' && line.discount === 0,
-    );
+  function add(item: CatalogItem, by?: string): void {
     try {
-      if (same) edits.changeLine(same, { qty: same.qty + 1 });
-      else edits.addLine(lineFor(item, { id: newId(), providerId: by }));
+      edits.addItem(item, by);
       setRefusal(null);
     } catch (error) {
       setRefusal(messageOf(error));
@@ -60,7 +55,7 @@ export function AddItemsSheet({ invoice, providerId, onClose }: AddItemsSheetPro
         sum(invoice.items.filter((line) => line.catalogItemId === id).map(({ qty }) => qty))
       }
       onPick={(item) => {
-        if (item.kind !== 'service') add(item, self);
+        if (item.kind !== 'service') add(item);
         else if (obvious) add(item, obvious);
         else setUnassigned(item);
       }}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -14,9 +14,7 @@ import { useForm } from '@/hooks/use-form';
 import { useMoney } from '@/hooks/use-money';
 import { typedAmount } from '@/lib/typed-fields';
 import { AmountTile } from './amount-tile';
-
-/** The second half of a double tap on Cash must not land on a note. */
-const DOUBLE_TAP_MS = 300;
+import { DoubleTapGuard } from './double-tap-guard';
 
 interface CashSheetProps {
   due: number;
@@ -27,11 +25,7 @@ interface CashSheetProps {
 export function CashSheet({ due, onTake, onClose }: CashSheetProps): ReactElement {
   const { currency } = useWorkplace().business;
   const money = useMoney();
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const [exact = due, ...notes] = likelyTenders(due, currency);
 
   function take(tendered: number): void {
     onTake(tenderFor(due, { method: 'cash', tendered }));
@@ -48,17 +42,22 @@ export function CashSheet({ due, onTake, onClose }: CashSheetProps): ReactElemen
 
   return (
     <Sheet title={`Cash · ${money(due)}`} onClose={onClose}>
-      <View className="flex-row flex-wrap gap-2" pointerEvents={armed ? 'auto' : 'none'}>
-        {likelyTenders(due, currency).map((tendered) => (
-          <AmountTile
-            key={tendered}
-            large
-            label={money(tendered)}
-            detail={tendered === due ? 'Exact' : `Change ${money(changeDue(due, tendered))}`}
-            onPress={() => take(tendered)}
-          />
-        ))}
-      </View>
+      <DoubleTapGuard className="gap-2">
+        <View className="flex-row">
+          <AmountTile large label={money(exact)} detail="Exact" onPress={() => take(exact)} />
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          {notes.map((tendered) => (
+            <AmountTile
+              key={tendered}
+              large
+              label={money(tendered)}
+              detail={`Change ${money(changeDue(due, tendered))}`}
+              onPress={() => take(tendered)}
+            />
+          ))}
+        </View>
+      </DoubleTapGuard>
       <FormField
         form={form}
         name="tendered"

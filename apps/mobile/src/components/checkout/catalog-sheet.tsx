@@ -129,6 +129,7 @@ export function CatalogSheet(props: CatalogSheetProps): ReactElement {
         >
           {() => (
             <List
+              key={kind}
               items={matches}
               keyOf={({ id }) => id}
               renderItem={(item) => (

@@ -15,6 +15,7 @@ import { newId } from '@/lib/ids';
 import type { Attempt } from '@/services/payment-run';
 import { CashSheet } from './cash-sheet';
 import { MethodTiles } from './method-tiles';
+import { PaymentList } from './payment-list';
 import { ReaderChoice } from './reader-choice';
 import type { Part } from './split-sheet';
 
@@ -35,6 +36,8 @@ function UnstartedWarning({ visitId }: { visitId: string }): ReactElement | null
 interface PaymentChoiceProps {
   invoice: Invoice;
   part: Part;
+  /** Why the server turned the last attempt away. */
+  refusal?: string;
   /** The last attempt, if the terminal said no. */
   declined?: Payment;
   onPay: (attempt: Attempt) => void;
@@ -42,13 +45,8 @@ interface PaymentChoiceProps {
 }
 
 /** The ways to pay, and whatever stands in their way. */
-export function PaymentChoice({
-  invoice,
-  part,
-  declined,
-  onPay,
-  onSplit,
-}: PaymentChoiceProps): ReactElement {
+export function PaymentChoice(props: PaymentChoiceProps): ReactElement {
+  const { invoice, part, refusal, declined, onPay, onSplit } = props;
   const { status, readers, reader } = useReader();
   const online = useOnline();
   const upgradeWaits = useWaitingUpgrades(invoice.visitId).some(({ refused }) => !refused);
@@ -70,6 +68,7 @@ export function PaymentChoice({
 
   return (
     <>
+      <Notice tone="bad" message={refusal} />
       {declined && (
         <Notice
           tone="bad"
@@ -110,6 +109,7 @@ export function PaymentChoice({
       )}
       <ReaderChoice />
       {invoice.visitId && <UnstartedWarning visitId={invoice.visitId} />}
+      {invoice.amountPaid > 0 && <PaymentList invoice={invoice} />}
       {takingCash && !disabled && (
         <CashSheet
           due={part.amount}

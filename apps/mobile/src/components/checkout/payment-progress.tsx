@@ -15,7 +15,7 @@ import { colors, type Tone } from '@/constants/theme';
 import { useMoney } from '@/hooks/use-money';
 import { useOnline } from '@/hooks/use-online';
 import { useReader } from '@/hooks/use-reader';
-import { NEEDS_CONNECTION, type Attempt } from '@/services/payment-run';
+import { NEEDS_CONNECTION, type Attempt, type PaymentState } from '@/services/payment-run';
 import { BigFigure } from './big-figure';
 import { DemoCardControl } from './demo-card-control';
 import { SettleByHand } from './settle-by-hand';
@@ -121,26 +121,22 @@ export function OnTheReader({ payment }: { payment: Payment }): ReactElement {
 }
 
 /** Between the parts of a split, or after a card approved less than was asked. */
-export function PartPaid({
-  payment,
-  balance,
-}: {
-  payment: Payment;
-  balance: number;
-}): ReactElement {
+export function PartPaid({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
   return (
     <Stage
       icon="checkmark"
       tone="good"
-      title={`${money(payment.amount)} paid · ${paymentName(payment)}`}
-      message={balance > 0 ? `${money(balance)} is still to pay` : undefined}
+      title={`${money(payment.amount)} paid`}
+      message={paymentName(payment)}
     >
       {payment.change ? <BigFigure label="Change due" value={money(payment.change)} /> : null}
     </Stage>
   );
 }
 
-export function NeedsConnection(): ReactElement | null {
-  return useOnline() ? null : <Notice tone="bad" icon="cloud-offline" message={NEEDS_CONNECTION} />;
+/** Why a Retry or Cancel failed, or that the server was not heard from. */
+export function Trouble({ step, trouble }: PaymentState): ReactElement {
+  const unanswered = step.name === 'unknown' ? NEEDS_CONNECTION : null;
+  return <Notice tone="bad" message={useOnline() ? (trouble ?? unanswered) : NEEDS_CONNECTION} />;
 }

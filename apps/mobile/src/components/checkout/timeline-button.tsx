@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { paymentInFlight } from '@salon/core/checkout/invoice-actions';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { formatDateTime } from '@salon/core/time/display';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { LoadState } from '@/components/ui/load-state';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useCenterZone } from '@/hooks/use-center-zone';
+import { useMoney } from '@/hooks/use-money';
 import { useRead } from '@/hooks/use-read';
 
 function Events({ invoice }: { invoice: Invoice }): ReactElement {
@@ -36,6 +39,15 @@ function Events({ invoice }: { invoice: Invoice }): ReactElement {
   );
 }
 
+/** Answers "was she charged?" before the detail. */
+function Verdict({ invoice }: { invoice: Invoice }): ReactElement {
+  const money = useMoney();
+  const paid = `${money(invoice.amountPaid)} of ${money(invoice.total)} is paid.`;
+  if (paymentInFlight(invoice))
+    return <Notice tone="warn" message={`${paid} The reader has not given its result yet.`} />;
+  return <Notice tone={invoice.status === 'paid' ? 'good' : 'info'} message={paid} />;
+}
+
 /** For the header: who did what to an invoice, and the result of each attempt. */
 export function TimelineButton({ invoice }: { invoice: Invoice }): ReactElement {
   const [open, setOpen] = useState(false);
@@ -49,6 +61,7 @@ export function TimelineButton({ invoice }: { invoice: Invoice }): ReactElement 
       />
       {open && (
         <Sheet title="Timeline" onClose={() => setOpen(false)}>
+          <Verdict invoice={invoice} />
           <Events invoice={invoice} />
         </Sheet>
       )}

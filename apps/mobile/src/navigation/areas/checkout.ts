@@ -1,3 +1,4 @@
+import { QueueBadge } from '@/components/checkout/queue-badge';
 import { CheckoutQueueScreen } from '@/screens/checkout/checkout-queue-screen';
 import { InvoiceScreen } from '@/screens/checkout/invoice-screen';
 import { PaymentScreen } from '@/screens/checkout/payment-screen';
@@ -21,7 +22,12 @@ export type CheckoutParams = {
 };
 
 export const checkoutScreens: ScreenTable<CheckoutParams> = {
-  CheckoutQueue: { title: 'Checkout queue', path: 'checkout', component: CheckoutQueueScreen },
+  CheckoutQueue: {
+    title: 'Checkout queue',
+    path: 'checkout',
+    component: CheckoutQueueScreen,
+    badge: QueueBadge,
+  },
   Invoice: { title: 'Invoice', path: 'invoices/:invoiceId', component: InvoiceScreen },
   Tip: { title: 'Tip', path: 'invoices/:invoiceId/tip', component: TipScreen },
   Payment: { title: 'Payment', path: 'invoices/:invoiceId/payment', component: PaymentScreen },

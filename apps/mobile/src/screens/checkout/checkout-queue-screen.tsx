@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { QueueEntry } from '@salon/core/contract/invoices';
 import { sum } from '@salon/core/money/shares';
 import { statusRules } from '@salon/core/scheduling/status';
@@ -18,6 +18,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
+import { colors } from '@/constants/theme';
 import { useWorkplace } from '@/context/workplace';
 import { useMoney } from '@/hooks/use-money';
 import { useToday } from '@/hooks/use-now';
@@ -101,7 +102,7 @@ function UnheardPayment({ invoiceId }: { invoiceId: string }): ReactElement | nu
 export function CheckoutQueueScreen({ navigation }: ScreenProps<'CheckoutQueue'>): ReactElement {
   const { center } = useWorkplace();
   const queue = useRead('listCheckoutQueue', { params: { id: center.id } });
-  const { openCheckout, startSale } = useOpenCheckout();
+  const { openCheckout, startSale, opening } = useOpenCheckout();
   const unheard = useInvoicesWithAttempts();
   const money = useMoney();
   const entries = queue.data?.items ?? [];
@@ -124,6 +125,9 @@ export function CheckoutQueueScreen({ navigation }: ScreenProps<'CheckoutQueue'>
       title="Checkout queue"
       subtitle={entries.length > 0 ? `${entries.length} to pay · ${due}` : undefined}
       scroll={false}
+      actions={
+        opening && <ActivityIndicator aria-label="Opening the invoice" color={colors.card} />
+      }
       floating={<AddButton label="New sale" onPress={sell} />}
     >
       <List

@@ -82,8 +82,12 @@ function Figures({ day }: { day: DaySummary }): ReactElement {
         <FigureRow label="Tax" value={money(day.tax)} />
         <FigureRow label="Tips" value={money(day.tips)} />
         <FigureRow label={`Voids (${day.voids.count})`} value={money(day.voids.total)} />
-        <Divider />
+      </Card>
+      <Card>
         <FigureRow total label="Cash expected" value={money(day.cashExpected)} />
+        <Text variant="secondary" className="-mt-2">
+          In the drawer, on top of the opening float
+        </Text>
       </Card>
       <SectionTitle title="Earnings by provider" />
       {day.providers.length === 0 && (

@@ -9,6 +9,7 @@ import { InvoiceFooter } from '@/components/checkout/invoice-footer';
 import { InvoiceFrame } from '@/components/checkout/invoice-frame';
 import { InvoiceLines } from '@/components/checkout/invoice-lines';
 import { MissingSignature, PaymentList } from '@/components/checkout/payment-list';
+import { QuickProducts } from '@/components/checkout/quick-products';
 import { Columns, SideFooter } from '@/components/checkout/till-layout';
 import { TimelineButton } from '@/components/checkout/timeline-button';
 import { TipCard } from '@/components/checkout/tip-card';
@@ -28,6 +29,7 @@ import { useInvoiceEdits } from '@/hooks/use-invoice';
 import { useOnline } from '@/hooks/use-online';
 import { useKeptAttempt } from '@/hooks/use-payment-run';
 import { useSellableItems } from '@/hooks/use-sellable-items';
+import { useWideLayout } from '@/hooks/use-wide-layout';
 import { useWrite } from '@/hooks/use-write';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
 
@@ -86,6 +88,7 @@ function Till({ invoice, providerId }: { invoice: Invoice; providerId?: string }
   // Also loads the catalog ahead, so that its sheet opens full.
   const catalog = useSellableItems(invoice.centerId, guestId).data;
   const online = useOnline();
+  const wide = useWideLayout();
   const isOpen = !useKeptAttempt(invoice.id) && canOnInvoice(employee, 'edit', invoice);
   const editable = isOpen && online;
   const sellable = editable && catalog?.length !== 0;
@@ -120,6 +123,7 @@ function Till({ invoice, providerId }: { invoice: Invoice; providerId?: string }
       ) : (
         <NoLines catalogIsEmpty={catalog?.length === 0} />
       )}
+      {wide && editable && <QuickProducts invoice={invoice} />}
     </>
   );
   const side = (

@@ -1,27 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { awaitsSignature } from '@salon/core/checkout/invoice-actions';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { BigFigure } from '@/components/checkout/big-figure';
+import { DoubleTapGuard } from '@/components/checkout/double-tap-guard';
 import { InvoiceFrame } from '@/components/checkout/invoice-frame';
 import { PaymentChoice } from '@/components/checkout/payment-choice';
+import { PaymentFooter } from '@/components/checkout/payment-footer';
 import { PaymentList } from '@/components/checkout/payment-list';
 import {
-  NeedsConnection,
   OnTheReader,
   PartPaid,
   ResultUnknown,
   Sending,
+  Trouble,
 } from '@/components/checkout/payment-progress';
 import { nextPart, SplitSheet, type Split } from '@/components/checkout/split-sheet';
 import { TimelineButton } from '@/components/checkout/timeline-button';
 import { invoiceCaption } from '@/components/checkout/wording';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { useMoney } from '@/hooks/use-money';
-import { useOnline } from '@/hooks/use-online';
 import { usePaymentRun } from '@/hooks/use-payment-run';
 import { useTillExit } from '@/hooks/use-till-exit';
 import { useScreenAwake } from '@/lib/keep-awake';
@@ -47,11 +46,19 @@ function useMoveOn(success: Finished | null): void {
   }, [success]);
 }
 
+/** What the screen shows at one step. */
+interface Face {
+  label?: string;
+  amount: number;
+  body: ReactNode;
+  footer?: ReactNode;
+}
+
 function Paying({ invoice }: { invoice: Invoice }): ReactElement {
-  const { run, step, asking, trouble } = usePaymentRun(invoice);
+  const payments = usePaymentRun(invoice);
+  const { run, step } = payments;
   const exit = useTillExit();
   const money = useMoney();
-  const online = useOnline();
   const [split, setSplit] = useState<Split | null>(null);
   const [splitting, setSplitting] = useState(false);
   const success = step.name === 'finished' && step.payment.status === 'succeeded' ? step : null;
@@ -60,77 +67,65 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
   useMoveOn(success);
   useScreenAwake();
 
-  const cancel = (
-    <Button
-      className="grow"
-      variant="outline"
-      label="Cancel payment"
-      busy={asking === 'cancel'}
-      disabled={!online}
-      onPress={() => void run.cancel()}
-    />
-  );
-  let figure = { label: part.name ?? 'Amount due', amount: part.amount };
-  let body: ReactNode;
-  let footer: ReactNode;
-
-  if (step.name === 'sending') {
-    figure.amount = step.attempt.amount;
-    body = <Sending method={step.attempt.method} />;
-  } else if (step.name === 'unknown') {
-    figure = { label: 'Payment of', amount: step.attempt.amount };
-    body = <ResultUnknown attempt={step.attempt} />;
-    footer = (
-      <View className="flex-row flex-wrap gap-3">
-        {cancel}
-        <Button
-          className="grow"
-          label="Retry"
-          busy={asking === 'retry'}
-          disabled={!online}
-          onPress={() => void run.retry()}
-        />
-      </View>
+  function face(): Face {
+    if (step.name === 'sending') {
+      return { amount: step.attempt.amount, body: <Sending method={step.attempt.method} /> };
+    }
+    if (step.name === 'unknown') {
+      const body = <ResultUnknown attempt={step.attempt} />;
+      return {
+        label: 'Payment of',
+        amount: step.attempt.amount,
+        body,
+        footer: <PaymentFooter {...payments} />,
+      };
+    }
+    if (step.name === 'waiting') {
+      const footer = step.payment.status === 'pending' && <PaymentFooter {...payments} />;
+      return { amount: step.payment.amount, body: <OnTheReader payment={step.payment} />, footer };
+    }
+    if (invoice.status === 'paid') {
+      const footer = (
+        <Button label="View receipt" onPress={() => exit('Receipt', { invoiceId: invoice.id })} />
+      );
+      return {
+        label: 'Paid in full',
+        amount: invoice.total,
+        body: <PaymentList invoice={invoice} />,
+        footer,
+      };
+    }
+    if (success) {
+      const footer = (
+        <DoubleTapGuard>
+          <Button label={`Next payment · ${money(part.amount)}`} onPress={() => run.dismiss()} />
+        </DoubleTapGuard>
+      );
+      return {
+        label: 'Left to pay',
+        amount: invoice.balance,
+        body: <PartPaid payment={success.payment} />,
+        footer,
+      };
+    }
+    const body = (
+      <PaymentChoice
+        invoice={invoice}
+        part={part}
+        refusal={step.name === 'choosing' ? step.refusal : undefined}
+        declined={
+          step.name === 'finished' && step.payment.status === 'failed' ? step.payment : undefined
+        }
+        onPay={(attempt) => void run.start(attempt)}
+        onSplit={() => setSplitting(true)}
+      />
     );
-  } else if (step.name === 'waiting') {
-    figure.amount = step.payment.amount;
-    body = <OnTheReader payment={step.payment} />;
-    footer = step.payment.status === 'pending' && cancel;
-  } else if (invoice.status === 'paid') {
-    figure = { label: 'Paid in full', amount: invoice.total };
-    body = <PaymentList invoice={invoice} />;
-    footer = (
-      <Button label="View receipt" onPress={() => exit('Receipt', { invoiceId: invoice.id })} />
-    );
-  } else if (success) {
-    figure = { label: 'Left to pay', amount: invoice.balance };
-    body = <PartPaid payment={success.payment} balance={invoice.balance} />;
-    footer = (
-      <Button label={`Next payment · ${money(part.amount)}`} onPress={() => run.dismiss()} />
-    );
-  } else {
-    body = (
-      <>
-        {step.name === 'choosing' && <Notice tone="bad" message={step.refusal} />}
-        <PaymentChoice
-          invoice={invoice}
-          part={part}
-          declined={
-            step.name === 'finished' && step.payment.status === 'failed' ? step.payment : undefined
-          }
-          onPay={(attempt) => void run.start(attempt)}
-          onSplit={() => setSplitting(true)}
-        />
-        {paidCount > 0 && <PaymentList invoice={invoice} />}
-      </>
-    );
+    return { amount: part.amount, body };
   }
 
-  const progress = [
-    figure.amount !== invoice.total && `Total ${money(invoice.total)}`,
-    invoice.status === 'open' && invoice.amountPaid > 0 && `${money(invoice.amountPaid)} paid`,
-    invoice.tip > 0 && `Includes ${money(invoice.tip)} tip`,
-  ];
+  const { label = part.name ?? 'Amount due', amount, body, footer } = face();
+  const tipNote = invoice.tip > 0 ? `Includes ${money(invoice.tip)} tip` : undefined;
+  const progress = `${money(invoice.amountPaid)} of ${money(invoice.total)} paid`;
   return (
     <Screen
       title="Payment"
@@ -139,15 +134,14 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
       header={
         <BigFigure
           onDark
-          label={figure.label}
-          value={money(figure.amount)}
-          note={progress.filter(Boolean).join(' · ')}
+          label={label}
+          value={money(amount)}
+          note={amount === invoice.total ? tipNote : progress}
         />
       }
       footer={footer}
     >
-      <NeedsConnection />
-      {online && <Notice tone="bad" message={trouble} />}
+      <Trouble {...payments} />
       {body}
       {splitting && (
         <SplitSheet

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { serviceProviders } from '@salon/core/checkout/lines';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { formatDateTime } from '@salon/core/time/display';
 import { BigFigure } from '@/components/checkout/big-figure';
+import { DoubleTapGuard } from '@/components/checkout/double-tap-guard';
 import { InvoiceFrame } from '@/components/checkout/invoice-frame';
 import { InvoiceLines } from '@/components/checkout/invoice-lines';
 import { MissingSignature, PaymentList } from '@/components/checkout/payment-list';
@@ -14,7 +14,6 @@ import { TotalsCard } from '@/components/checkout/totals-card';
 import { invoiceCaption } from '@/components/checkout/wording';
 import { RebookCard } from '@/components/rebooking/rebook-card';
 import { Button } from '@/components/ui/button';
-import { IconCircle } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
@@ -36,15 +35,16 @@ function Headline({ invoice, paymentId }: SummaryProps): ReactElement {
   const change = invoice.payments.find(({ id }) => id === paymentId)?.change;
   const total = money(invoice.total);
   const when = invoice.closedAt ? formatDateTime(invoice.closedAt, zone) : undefined;
-  return (
-    <View className="items-center gap-1">
-      <IconCircle name="checkmark" tone="good" size={44} />
-      {change ? (
-        <BigFigure onDark label="Change due" value={money(change)} note={`${total} paid in full`} />
-      ) : (
-        <BigFigure onDark label="Paid in full" value={total} note={when} />
-      )}
-    </View>
+  return change ? (
+    <BigFigure
+      onDark
+      ticked
+      label="Change due"
+      value={money(change)}
+      note={`${total} paid in full`}
+    />
+  ) : (
+    <BigFigure onDark ticked label="Paid in full" value={total} note={when} />
   );
 }
 
@@ -105,7 +105,9 @@ function Summary({ invoice, paymentId }: SummaryProps): ReactElement {
               onPress={() => exit('Invoice', { invoiceId: invoice.id })}
             />
           ) : (
-            <Button label="Done" onPress={navigation.goBack} />
+            <DoubleTapGuard>
+              <Button label="Done" onPress={navigation.goBack} />
+            </DoubleTapGuard>
           )}
         </SideFooter>
       }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { serviceProviders } from '@salon/core/checkout/lines';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { BigFigure } from '@/components/checkout/big-figure';
@@ -20,36 +20,49 @@ function GuestTip({ invoice }: { invoice: Invoice }): ReactElement {
   const { setTip } = useInvoiceEdits(invoice);
   const { nameOf } = useTeam();
   const money = useMoney();
+  const [chosen, setChosen] = useState(false);
   useScreenAwake();
   const names = serviceProviders(invoice.items).map((id) => nameOf(id).split(' ')[0]);
 
   function choose(tip: number): void {
     setTip(tip);
-    navigation.replace('Payment', { invoiceId: invoice.id });
+    setChosen(true);
   }
 
+  // The lock stays until staff take the device back and go on.
+  const footer = chosen ? (
+    <Button
+      label="Continue to payment"
+      onPress={() => navigation.replace('Payment', { invoiceId: invoice.id })}
+    />
+  ) : (
+    <Button compact variant="quiet" label="Back to staff" onPress={() => navigation.pop()} />
+  );
+  const total = chosen ? (
+    <BigFigure onDark label="Your total" value={money(invoice.total)} />
+  ) : (
+    <BigFigure onDark label="Your total before tip" value={money(invoice.total - invoice.tip)} />
+  );
+
   return (
-    <Screen
-      guestFacing
-      title={business.name}
-      header={
-        <BigFigure
-          onDark
-          label="Your total before tip"
-          value={money(invoice.total - invoice.tip)}
-        />
-      }
-      footer={
-        <Button compact variant="quiet" label="Back to staff" onPress={() => navigation.pop()} />
-      }
-    >
+    <Screen guestFacing title={business.name} header={total} footer={footer}>
       <Text role="heading" aria-level={2} variant="figure" className="mt-6 text-center">
-        Would you like to add a tip?
+        {chosen ? 'Thank you' : 'Would you like to add a tip?'}
       </Text>
       <Text color="ink-soft" className="mb-4 text-center">
-        All of it goes to {names.join(' and ')}.
+        {chosen ? 'Please hand the device back.' : `All of it goes to ${names.join(' and ')}.`}
       </Text>
-      <TipChoices large invoice={invoice} onChoose={choose} />
+      {chosen ? (
+        <Button
+          compact
+          variant="outline"
+          className="self-center"
+          label={invoice.tip > 0 ? `Change the ${money(invoice.tip)} tip` : 'Add a tip'}
+          onPress={() => setChosen(false)}
+        />
+      ) : (
+        <TipChoices large invoice={invoice} onChoose={choose} />
+      )}
     </Screen>
   );
 }

@@ -14,6 +14,21 @@ jest.mock('axios', () => {
 });
 jest.mock('@/services/live', () => ({ listenLive: () => () => {} }));
 
+// Jest lays nothing out, and a list with no size draws no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(80),
+  };
+});
+
+// A real server answers when it will, between a test's steps too, which React would warn of.
+const report = console.error;
+console.error = (...args) => /not wrapped in act/.test(args[0]) || report(...args);
+
 configure({ asyncUtilTimeout: 30_000 });
 
 /** The sandbox's small salon on a real server, for the tests of one file. */

@@ -8,7 +8,8 @@ import { findInvoices } from './invoices';
 
 /** Only recent sales count, which keeps the picks in season and their query bounded. */
 const RECENT_SALES = { centerId: 200, guestId: 20 };
-const PICKS = 12;
+/** Enough to reach the best-selling products, which every service outsells. */
+const PICKS = 60;
 
 export async function listPurchases(
   scope: ReadScope,

@@ -5,6 +5,7 @@ import { sendSMSAsync } from 'expo-sms';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { launchAs, salonForFile, tap } from '../../../test/native/salon';
 import { api } from '@/services/api';
+import { session } from '@/services/app-session';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
@@ -20,10 +21,11 @@ const salon = salonForFile();
 test('a phone checks a guest out: tip, card, signature and receipt', async () => {
   const { center, guest, service, provider, manager } = salon;
   await launchAs(salon, manager);
-  await api.updateCenter({ params: { id: center.id }, body: { requireSignature: true } });
-  const { id } = await api.openInvoice({ body: { centerId: center.id, guestId: guest.id } });
+  const { write } = session.state.getState().user.account;
+  await write('updateCenter', { params: { id: center.id }, body: { requireSignature: true } });
+  const { id } = await write('openInvoice', { body: { centerId: center.id, guestId: guest.id } });
   const params = { id };
-  await api.addLine({ params, body: { catalogItemId: service.id, providerId: provider.id } });
+  await write('addLine', { params, body: { catalogItemId: service.id, providerId: provider.id } });
 
   await tap(/^Checkout queue,/);
   await tap(/Zoë/);

@@ -15,49 +15,38 @@ import type { PendingChange } from '@/offline/pending-change';
 import { nearestFreeStarts, retimed } from '@/offline/review';
 
 const OFFERED = 6;
+const DAYS_SEARCHED = 14;
 
 interface FreeTimeChoiceProps {
   change: PendingChange;
   first: Appointment;
   rows: Appointment[];
   onChoose: (revised: PendingChange) => void;
+  /** How many days after the one wanted to look. */
+  daysOn?: number;
 }
 
-/** The nearest free times on the day that was wanted, or else the first ones after it. */
-export function FreeTimeChoice({
-  change,
-  first,
-  rows,
-  onChoose,
-}: FreeTimeChoiceProps): ReactElement {
+/** The nearest free times on the day that was wanted, or else on the first day after it with any. */
+export function FreeTimeChoice({ daysOn = 0, ...props }: FreeTimeChoiceProps): ReactElement {
+  const { change, first, rows, onChoose } = props;
   const { centers, center: active } = useWorkplace();
   const center = centers.find(({ id }) => id === first.centerId) ?? active;
   const zone = center.timezone;
   const now = useNow();
-  const date = localDateOf(first.start, zone);
+  const date = addDays(localDateOf(first.start, zone), daysOn);
   const params = { id: center.id };
   const busy = useRead('listBusyTimes', { params, query: { date } });
-  const hours = useRead('listHours', { params });
+  const hours = useRead('listHours', { params }).data?.items ?? [];
+  if (!busy.data) return <LoadState read={busy} />;
 
   const day = daySpan(date, zone);
   // A booking whose time has passed was probably served, and only needs a place in that day.
   const range = { ...day, start: first.start > now ? later(day.start, now) : day.start };
-  const diary = busy.data && {
-    grid: center,
-    busy: busy.data.items,
-    hours: hours.data?.items ?? [],
-  };
-  const sameDay = diary && nearestFreeStarts(rows, diary, range, OFFERED);
-  const query = {
-    serviceId: first.serviceId,
-    providerId: first.providerId,
-    date: addDays(date, 1),
-  };
-  const following = useRead('listFreeTimes', sameDay?.length === 0 ? { params, query } : null);
-  const isFull = sameDay?.length === 0;
-  const starts = isFull
-    ? following.data?.items.slice(0, OFFERED).map(({ start }) => start)
-    : sameDay;
+  const starts = nearestFreeStarts(rows, { grid: center, busy: busy.data.items, hours }, range, OFFERED);
+  if (starts.length === 0) {
+    if (daysOn < DAYS_SEARCHED) return <FreeTimeChoice {...props} daysOn={daysOn + 1} />;
+    return <Text variant="secondary">{first.providerName} has no such time free in the two weeks after. Discard this and book with someone else.</Text>;
+  }
 
   function choose(start: Instant): void {
     const label = `Book ${first.guestName} for ${first.serviceName}, ${formatDateTime(start, zone, 'short')}`;
@@ -66,19 +55,12 @@ export function FreeTimeChoice({
 
   return (
     <View className="gap-2">
-      <Text variant="label">Nearest free times with {first.providerName}</Text>
-      {!starts && <LoadState read={isFull ? following : busy} />}
-      {starts?.length === 0 && (
-        <Text variant="secondary">None found. Discard this and book with someone else.</Text>
-      )}
+      <Text variant="label">
+        Nearest free times with {first.providerName}, {formatDate(date, 'short')}
+      </Text>
       <View className="flex-row flex-wrap gap-2">
-        {starts?.map((start) => (
-          <Chip
-            key={start}
-            label={formatTime(start, zone)}
-            detail={isFull ? formatDate(localDateOf(start, zone), 'short') : undefined}
-            onPress={() => choose(start)}
-          />
+        {starts.map((start) => (
+          <Chip key={start} label={formatTime(start, zone)} onPress={() => choose(start)} />
         ))}
       </View>
     </View>

@@ -1,3 +1,5 @@
+import { preloaded } from './preload';
+
 // In a browser expo-print prints the app's own page and makes no file.
 
 /** US Letter, as on the phones, in points. */
@@ -6,6 +8,8 @@ const PRINTED = { width: PAGE.width - 2 * PAGE.margin, height: PAGE.height - 2 *
 const CSS_PIXELS_PER_POINT = 96 / 72;
 const SHARPNESS = 2;
 const JPEG_QUALITY = 0.9;
+
+const loadPdfTools = preloaded(() => Promise.all([import('html2canvas'), import('jspdf')]));
 
 let lastPrinted: HTMLIFrameElement | undefined;
 
@@ -65,10 +69,7 @@ function pagesOf(picture: HTMLCanvasElement): HTMLCanvasElement[] {
 }
 
 export async function pdfOf(html: string): Promise<Uint8Array> {
-  const [{ default: html2canvas }, { jsPDF }] = await Promise.all([
-    import('html2canvas'),
-    import('jspdf'),
-  ]);
+  const [{ default: html2canvas }, { jsPDF }] = await loadPdfTools();
   const frame = await frameOf(html);
   const root = frame.contentDocument!.documentElement;
   frame.style.height = `${root.scrollHeight}px`;

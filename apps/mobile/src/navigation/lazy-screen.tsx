@@ -1,7 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Spinner } from '@/components/ui/empty-state';
-
-const loaders: (() => Promise<unknown>)[] = [];
+import { preloaded } from '@/lib/preload';
 
 /**
  * A screen that the desk downloads apart from the first load:
@@ -13,8 +12,9 @@ export function lazyScreen<Props extends object>(
 ): (props: Props) => ReactElement {
   type Outcome = { Loaded?: ComponentType<Props>; error?: unknown };
   const cache: Outcome = {};
-  const fetchScreen = async (): Promise<Outcome> => Object.assign(cache, { Loaded: await load() });
-  loaders.push(fetchScreen);
+  const fetchScreen = preloaded(async (): Promise<Outcome> =>
+    Object.assign(cache, { Loaded: await load() }),
+  );
 
   return function LazyScreen(props: Props): ReactElement {
     const [{ Loaded, error }, setOutcome] = useState<Outcome>({ ...cache });
@@ -24,9 +24,4 @@ export function lazyScreen<Props extends object>(
     if (error) throw error;
     return Loaded ? <Loaded {...props} /> : <Spinner />;
   };
-}
-
-/** Fetches every lazy screen, so that it opens offline too. One that fails is fetched on opening. */
-export async function preloadScreens(): Promise<void> {
-  for (const load of loaders) await Promise.allSettled([load()]);
 }

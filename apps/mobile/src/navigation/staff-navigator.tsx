@@ -8,9 +8,9 @@ import { colors, sizes } from '@/constants/theme';
 import { useWorkplace } from '@/context/workplace';
 import { useOnline } from '@/hooks/use-online';
 import { useWideLayout } from '@/hooks/use-wide-layout';
+import { preloadAll } from '@/lib/preload';
 import { DrawerMenu } from './drawer-menu';
 import { useGuestHolding } from './guest-lock';
-import { preloadScreens } from './lazy-screen';
 import { NavigationRoot } from './navigation-root';
 import { screens } from './screens';
 
@@ -58,7 +58,7 @@ export function StaffNavigator(): ReactElement {
 
   useEffect(() => {
     if (!online) return;
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    const timer = setTimeout(preloadAll, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [online]);
 

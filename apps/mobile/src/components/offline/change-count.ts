@@ -1,3 +1,5 @@
+import { plural } from '@/lib/plural';
+
 export function changeCount(count: number): string {
-  return count === 1 ? '1 change' : `${count} changes`;
+  return `${count} ${plural(count, 'change')}`;
 }

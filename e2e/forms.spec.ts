@@ -1,24 +1,8 @@
 import { formHtml } from '@salon/core/forms/form-html';
 import sharp from 'sharp';
+import { handBack, sign } from './support/forms';
 import { button, expectAccessible, field, title } from './support/screens';
 import { expect, signIn, test } from './support/test';
-
-async function sign(page) {
-  const pad = page.getByRole('img', { name: 'Signature pad' });
-  await pad.scrollIntoViewIfNeeded();
-  const { x, y } = await pad.boundingBox();
-  await page.mouse.move(x + 30, y + 110);
-  await page.mouse.down();
-  for (const [across, down] of [
-    [90, 30],
-    [140, 120],
-    [250, 40],
-  ])
-    await page.mouse.move(x + across, y + down, { steps: 5 });
-  await page.mouse.up();
-}
-
-const handBack = (page) => button(page, 'Staff: hold to continue').click({ delay: 1_000 });
 
 async function openBooking(page, salon) {
   const { center, guest, provider, service, desk } = salon;

@@ -12,7 +12,6 @@ import { snapDown, snapNearest } from '@salon/core/scheduling/grid';
 import { usualBooking } from '@salon/core/scheduling/habits';
 import { layOutVisit, type VisitStep } from '@salon/core/scheduling/layout';
 import { DEFAULT_REBOOK_WEEKS, weeksLater } from '@salon/core/scheduling/rebook-options';
-import { planRebooking, type RebookPlan } from '@salon/core/scheduling/rebook-plan';
 import type { Instant, LocalDate } from '@salon/core/time/calendar';
 import { formatDateTime } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
@@ -33,11 +32,14 @@ import { useForm, type Form } from './use-form';
 import { useGuest } from './use-guests';
 import { useNow, useToday } from './use-now';
 import type { CenterOffer } from './use-offer';
+import type { Rebooking } from './use-rebooking';
 
 const required = (message: string): z.ZodType<string, string | null> =>
   z.string().nullable().pipe(z.string(message));
 
-const givenWeeks = queryNumber(1, limits.rebookWeeks).catch(DEFAULT_REBOOK_WEEKS);
+export const INCOMPLETE = 'Some details are still missing';
+
+const givenWeeks = queryNumber(1, limits.rebookWeeks);
 
 const schema = z.object({
   guestId: required('Choose a guest'),
@@ -50,7 +52,7 @@ type Values = z.input<typeof schema>;
 export interface BookingStart {
   params: NonNullable<SchedulingParams['NewAppointment']>;
   offer: CenterOffer;
-  rebooking: { from: Appointment; visit: Appointment[] } | undefined;
+  rebooking?: Rebooking;
 }
 
 export interface Booking {
@@ -65,7 +67,6 @@ export interface Booking {
   date: LocalDate;
   start: Instant | null;
   diary: DayDiary;
-  plan: RebookPlan | undefined;
   weeks: number;
   setServices(services: ServiceChoice[]): void;
   setStart(start: Instant): void;
@@ -74,22 +75,15 @@ export interface Booking {
   setWeeks(weeks: number): void;
 }
 
-function planOf({ rebooking, offer }: BookingStart): RebookPlan | undefined {
-  if (!rebooking) return undefined;
-  const { from, visit } = rebooking;
-  return planRebooking([from, ...visit.filter((row) => row.id !== from.id)], offer);
-}
-
 /** The state of New appointment, from a slot, a guest or a visit to rebook. */
-export function useBookingForm(given: BookingStart): Booking {
-  const { params, offer, rebooking } = given;
+export function useBookingForm({ params, offer, rebooking }: BookingStart): Booking {
   const { employee, center } = useWorkplace();
   const navigation = useAppNavigation();
   const { bookVisit } = useAppointmentEdits();
   const now = useNow();
   const today = useToday();
-  const plan = planOf(given);
-  const [weeks, setWeeks] = useState(givenWeeks.parse(params.weeks));
+  const { plan, appointment: from } = rebooking ?? {};
+  const [weeks, setWeeks] = useState(givenWeeks.safeParse(params.weeks).data ?? DEFAULT_REBOOK_WEEKS);
   const [day, setDay] = useState(localDate.safeParse(params.date).data ?? today);
 
   /** Null once it has gone by: the first free times are offered instead. */
@@ -103,7 +97,7 @@ export function useBookingForm(given: BookingStart): Booking {
   const form = useForm({
     schema,
     initial: {
-      guestId: rebooking?.from.guestId ?? id.safeParse(params.guestId).data ?? null,
+      guestId: from?.guestId ?? id.safeParse(params.guestId).data ?? null,
       services: plan?.steps.length ? plan.steps.map(choiceOf) : [{ serviceId, providerId }],
       start: givenStart ? snapDown(givenStart, center) : targetIn(weeks),
       notes: '',
@@ -125,18 +119,15 @@ export function useBookingForm(given: BookingStart): Booking {
   const diary = useDiary(date);
 
   async function save(values: z.output<typeof schema>): Promise<void> {
-    if (steps.length === 0) {
-      const missing = services.some((choice) => !choice.serviceId) ? 'service' : 'provider';
-      throw malformed(`Choose a ${missing}`, { field: 'services' });
-    }
+    if (steps.length === 0) throw malformed(INCOMPLETE);
     const placements = layOutVisit(steps, values.start, center);
     assertNoConflict(placements, diary.busy);
-    const name = guest ? fullName(guest) : (rebooking?.from.guestName ?? 'Guest');
+    const name = guest ? fullName(guest) : (from?.guestName ?? 'Guest');
     const [first] = await bookVisit({
       guest: { id: values.guestId, name },
       placements,
       notes: values.notes,
-      rebookedFromId: rebooking?.from.guestId === values.guestId ? rebooking.from.id : null,
+      rebookedFromId: from?.guestId === values.guestId ? from.id : null,
     });
     const when = formatDateTime(first.start, center.timezone, 'short');
     const isShown = can(employee, 'appointments', [first.providerId]);
@@ -144,11 +135,10 @@ export function useBookingForm(given: BookingStart): Booking {
     navigation.popTo('Schedule', { date, revealId: first.id });
   }
 
-  const edited = { shouldValidate: true };
   return {
-    ...{ form, guestId, history, usual, services, steps, date, start, diary, plan, weeks, setDay },
-    setServices: (next) => form.setValue('services', next, edited),
-    setStart: (next) => form.setValue('start', next, edited),
+    ...{ form, guestId, history, usual, services, steps, date, start, diary, weeks, setDay },
+    setServices: (next) => form.setValue('services', next),
+    setStart: (next) => form.setValue('start', next, { shouldValidate: true }),
     setWeeks(count) {
       setWeeks(count);
       form.setValue('start', targetIn(count));

@@ -38,11 +38,11 @@ export function ActionTiles({ actions, onPress }: ActionsProps): ReactElement | 
         <Touch
           key={action}
           label={appointmentActions[action].label}
-          className="grow basis-[30%] items-center gap-1 rounded-card bg-card px-1 py-3"
+          className="min-h-field grow basis-[45%] flex-row items-center gap-2 rounded-card bg-card px-3 py-2"
           onPress={() => onPress(action)}
         >
-          <IconCircle name={actionIcons[action]} size={36} />
-          <Text variant="label" className="text-center">
+          <IconCircle name={actionIcons[action]} size={32} />
+          <Text variant="label" className="shrink">
             {appointmentActions[action].label}
           </Text>
         </Touch>

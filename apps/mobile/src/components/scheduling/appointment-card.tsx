@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
-import { statusRules } from '@salon/core/scheduling/status';
 import { formatTimeSpan } from '@salon/core/time/display';
 import { Icon } from '@/components/ui/icon';
 import { Touch } from '@/components/ui/touch';
@@ -13,7 +12,7 @@ import { statusLooks } from './status-badge';
 
 const LINE_HEIGHT = 15;
 const ICON_SIZE = 12;
-/** Narrower than this, the status is its icon alone when marks share the line. */
+/** A narrower card drops AM and PM, and the status word when several marks share its line. */
 const ROOMY_WIDTH = 130;
 
 // Plain styles and the bare Text, because a day draws hundreds of these.
@@ -51,13 +50,13 @@ export const AppointmentCard = memo(function AppointmentCard(
   const { appointment, zone, textScale, onOpen, ...box } = props;
   const { id, guestName, serviceName, providerName, status } = appointment;
   const marks = marksOf(appointment, useRowState('appointment', id));
-  const { tone, icon } = statusLooks[status];
+  const { label, tone, icon } = statusLooks[status];
   const { color, tint } = tones[tone];
-  const { label } = statusRules[status];
   const time = formatTimeSpan(appointment, zone);
   const lines = Math.floor((box.height - 5) / (LINE_HEIGHT * textScale));
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: textScale };
-  const wordFits = marks.length === 0 || box.width > ROOMY_WIDTH * textScale;
+  const roomy = box.width > ROOMY_WIDTH * textScale;
+ const wordFits = roomy || marks.length < 2;
 
   return (
     <Touch
@@ -71,18 +70,18 @@ export const AppointmentCard = memo(function AppointmentCard(
       ]}
     >
       {lines >= 2 && (
-        <Text {...oneLine} style={styles.name}>
+        <Text {...oneLine} numberOfLines={lines >= 5 ? 2 : 1} style={styles.name}>
           {guestName}
         </Text>
       )}
       {lines >= 3 && (
-        <Text {...oneLine} numberOfLines={lines >= 5 ? 2 : 1} style={styles.line}>
+        <Text {...oneLine} numberOfLines={lines >= 6 ? 2 : 1} style={styles.line}>
           {serviceName}
         </Text>
       )}
       {lines >= 4 && (
         <Text {...oneLine} style={styles.line}>
-          {time}
+          {roomy ? time : time.replace(/ [AP]M/g, '')}
         </Text>
       )}
       <View style={styles.row}>

@@ -3,15 +3,16 @@ import { useFormState } from 'react-hook-form';
 import { upcomingVisits } from '@salon/core/scheduling/habits';
 import { layOutVisit, type Placement } from '@salon/core/scheduling/layout';
 import type { Instant } from '@salon/core/time/calendar';
-import { formatDateTime } from '@salon/core/time/display';
 import { GuestPicker, GuestSheet } from '@/components/guests/guest-picker';
+import { BookedNotice } from '@/components/rebooking/rebook-notices';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { SaveBar } from '@/components/ui/save-bar';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { useWorkplace } from '@/context/workplace';
-import { useBookingForm, type BookingStart } from '@/hooks/use-booking-form';
+import { useAttempt } from '@/hooks/use-attempt';
+import { INCOMPLETE, useBookingForm, type BookingStart } from '@/hooks/use-booking-form';
 import { useNow } from '@/hooks/use-now';
 import { BookingSummary } from './booking-summary';
 import { DayChoice, onDate } from './day-choice';
@@ -26,13 +27,14 @@ export function BookingForm(props: BookingStart): ReactElement {
   const { center } = useWorkplace();
   const now = useNow();
   const booking = useBookingForm(props);
-  const { form, services, steps, date, start, diary, plan } = booking;
-  const { errors } = useFormState({ control: form.control });
+  const { form, services, steps, date, start, diary } = booking;
+  const { errors, isSubmitted } = useFormState({ control: form.control });
   // After a tap on a slot, who it is for is the only open question.
   const [askingWho, setAskingWho] = useState(start !== null && booking.guestId === null);
   const providerId = services[0]?.providerId ?? '';
-  const [nextVisit] = upcomingVisits(booking.history, now, rebooking?.from.visitId);
-  const firstError = errors.guestId ?? errors.services ?? errors.start;
+  const upcoming = upcomingVisits(booking.history.filter((row) => !form.busy || row.start !== start), now, rebooking?.appointment.visitId);
+  const saving = useAttempt(form, [start, steps]);
+  const failure = saving.failure ?? (errors.guestId || errors.start ? INCOMPLETE : null);
 
   /** Before a service is chosen, a start is judged by its first slot alone. */
   const partsAt = (at: Instant): Placement[] =>
@@ -44,24 +46,17 @@ export function BookingForm(props: BookingStart): ReactElement {
 
   const who = (
     <>
-      {nextVisit && !form.busy && (
-        <Notice
-          tone="warn"
-          icon="calendar"
-          title="Already booked"
-          message={`${nextVisit.serviceName} with ${nextVisit.providerName} on ${formatDateTime(nextVisit.start, center.timezone, 'short')}`}
-        />
-      )}
-      {plan?.substitutions.map(({ message }) => (
+<BookedNotice tone="info" title="Already booked" visits={upcoming} />
+      {rebooking?.plan.substitutions.map(({ message }) => (
         <Notice key={message} tone="warn" message={message} />
       ))}
       <FormField form={form} name="guestId" as={GuestPicker} />
-      {rebooking && <RebookWeeks booking={booking} {...rebooking} />}
+      {rebooking && <RebookWeeks booking={booking} rebooking={rebooking} />}
       <ServiceFields
         offer={offer}
         usual={booking.usual}
         value={services}
-        error={errors.services?.message}
+        demanded={isSubmitted}
         onChange={booking.setServices}
       />
     </>
@@ -93,7 +88,7 @@ export function BookingForm(props: BookingStart): ReactElement {
   return (
     <Screen
       title="New appointment"
-      subtitle={rebooking && `Rebooking ${rebooking.from.guestName}`}
+      subtitle={rebooking && `Rebooking ${rebooking.appointment.guestName}`}
       unsaved={form.unsaved}
       footer={
         <>
@@ -103,15 +98,10 @@ export function BookingForm(props: BookingStart): ReactElement {
               startOnly={steps.length === 0}
               diary={diary}
               providers={offer.employees}
-              quiet={form.busy || form.failure !== null}
+              quiet={form.busy || saving.failure !== null}
             />
           )}
-          <SaveBar
-            form={{
-              ...form,
-              failure: form.failure ?? (firstError ? 'Some details are still missing' : null),
-            }}
-          />
+<SaveBar form={{ ...saving, failure }} />
         </>
       }
     >

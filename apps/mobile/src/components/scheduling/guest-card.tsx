@@ -2,24 +2,24 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { Avatar } from '@/components/ui/avatar';
-import { Badge } from '@/components/ui/badge';
-import { Card, Divider } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { showFailure } from '@/components/ui/toast';
 import { Touch } from '@/components/ui/touch';
-import { useGuest } from '@/hooks/use-guests';
 import { contactBy } from '@/lib/contact';
 import { useAppNavigation } from '@/navigation/params';
 
-/** Who is coming: how to reach them, and what the salon has noted about them. */
-export function GuestCard({ appointment }: { appointment: Appointment }): ReactElement {
+interface GuestCardProps {
+ appointment: Appointment;
+ phone: string | undefined;
+}
+
+/** Who is coming, and how to reach them. */
+export function GuestCard({ appointment, phone }: GuestCardProps): ReactElement {
   const { guestId, guestName } = appointment;
   const navigation = useAppNavigation();
-  const guest = useGuest(guestId);
-  const { phone = '', notes = '', tags = [] } = guest.data ?? {};
-  const isMissing = guest.status === 'failed' || guest.status === 'offline';
 
   return (
     <>
@@ -56,16 +56,6 @@ export function GuestCard({ appointment }: { appointment: Appointment }): ReactE
             </>
           ) : null}
         </View>
-        {isMissing && <Text variant="secondary">Their phone and notes could not be loaded.</Text>}
-        {(notes !== '' || tags.length > 0) && <Divider />}
-        {notes ? <Text selectable>{notes}</Text> : null}
-        {tags.length > 0 && (
-          <View className="flex-row flex-wrap gap-2">
-            {tags.map((tag) => (
-              <Badge key={tag} tone="accent" label={tag} />
-            ))}
-          </View>
-        )}
       </Card>
     </>
   );

@@ -1,43 +1,33 @@
 import type { ReactElement } from 'react';
-import type { Appointment } from '@salon/core/contract/appointments';
-import { advisedWeeks, rhythmWeeks } from '@salon/core/scheduling/habits';
+import type { VisitStep } from '@salon/core/scheduling/layout';
 import type { Booking } from '@/hooks/use-booking-form';
-import { useRead } from '@/hooks/use-read';
+import { useRebookOptions } from '@/hooks/use-rebook-options';
+import type { Rebooking } from '@/hooks/use-rebooking';
 import { SuggestedTimes } from './suggested-times';
 import { WeeksChoice } from './weeks-choice';
 
+const workOf = (steps: readonly VisitStep[]): string =>
+  steps.map((step) => [step.serviceId, step.providerId, step.followOn?.providerId]).join();
+
 interface RebookWeeksProps {
   booking: Booking;
-  from: Appointment;
-  visit: Appointment[];
+  rebooking: Rebooking;
 }
 
 /** How many weeks on, and the best times then for as long as the visit is the same one. */
-export function RebookWeeks({ booking, from, visit }: RebookWeeksProps): ReactElement {
-  const { weeks, steps, plan } = booking;
-  const workOf = (all: Booking['steps'] = []): string =>
-    all.map(({ serviceId, providerId }) => serviceId + providerId).join();
-  const isSameVisit = steps.length > 0 && workOf(steps) === workOf(plan?.steps);
-  const options = useRead(
-    'getRebookOptions',
-    isSameVisit ? { params: { id: from.id }, query: { weeks } } : null,
-    { keepPrevious: true },
-  );
+export function RebookWeeks({ booking, rebooking }: RebookWeeksProps): ReactElement {
+  const { weeks, steps, setWeeks, setStart } = booking;
+  const { advised, rhythm, plan } = rebooking;
+  const options = useRebookOptions(rebooking, weeks);
   return (
     <>
-      <WeeksChoice
-        label="Weeks later"
-        value={weeks}
-        onChange={booking.setWeeks}
-        rhythm={rhythmWeeks(booking.history)}
-        advised={advisedWeeks(visit)}
-      />
-      {isSameVisit && (
+      <WeeksChoice label="Next visit in" value={weeks} onChange={setWeeks} rhythm={rhythm} advised={advised} />
+      {steps.length > 0 && workOf(steps) === workOf(plan.steps) && (
         <SuggestedTimes
           title="Best free times"
           read={options}
           booking={booking}
-          onPick={({ start }) => booking.setStart(start)}
+          onPick={({ start }) => setStart(start)}
         />
       )}
     </>

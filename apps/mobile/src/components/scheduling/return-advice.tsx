@@ -18,9 +18,9 @@ export function ReturnAdvice({ appointment }: { appointment: Appointment }): Rea
 
   return (
     <>
-      <SectionTitle title="Next visit" />
+      <SectionTitle title="Advice for the desk" />
       <Card>
-        <WeeksChoice
+        <WeeksChoice 
           label="Back in"
           value={appointment.returnInWeeks}
           rhythm={rhythmWeeks(history)}

@@ -37,10 +37,11 @@ interface ServiceFieldsProps {
   usual: Appointment | undefined;
   value: ServiceChoice[];
   onChange: (choices: ServiceChoice[]) => void;
-  error?: string;
+  /** Saving was tried, so what is still open is an error. */
+  demanded: boolean;
 }
 
-interface ServiceCardProps extends Pick<ServiceFieldsProps, 'offer' | 'usual' | 'error'> {
+interface ServiceCardProps extends Pick<ServiceFieldsProps, 'offer' | 'usual' | 'demanded'> {
   index: number;
   choice: ServiceChoice;
   onChange: (choice: ServiceChoice) => void;
@@ -48,7 +49,7 @@ interface ServiceCardProps extends Pick<ServiceFieldsProps, 'offer' | 'usual' | 
 }
 
 function ServiceCard(props: ServiceCardProps): ReactElement {
-  const { offer, usual, error, index, choice, onChange, onRemove } = props;
+  const { offer, usual, demanded, index, choice, onChange, onRemove } = props;
   const services = useServiceOptions(offer, usual?.serviceId);
   const providers = offer.providers.map(({ id, name }) => ({
     value: id,
@@ -69,7 +70,7 @@ function ServiceCard(props: ServiceCardProps): ReactElement {
         value={choice.serviceId}
         onChange={pick}
         hint={services.find(({ value }) => value === choice.serviceId)?.detail}
-        error={service ? undefined : error}
+        error={demanded && !service ? 'Choose a service' : undefined}
       />
       {!service && services.length <= SHORT_MENU && (
         <View className="flex-row flex-wrap gap-2">
@@ -84,7 +85,7 @@ function ServiceCard(props: ServiceCardProps): ReactElement {
         value={choice.providerId}
         onChange={(providerId) => onChange({ ...choice, providerId })}
         hint={seesAnother ? `Usually sees ${usual.providerName}` : undefined}
-        error={service && !choice.providerId ? error : undefined}
+        error={demanded && !choice.providerId ? 'Choose a provider' : undefined}
       />
       {service && followOn && (
         <Select

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FreeStart } from '@salon/core/contract/availability';
-import type { Page } from '@salon/core/contract/shapes';
 import { formatDate, formatTime } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
 import { Button } from '@/components/ui/button';
@@ -25,7 +24,7 @@ const WHY_NONE: Record<Read<unknown>['status'], string> = {
 interface SuggestedTimesProps {
   title: string;
   action?: ReactNode;
-  read: Read<Page<FreeStart>>;
+  read: Pick<Read<FreeStart[]>, 'data' | 'status'>;
   booking: Booking;
   /** Given, each time names its provider. */
   providers?: CenterOffer['providers'];
@@ -36,7 +35,7 @@ export function SuggestedTimes(props: SuggestedTimesProps): ReactElement {
   const { title, action, read, booking, providers, onPick } = props;
   const { timezone } = useWorkplace().center;
   const today = useToday();
-  const times = read.data?.items.slice(0, SHOWN) ?? [];
+  const times = read.data?.slice(0, SHOWN) ?? [];
   return (
     <View role="group" aria-label={title} className="gap-1.5">
       <View className="flex-row items-center gap-2">
@@ -94,7 +93,7 @@ export function FirstAvailable({
   return (
     <SuggestedTimes
       title="First available"
-      read={read}
+      read={{ ...read, data: read.data?.items }}
       booking={booking}
       providers={offer.providers}
       action={

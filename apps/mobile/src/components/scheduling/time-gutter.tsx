@@ -32,6 +32,8 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     height: 2,
+    // It crosses the cards, whose text must stay legible.
+    opacity: 0.45,
     backgroundColor: colors.accent,
     pointerEvents: 'none',
   },

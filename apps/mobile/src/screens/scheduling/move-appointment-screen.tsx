@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { useWorkplace } from '@/context/workplace';
 import { useDiary, useVisit } from '@/hooks/use-appointments';
+import { useAttempt } from '@/hooks/use-attempt';
 import { useMove } from '@/hooks/use-move';
 import { useOffer, type CenterOffer } from '@/hooks/use-offer';
 import { useRead } from '@/hooks/use-read';
@@ -56,6 +57,8 @@ function MoveForm({ chosen, visit, offer }: MoveFormProps): ReactElement {
     navigation.popTo('Schedule', { date, revealId: chosen.id });
   }
 
+  const saving = useAttempt({ busy, failure, submit: () => void run(save) }, [to, reach]);
+
   return (
     <Screen
       title={`Move ${chosen.guestName}`}
@@ -66,9 +69,9 @@ function MoveForm({ chosen, visit, offer }: MoveFormProps): ReactElement {
             parts={partsAt(to.start)}
             diary={diary}
             providers={offer.employees}
-            quiet={busy || failure !== null}
+            quiet={busy || saving.failure !== null}
           />
-          <SaveBar label="Move" form={{ busy, failure, submit: () => void run(save) }} />
+          <SaveBar label="Move" form={saving} />
         </>
       }
     >

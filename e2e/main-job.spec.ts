@@ -6,7 +6,11 @@ import { expect, signIn, test } from './support/test';
 
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 
-test('an empty business takes a guest from booking to a receipt and earnings', async ({ page, server, browser }) => {
+test('an empty business takes a guest from booking to a receipt and earnings', async ({
+  page,
+  server,
+  browser,
+}) => {
   const { manager } = await emptySalon(server);
   const username = `ana.${crypto.randomUUID()}`;
   await signIn(page, manager);
@@ -14,7 +18,12 @@ test('an empty business takes a guest from booking to a receipt and earnings', a
   await test.step('add a service, a product, a provider and a guest', async () => {
     await openFromMenu(page, 'Employees');
     await button(page, 'New employee').tap();
-    await fillIn(page, { Name: 'Ana Reyes', Username: username, Password: TEST_PASSWORD, 'Commission rate': '40' });
+    await fillIn(page, {
+      Name: 'Ana Reyes',
+      Username: username,
+      Password: TEST_PASSWORD,
+      'Commission rate': '40',
+    });
     await page.getByRole('radio', { name: 'Provider' }).tap();
     await button(page, 'Save').tap();
 

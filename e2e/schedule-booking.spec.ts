@@ -1,6 +1,15 @@
 import { addDays } from '@salon/core/time/calendar';
 import {
-  addGuest, addService, at, book, bookingDay, card, openSchedule, startTime, storedDay, tapSlot,
+  addGuest,
+  addService,
+  at,
+  book,
+  bookingDay,
+  card,
+  openSchedule,
+  startTime,
+  storedDay,
+  tapSlot,
 } from './support/book';
 import { banner, fetchedAhead } from './support/offline';
 import { button, choose, expectAccessible, field, fillIn, title } from './support/screens';
@@ -11,14 +20,22 @@ async function pickGuest(page, search, name) {
   await button(page.getByRole('dialog'), name).tap();
 }
 
-test('acceptance 3: with 20-minute slots the starts are :00, :20 and :40', async ({ page, salon }) => {
-  await salon.manager.api.updateCenter({ params: { id: salon.center.id }, body: { slotMinutes: 20 } });
+test('acceptance 3: with 20-minute slots the starts are :00, :20 and :40', async ({
+  page,
+  salon,
+}) => {
+  await salon.manager.api.updateCenter({
+    params: { id: salon.center.id },
+    body: { slotMinutes: 20 },
+  });
   await openSchedule(page, salon);
   await button(page, 'Book').tap();
   await button(page, 'Earlier times').tap();
   await button(page, 'Later times').tap();
   await expect(startTime(page, /^10:.. AM/)).toHaveText([/^10:00/, /^10:20/, /^10:40/]);
-  const minutes = (await startTime(page, /M/).allTextContents()).map((text) => text.match(/:\d\d/)[0]);
+  const minutes = (await startTime(page, /M/).allTextContents()).map(
+    (text) => text.match(/:\d\d/)[0],
+  );
   expect(new Set(minutes)).toEqual(new Set([':00', ':20', ':40']));
   await expectAccessible(page);
 });
@@ -42,9 +59,15 @@ test('acceptance 4: booking over a busy provider is blocked', async ({ page, sal
   expect((await storedDay(salon))[1]).toMatchObject({ notes: 'Fringe only' });
 });
 
-test('a known guest is booked from an empty slot in 3 taps, for their usual', async ({ page, salon }) => {
+test('a known guest is booked from an empty slot in 3 taps, for their usual', async ({
+  page,
+  salon,
+}) => {
   const colour = await addService(salon, 'Root color');
-  await book(salon, '10:00', { serviceId: colour.id, start: at(salon, '10:00', addDays(bookingDay(salon), -30)) });
+  await book(salon, '10:00', {
+    serviceId: colour.id,
+    start: at(salon, '10:00', addDays(bookingDay(salon), -30)),
+  });
   await openSchedule(page, salon);
   await page.evaluate(() => {
     window.taps = 0;
@@ -56,7 +79,9 @@ test('a known guest is booked from an empty slot in 3 taps, for their usual', as
   await expect(button(page, 'Service: Root color')).toBeVisible();
   await button(page, 'Save').tap();
 
-  await expect(card(page, /^Zoë D’Ávila, Root color, 9:45–10:15 AM with Ben Okafor/)).toBeInViewport();
+  await expect(
+    card(page, /^Zoë D’Ávila, Root color, 9:45–10:15 AM with Ben Okafor/),
+  ).toBeInViewport();
   expect(await page.evaluate(() => window.taps)).toBe(3);
   expect(await storedDay(salon)).toMatchObject([{ start: at(salon, '09:45') }]);
 });
@@ -73,7 +98,10 @@ test('an incomplete booking says what is missing', async ({ page, salon }) => {
   await expect(page.getByText('Choose a service', { exact: true })).toBeHidden();
 });
 
-test('a new guest gets a visit of two providers, with a gap that another guest takes', async ({ page, salon }) => {
+test('a new guest gets a visit of two providers, with a gap that another guest takes', async ({
+  page,
+  salon,
+}) => {
   const finish = await addService(salon, 'Finish');
   await addService(salon, 'Colour', { followOnServiceId: finish.id, gapMinutes: 35 });
   await addService(salon, 'Manicure');
@@ -99,12 +127,14 @@ test('a new guest gets a visit of two providers, with a gap that another guest t
 
   await card(page, /^Nora Lind, Colour/).tap();
   await button(page, 'Check in').tap();
-  await expect.poll(() => storedDay(salon)).toMatchObject([
-    { serviceName: 'Colour', start: at(salon, '09:00'), status: 'checked_in' },
-    { guestName: 'Zoë D’Ávila', status: 'booked' },
-    { serviceName: 'Finish', start: at(salon, '10:15'), status: 'checked_in' },
-    { providerName: 'Ben Okafor', start: at(salon, '10:45'), status: 'checked_in' },
-  ]);
+  await expect
+    .poll(() => storedDay(salon))
+    .toMatchObject([
+      { serviceName: 'Colour', start: at(salon, '09:00'), status: 'checked_in' },
+      { guestName: 'Zoë D’Ávila', status: 'booked' },
+      { serviceName: 'Finish', start: at(salon, '10:15'), status: 'checked_in' },
+      { providerName: 'Ben Okafor', start: at(salon, '10:45'), status: 'checked_in' },
+    ]);
 });
 
 test('first available looks across providers and days', async ({ page, salon }) => {
@@ -116,7 +146,8 @@ test('first available looks across providers and days', async ({ page, salon }) 
     });
   const opening = at(salon, '14:00', addDays(day, 2));
   await away(salon.otherProvider, opening);
-  for (const other of [salon.provider, salon.manager]) await away(other, at(salon, '00:00', addDays(day, 9)));
+  for (const other of [salon.provider, salon.manager])
+    await away(other, at(salon, '00:00', addDays(day, 9)));
   await openSchedule(page, salon);
   await button(page, 'Book').tap();
   await button(page, /^Guest:/).tap();
@@ -139,7 +170,9 @@ test('Rebook is prefilled 4 weeks on, and takes any other number', async ({ page
       await expect(button(page, filled)).toBeVisible();
     }
     await expect(page.getByRole('radio', { name: '4 weeks' })).toBeChecked();
-    await expect(page.getByText('Already booked', { exact: true })).toBeVisible({ visible: weeks === 7 });
+    await expect(page.getByText('Already booked', { exact: true })).toBeVisible({
+      visible: weeks === 7,
+    });
     if (weeks === 7) {
       await page.getByRole('radio', { name: 'Other' }).tap();
       await field(page, 'Number of weeks').fill('7');
@@ -147,11 +180,17 @@ test('Rebook is prefilled 4 weeks on, and takes any other number', async ({ page
     await button(page, 'Save').tap();
     await expect(card(page, /10:00–11:00 AM with Ben Okafor/)).toBeInViewport();
     const date = addDays(bookingDay(salon), 7 * weeks);
-    expect(await storedDay(salon, date)).toMatchObject([{ start: at(salon, '10:00', date), rebookedFromId: first.id }]);
+    expect(await storedDay(salon, date)).toMatchObject([
+      { start: at(salon, '10:00', date), rebookedFromId: first.id },
+    ]);
   }
 });
 
-test('a booking and its check-in made offline are marked, then sent', async ({ page, context, salon }) => {
+test('a booking and its check-in made offline are marked, then sent', async ({
+  page,
+  context,
+  salon,
+}) => {
   await openSchedule(page, salon);
   await fetchedAhead(page);
   await context.setOffline(true);

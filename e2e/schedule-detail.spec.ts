@@ -1,9 +1,22 @@
-import { addGuest, addService, at, book, booking, bookingDay, card, grid, openSchedule, startTime, storedDay } from './support/book';
+import {
+  addGuest,
+  addService,
+  at,
+  book,
+  booking,
+  bookingDay,
+  card,
+  grid,
+  openSchedule,
+  startTime,
+  storedDay,
+} from './support/book';
 import { button, choose, expectAccessible, field, title } from './support/screens';
 import { expect, test } from './support/test';
 
 const dialog = (page) => page.getByRole('dialog');
-const step = (page, name) => page.getByRole('list', { name: 'Status' }).getByRole('listitem', { name });
+const step = (page, name) =>
+  page.getByRole('list', { name: 'Status' }).getByRole('listitem', { name });
 
 async function openDetail(page, salon, user = salon.desk) {
   await openSchedule(page, salon, user);
@@ -12,7 +25,10 @@ async function openDetail(page, salon, user = salon.desk) {
 }
 
 test('check in, undo it, check in again, start and advise a return', async ({ page, salon }) => {
-  await salon.desk.api.updateGuest({ params: { id: salon.guest.id }, body: { notes: 'Allergic to PPD' } });
+  await salon.desk.api.updateGuest({
+    params: { id: salon.guest.id },
+    body: { notes: 'Allergic to PPD' },
+  });
   await book(salon, '10:00');
   await openDetail(page, salon, salon.provider);
   await expect(page.getByText('Allergic to PPD')).toBeVisible();
@@ -29,12 +45,18 @@ test('check in, undo it, check in again, start and advise a return', async ({ pa
   await expect(step(page, /^In service, now/)).toBeVisible();
   await expect(button(page, 'Cancel')).toBeHidden();
   await page.getByRole('radio', { name: '6 weeks' }).tap();
-  await expect.poll(() => storedDay(salon)).toMatchObject([{ status: 'in_service', returnInWeeks: 6 }]);
+  await expect
+    .poll(() => storedDay(salon))
+    .toMatchObject([{ status: 'in_service', returnInWeeks: 6 }]);
 });
 
 test('cancelling needs a reason, and can take the whole visit', async ({ page, salon }) => {
   const nails = await addService(salon, 'Manicure');
-  await salon.desk.api.createVisit({ body: { appointments: [booking(salon, '09:00'), booking(salon, '10:00', { serviceId: nails.id })] } });
+  await salon.desk.api.createVisit({
+    body: {
+      appointments: [booking(salon, '09:00'), booking(salon, '10:00', { serviceId: nails.id })],
+    },
+  });
   await openDetail(page, salon);
   await button(page, 'Cancel').tap();
   await button(page, 'Cancel appointment').tap();
@@ -49,7 +71,11 @@ test('cancelling needs a reason, and can take the whole visit', async ({ page, s
 
 for (const { frees, confirm, stored } of [
   { frees: false, confirm: 'Mark as no-show', stored: { status: 'no_show' } },
-  { frees: true, confirm: 'No-show, free the slot', stored: { status: 'cancelled', cancelReason: 'No-show' } },
+  {
+    frees: true,
+    confirm: 'No-show, free the slot',
+    stored: { status: 'cancelled', cancelReason: 'No-show' },
+  },
 ]) {
   test(`"${confirm}" ${frees ? 'frees' : 'keeps'} the slot`, async ({ page, salon }) => {
     await book(salon, '10:00');
@@ -76,7 +102,9 @@ test('time is added only where the provider is free', async ({ page, salon }) =>
   await page.getByRole('radio', { name: '15 min, to 11:15 AM' }).tap();
   await button(page, 'Add 15 min').tap();
   await expect(button(page, /^Extra time \(15 min\)/)).toBeVisible();
-  await expect.poll(async () => (await storedDay(salon))[1]).toMatchObject({ kind: 'extra_time', end: at(salon, '11:15') });
+  await expect
+    .poll(async () => (await storedDay(salon))[1])
+    .toMatchObject({ kind: 'extra_time', end: at(salon, '11:15') });
 });
 
 test('the service and the notes can be changed', async ({ page, salon }) => {
@@ -90,10 +118,15 @@ test('the service and the notes can be changed', async ({ page, salon }) => {
   await field(page, 'Notes').fill('Leaves by 10:40');
   await button(page, 'Save').tap();
   await expect(button(page, 'Edit notes')).toBeVisible();
-  await expect.poll(() => storedDay(salon)).toMatchObject([{ serviceName: 'Fringe trim', notes: 'Leaves by 10:40' }]);
+  await expect
+    .poll(() => storedDay(salon))
+    .toMatchObject([{ serviceName: 'Fringe trim', notes: 'Leaves by 10:40' }]);
 });
 
-test('hours, a break and time off shade the grid and warn, but do not block', async ({ page, salon }) => {
+test('hours, a break and time off shade the grid and warn, but do not block', async ({
+  page,
+  salon,
+}) => {
   await book(salon, '12:00');
   await openSchedule(page, salon, salon.provider);
   await button(page, /^Ana Reyes:/).tap();
@@ -118,7 +151,8 @@ test('hours, a break and time off shade the grid and warn, but do not block', as
   await expectAccessible(page);
 
   await button(page, 'Back').tap();
-  for (const shade of ['Dentist', 'Break']) await expect(grid(page).getByText(shade)).toBeAttached();
+  for (const shade of ['Dentist', 'Break'])
+    await expect(grid(page).getByText(shade)).toBeAttached();
   await button(page, 'Book').tap();
   await button(page, /^Guest:/).tap();
   await button(dialog(page), /Zoë/).tap();

@@ -1,13 +1,26 @@
 import { formatDate } from '@salon/core/time/display';
 import {
-  addGuest, addService, at, book, booking, bookingDay, card, grid, middleOf, openSchedule, slotPoint, startTime, storedDay,
+  addGuest,
+  addService,
+  at,
+  book,
+  booking,
+  bookingDay,
+  card,
+  grid,
+  middleOf,
+  openSchedule,
+  slotPoint,
+  startTime,
+  storedDay,
 } from './support/book';
 import { fingerOn } from './support/finger';
 import { button, choose, expectAccessible, title } from './support/screens';
 import { expect, signIn, test } from './support/test';
 
 const dropLabel = (page) => grid(page).getByRole('status');
-const scrollOf = (page) => grid(page).evaluate(({ scrollLeft, scrollTop }) => ({ scrollLeft, scrollTop }));
+const scrollOf = (page) =>
+  grid(page).evaluate(({ scrollLeft, scrollTop }) => ({ scrollLeft, scrollTop }));
 
 /** Holds a finger on a slot until its card lifts. */
 async function hold(page, providerName, time) {
@@ -25,7 +38,10 @@ test('an empty day says so, and opens at the line at now', async ({ page, salon 
   await expectAccessible(page);
 });
 
-test('a held card moves to another time and provider, and Undo puts it back', async ({ page, salon }) => {
+test('a held card moves to another time and provider, and Undo puts it back', async ({
+  page,
+  salon,
+}) => {
   await book(salon, '10:00');
   await openSchedule(page, salon);
   const before = await scrollOf(page);
@@ -36,14 +52,21 @@ test('a held card moves to another time and provider, and Undo puts it back', as
 
   await expect(card(page, /11:15 AM–12:15 PM with Ben Okafor/)).toBeVisible();
   expect(await scrollOf(page)).toEqual(before);
-  await expect.poll(() => storedDay(salon)).toMatchObject([{ start: at(salon, '11:15'), providerId: salon.otherProvider.id }]);
+  await expect
+    .poll(() => storedDay(salon))
+    .toMatchObject([{ start: at(salon, '11:15'), providerId: salon.otherProvider.id }]);
 
   await button(page, 'Undo').tap();
   await expect(card(page, /10:00–11:00 AM with Ana Reyes/)).toBeVisible();
-  await expect.poll(() => storedDay(salon)).toMatchObject([{ start: at(salon, '10:00'), providerId: salon.provider.id }]);
+  await expect
+    .poll(() => storedDay(salon))
+    .toMatchObject([{ start: at(salon, '10:00'), providerId: salon.provider.id }]);
 });
 
-test('a conflict shows while dragging, and dropping on it moves nothing', async ({ page, salon }) => {
+test('a conflict shows while dragging, and dropping on it moves nothing', async ({
+  page,
+  salon,
+}) => {
   const nora = await addGuest(salon, 'Nora', 'Lind');
   await book(salon, '09:00');
   await book(salon, '11:00', { guestId: nora.id });
@@ -65,8 +88,7 @@ test('a swipe that starts on a card scrolls, under pinned names', async ({ page,
   await openSchedule(page, salon);
   const before = await scrollOf(page);
   const { x, y } = await middleOf(card(page, /^Zoë/));
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', { x, y, yDistance: -200, gestureSourceType: 'touch' });
+  await (await fingerOn(page)).swipe({ x, y }, { x, y: y - 200 });
   await expect.poll(async () => (await scrollOf(page)).scrollTop).toBeGreaterThan(before.scrollTop);
   await expect(button(page, /^Ana Reyes:/)).toBeInViewport();
   expect((await storedDay(salon))[0].start).toBe(at(salon, '11:00'));
@@ -87,10 +109,15 @@ test('a drag at the edge scrolls to a column out of view', async ({ page, salon 
 test('a mouse drags a whole visit, and Escape lets go of it', async ({ page, salon }) => {
   const nails = await addService(salon, 'Manicure');
   const second = { serviceId: nails.id, providerId: salon.otherProvider.id };
-  await salon.desk.api.createVisit({ body: { appointments: [booking(salon, '09:00'), booking(salon, '10:00', second)] } });
+  await salon.desk.api.createVisit({
+    body: { appointments: [booking(salon, '09:00'), booking(salon, '10:00', second)] },
+  });
   await page.setViewportSize({ width: 1280, height: 800 });
   await openSchedule(page, salon);
-  const [from, to] = [await slotPoint(page, 'Ana Reyes', '09:00'), await slotPoint(page, 'Ana Reyes', '10:30')];
+  const [from, to] = [
+    await slotPoint(page, 'Ana Reyes', '09:00'),
+    await slotPoint(page, 'Ana Reyes', '10:30'),
+  ];
 
   for (const escapes of [true, false]) {
     await page.mouse.move(from.x, from.y);
@@ -103,7 +130,9 @@ test('a mouse drags a whole visit, and Escape lets go of it', async ({ page, sal
     await expect(card(page, escapes ? /Haircut, 9:00/ : /Haircut, 10:30/)).toBeVisible();
   }
   await expect(card(page, /Manicure, 11:30 AM–12:00 PM with Ben/)).toBeVisible();
-  await expect.poll(() => storedDay(salon)).toMatchObject([{ start: at(salon, '10:30') }, { start: at(salon, '11:30') }]);
+  await expect
+    .poll(() => storedDay(salon))
+    .toMatchObject([{ start: at(salon, '10:30') }, { start: at(salon, '11:30') }]);
 });
 
 test('Move needs only a keyboard', async ({ page, salon }) => {
@@ -128,7 +157,10 @@ test("another device's booking, check-in and cancellation appear", async ({ page
   await api.updateAppointment({ params: { id }, body: { status: 'checked_in' } });
   await expect(card(page, /^Zoë.*Checked in/)).toBeVisible();
   await api.undoCheckIn({ params: { id } });
-  await api.updateAppointment({ params: { id }, body: { status: 'cancelled', cancelReason: 'Flu' } });
+  await api.updateAppointment({
+    params: { id },
+    body: { status: 'cancelled', cancelReason: 'Flu' },
+  });
   await expect(card(page, /^Zoë/)).toBeHidden();
   await button(page, '1 cancelled').tap();
   await expect(button(page.getByRole('dialog'), /Zoë.*Flu/)).toBeVisible();
@@ -143,7 +175,9 @@ test('a provider sees only their own column, and their week', async ({ page, sal
   await expect(grid(page).getByRole('button')).toHaveText([/Ana Reyes/, /Zoë/]);
 
   await button(page, 'Week view').tap();
-  await expect(page.getByRole('heading', { name: formatDate(bookingDay(salon), 'long') })).toBeInViewport();
+  await expect(
+    page.getByRole('heading', { name: formatDate(bookingDay(salon), 'long') }),
+  ).toBeInViewport();
   await expect(button(page, /^Zoë.*10:00–11:00 AM/)).toBeVisible();
   await expect(page.getByText('Nora Lind')).toHaveCount(0);
   await expectAccessible(page);

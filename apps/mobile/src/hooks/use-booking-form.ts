@@ -83,7 +83,9 @@ export function useBookingForm({ params, offer, rebooking }: BookingStart): Book
   const now = useNow();
   const today = useToday();
   const { plan, appointment: from } = rebooking ?? {};
-  const [weeks, setWeeks] = useState(givenWeeks.safeParse(params.weeks).data ?? DEFAULT_REBOOK_WEEKS);
+  const [weeks, setWeeks] = useState(
+    givenWeeks.safeParse(params.weeks).data ?? DEFAULT_REBOOK_WEEKS,
+  );
   const [day, setDay] = useState(localDate.safeParse(params.date).data ?? today);
 
   /** Null once it has gone by: the first free times are offered instead. */

@@ -38,7 +38,7 @@ function useHistory(guestId: string | null | undefined): Read<Page<Appointment>>
 }
 
 /** An appointment to rebook from. A provider sees a colleague's only in the guest's history. */
-export function usePastAppointment(id?: string, guestId?: string | null): Read<Appointment> {
+function usePastAppointment(id?: string, guestId?: string | null): Read<Appointment> {
   const history = useHistory(id && guestId);
   const listed = history.data?.items.find((row) => row.id === id);
   const waits = !id || listed || (guestId && history.status === 'loading');

@@ -56,7 +56,7 @@ export const AppointmentCard = memo(function AppointmentCard(
   const lines = Math.floor((box.height - 5) / (LINE_HEIGHT * textScale));
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: textScale };
   const roomy = box.width > ROOMY_WIDTH * textScale;
- const wordFits = roomy || marks.length < 2;
+  const wordFits = roomy || marks.length < 2;
 
   return (
     <Touch

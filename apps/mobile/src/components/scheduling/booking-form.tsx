@@ -32,7 +32,11 @@ export function BookingForm(props: BookingStart): ReactElement {
   // After a tap on a slot, who it is for is the only open question.
   const [askingWho, setAskingWho] = useState(start !== null && booking.guestId === null);
   const providerId = services[0]?.providerId ?? '';
-  const upcoming = upcomingVisits(booking.history.filter((row) => !form.busy || row.start !== start), now, rebooking?.appointment.visitId);
+  const upcoming = upcomingVisits(
+    booking.history.filter((row) => !form.busy || row.start !== start),
+    now,
+    rebooking?.appointment.visitId,
+  );
   const saving = useAttempt(form, [start, steps]);
   const failure = saving.failure ?? (errors.guestId || errors.start ? INCOMPLETE : null);
 
@@ -46,7 +50,7 @@ export function BookingForm(props: BookingStart): ReactElement {
 
   const who = (
     <>
-<BookedNotice tone="info" title="Already booked" visits={upcoming} />
+      <BookedNotice tone="info" title="Already booked" visits={upcoming} />
       {rebooking?.plan.substitutions.map(({ message }) => (
         <Notice key={message} tone="warn" message={message} />
       ))}
@@ -101,7 +105,7 @@ export function BookingForm(props: BookingStart): ReactElement {
               quiet={form.busy || saving.failure !== null}
             />
           )}
-<SaveBar form={{ ...saving, failure }} />
+          <SaveBar form={{ ...saving, failure }} />
         </>
       }
     >

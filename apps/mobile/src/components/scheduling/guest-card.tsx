@@ -12,8 +12,8 @@ import { contactBy } from '@/lib/contact';
 import { useAppNavigation } from '@/navigation/params';
 
 interface GuestCardProps {
- appointment: Appointment;
- phone: string | undefined;
+  appointment: Appointment;
+  phone: string | undefined;
 }
 
 /** Who is coming, and how to reach them. */

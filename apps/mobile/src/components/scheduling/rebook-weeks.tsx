@@ -21,7 +21,13 @@ export function RebookWeeks({ booking, rebooking }: RebookWeeksProps): ReactElem
   const options = useRebookOptions(rebooking, weeks);
   return (
     <>
-      <WeeksChoice label="Next visit in" value={weeks} onChange={setWeeks} rhythm={rhythm} advised={advised} />
+      <WeeksChoice
+        label="Next visit in"
+        value={weeks}
+        onChange={setWeeks}
+        rhythm={rhythm}
+        advised={advised}
+      />
       {steps.length > 0 && workOf(steps) === workOf(plan.steps) && (
         <SuggestedTimes
           title="Best free times"

@@ -20,7 +20,7 @@ export function ReturnAdvice({ appointment }: { appointment: Appointment }): Rea
     <>
       <SectionTitle title="Advice for the desk" />
       <Card>
-        <WeeksChoice 
+        <WeeksChoice
           label="Back in"
           value={appointment.returnInWeeks}
           rhythm={rhythmWeeks(history)}

@@ -58,19 +58,21 @@ function Detail({ appointment }: { appointment: Appointment }): ReactElement {
         first={
           <>
             <AppointmentSummary appointment={appointment} />
-<GuestCautions guest={guest} />
+            <GuestCautions guest={guest} />
             <FormsDue appointment={appointment} />
             <ActionTiles actions={others} onPress={perform} />
             <LinkedAppointments appointment={appointment} visit={visit} />
             <VisitUpgrades appointment={appointment} />
             {isHere && <ReturnAdvice appointment={appointment} />}
-{appointment.status === 'completed' && <RebookCard appointmentId={appointment.id} guestId={appointment.guestId} />}
+            {appointment.status === 'completed' && (
+              <RebookCard appointmentId={appointment.id} guestId={appointment.guestId} />
+            )}
           </>
         }
         second={
           <>
             <GuestCard appointment={appointment} phone={guest.data?.phone} />
-<LastTreatmentNote appointment={appointment} maxLines={NOTE_LINES} />
+            <LastTreatmentNote appointment={appointment} maxLines={NOTE_LINES} />
             <StatusTimeline appointment={appointment} />
             <StatusActions actions={others} onPress={perform} />
           </>

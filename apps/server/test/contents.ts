@@ -32,3 +32,18 @@ export async function contentsOf({ database, config }) {
   const files = Object.fromEntries(names.map((name) => [name, read(path.join('files', name))]));
   return { tables: await tablesOf(database), files, key: read('secret.key') };
 }
+
+/** Every row of one business. */
+export function rowsOfBusiness(database, businessId) {
+  return database.read(businessId, async ({ db }) => {
+    const tables = { businesses: [await db.business()] };
+    for (const { name, primaryKey } of layout.filter(
+      ({ name }) => !['businesses', 'setupCodes'].includes(name),
+    )) {
+      tables[name] = await primaryKey
+        .reduce((rows, column) => rows.orderBy(column), db.from(name).selectAll())
+        .execute();
+    }
+    return tables;
+  });
+}

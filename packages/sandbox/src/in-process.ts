@@ -1,6 +1,6 @@
 import type { Employee } from '@salon/core/contract/employees';
 import type { Route, RouteInput, RouteOutput } from '@salon/core/contract/route';
-import { routes, type RouteName, type Routes } from '@salon/core/contract/routes';
+import { routes, type Routes } from '@salon/core/contract/routes';
 import type { Instant } from '@salon/core/time/calendar';
 import type { Writing } from '@salon/server/db/database';
 import type { Call } from '@salon/server/http/handler';
@@ -8,7 +8,7 @@ import { handlers } from '@salon/server/http/handlers';
 import type { Services } from '@salon/server/services';
 import type { AnyInput } from './api-client';
 
-type CallRoute = <Name extends RouteName>(
+type CallRoute = <Name extends keyof typeof handlers>(
   name: Name,
   input: RouteInput<Routes[Name], Buffer>,
 ) => Promise<RouteOutput<Routes[Name]>>;

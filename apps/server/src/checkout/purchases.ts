@@ -57,6 +57,7 @@ export async function listQuickPicks(
   { params, query }: Args<'listQuickPicks'>,
 ): Promise<Answer<'listQuickPicks'>> {
   const center = await getOwnCenter(scope, params.id);
+  if (query.guestId) await getGuest(scope, query.guestId);
   const bought = query.guestId ? await recentlySold(scope, 'guestId', query.guestId) : [];
   const sold = await recentlySold(scope, 'centerId', center.id);
   const offered = await scope.db

@@ -19,7 +19,7 @@ import { paymentHandlers } from '../readers/payments/routes';
 import { readerHandlers } from '../readers/routes';
 import type { Handlers } from './handler';
 
-export const handlers: Partial<Handlers<Omit<Routes, keyof typeof demoRoutes>>> = {
+export const handlers: Handlers<Omit<Routes, keyof typeof demoRoutes>> = {
   ...authHandlers,
   ...businessHandlers,
   ...catalogHandlers,

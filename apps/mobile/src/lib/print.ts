@@ -1,5 +1,5 @@
-import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type PrintOptions } from 'expo-print';
+import { takeTemporary } from './temporary-files';
 
 /** Points. iOS takes its margins from here, and Android from the page's own `@page` rule. */
 const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
@@ -25,10 +25,5 @@ export function showPdf(uri: string): Promise<void> {
 
 /** A whole HTML document as the bytes of a PDF. No file stays on the device. */
 export async function pdfOf(html: string): Promise<Uint8Array> {
-  const file = new File((await printToFileAsync({ html, margins: MARGINS })).uri);
-  try {
-    return await file.bytes();
-  } finally {
-    file.delete();
-  }
+  return takeTemporary((await printToFileAsync({ html, margins: MARGINS })).uri);
 }

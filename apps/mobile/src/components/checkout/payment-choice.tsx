@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { obstacleTo } from '@salon/core/checkout/invoice-actions';
+import type { Part } from '@salon/core/checkout/split';
 import type { Invoice } from '@salon/core/contract/invoices';
 import type { Payment, PaymentMethod } from '@salon/core/contract/payments';
 import { READER_NOT_CONNECTED } from '@salon/core/contract/readers';
@@ -17,7 +18,6 @@ import { CashSheet } from './cash-sheet';
 import { MethodTiles } from './method-tiles';
 import { PaymentList } from './payment-list';
 import { ReaderChoice } from './reader-choice';
-import type { Part } from './split-sheet';
 
 function UnstartedWarning({ visitId }: { visitId: string }): ReactElement | null {
   const visit = useRead('getVisit', { params: { id: visitId } }).data?.appointments ?? [];

@@ -16,6 +16,7 @@ import { useWrite } from '@/hooks/use-write';
 import { newId } from '@/lib/ids';
 import { printHtml } from '@/lib/print';
 import { composeText } from '@/lib/text-composer';
+import { useAppNavigation } from '@/navigation/params';
 
 const SEND_LOOKS: Record<ReceiptSend['status'], { tone: Tone; words: string }> = {
   waiting: { tone: 'info', words: 'Sending to' },
@@ -27,11 +28,12 @@ interface ActionProps {
   icon: IconName;
   label: string;
   detail: string;
-  disabled?: boolean;
-  onPress: () => void;
+  /** Left out, the action is not available. */
+  onPress?: () => void;
 }
 
-function Action({ icon, label, detail, disabled, onPress }: ActionProps): ReactElement {
+function Action({ icon, label, detail, onPress }: ActionProps): ReactElement {
+  const disabled = !onPress;
   return (
     <Touch
       label={`${label}, ${detail}`}
@@ -50,7 +52,8 @@ function Action({ icon, label, detail, disabled, onPress }: ActionProps): ReactE
   );
 }
 
-function Actions({ invoiceId, receipt }: { invoiceId: string; receipt: Receipt }): ReactElement {
+function Actions({ invoice, receipt }: { invoice: Invoice; receipt: Receipt }): ReactElement {
+  const navigation = useAppNavigation();
   const { write } = useWrite();
   const { failure, run } = useTask();
   const { email, phone, canEmail, canText } = receipt;
@@ -61,12 +64,26 @@ function Actions({ invoiceId, receipt }: { invoiceId: string; receipt: Receipt }
     if (latest.get(channel)?.status === 'waiting') {
       throw conflict('already_sending', 'This receipt is already on its way');
     }
-    await write('sendReceipt', { params: { id: invoiceId }, body: { id: newId(), channel } });
+    await write('sendReceipt', { params: { id: invoice.id }, body: { id: newId(), channel } });
   }
 
-  async function text(): Promise<void> {
-    if (canText || !phone) return send('text');
-    if ((await composeText(phone, receipt.text)) === 'sent') showToast(`Sent to ${phone}`);
+  async function text(to: string): Promise<void> {
+    if (canText) return send('text');
+    if ((await composeText(to, receipt.text)) === 'sent') showToast(`Sent to ${to}`);
+  }
+
+  /** With no contact on file, the button leads to where one is added. */
+  function sendingTo(
+    contact: string | null,
+    work: (to: string) => Promise<void>,
+  ): Pick<ActionProps, 'detail' | 'onPress'> {
+    const { guestId } = invoice;
+    if (contact) return { detail: contact, onPress: () => void run(() => work(contact)) };
+    if (!guestId) return { detail: 'No guest named' };
+    return {
+      detail: 'Add to profile',
+      onPress: () => navigation.navigate('GuestForm', { guestId }),
+    };
   }
 
   return (
@@ -75,17 +92,9 @@ function Actions({ invoiceId, receipt }: { invoiceId: string; receipt: Receipt }
         <Action
           icon="mail-outline"
           label="E-mail"
-          detail={canEmail ? (email ?? 'None on file') : 'Not set up'}
-          disabled={!canEmail || !email}
-          onPress={() => void run(() => send('email'))}
+          {...(canEmail ? sendingTo(email, () => send('email')) : { detail: 'Not set up' })}
         />
-        <Action
-          icon="chatbubble-outline"
-          label="Text"
-          detail={phone ?? 'None on file'}
-          disabled={!phone}
-          onPress={() => void run(text)}
-        />
+        <Action icon="chatbubble-outline" label="Text" {...sendingTo(phone, text)} />
         <Action
           icon="print-outline"
           label="Print"
@@ -111,7 +120,7 @@ function Actions({ invoiceId, receipt }: { invoiceId: string; receipt: Receipt }
 export function ReceiptActions({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <LoadState read={useRead('getReceipt', { params: { id: invoice.id } })}>
-      {(receipt) => <Actions invoiceId={invoice.id} receipt={receipt} />}
+      {(receipt) => <Actions invoice={invoice} receipt={receipt} />}
     </LoadState>
   );
 }

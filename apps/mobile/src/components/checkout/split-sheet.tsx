@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Split } from '@salon/core/checkout/split';
 import { evenSplit, tenderFor } from '@salon/core/checkout/tender';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -9,29 +10,6 @@ import { AmountDialog } from './amount-dialog';
 import { AmountTile } from './amount-tile';
 
 const WAYS = [2, 3, 4, 5, 6, 7];
-
-/** Even parts, or one amount. `paidBefore` counts the payments that had succeeded by then. */
-export type Split = { paidBefore: number } & ({ ways: number } | { amount: number });
-
-export interface Part {
-  amount: number;
-  /** Absent when the part is the whole balance and no split is running. */
-  name?: string;
-}
-
-/** What the next payment is for. Even parts come from the balance, so a short approval carries over. */
-export function nextPart(balance: number, paidCount: number, split: Split | null): Part {
-  if (!split || balance <= 0) return { amount: balance };
-  const done = paidCount - split.paidBefore;
-  if ('amount' in split) {
-    return done === 0
-      ? { amount: Math.min(split.amount, balance), name: 'This part' }
-      : { amount: balance };
-  }
-  if (done < 0 || done >= split.ways) return { amount: balance };
-  const [amount = balance] = evenSplit(balance, split.ways - done);
-  return { amount, name: `Part ${done + 1} of ${split.ways}` };
-}
 
 interface SplitSheetProps {
   balance: number;

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { awaitsSignature } from '@salon/core/checkout/invoice-actions';
+import { nextPart, type Split } from '@salon/core/checkout/split';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { BigFigure } from '@/components/checkout/big-figure';
 import { DoubleTapGuard } from '@/components/checkout/double-tap-guard';
@@ -15,7 +16,7 @@ import {
   Sending,
   Trouble,
 } from '@/components/checkout/payment-progress';
-import { nextPart, SplitSheet, type Split } from '@/components/checkout/split-sheet';
+import { SplitSheet } from '@/components/checkout/split-sheet';
 import { TimelineButton } from '@/components/checkout/timeline-button';
 import { invoiceCaption } from '@/components/checkout/wording';
 import { Button } from '@/components/ui/button';

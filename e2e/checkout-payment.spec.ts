@@ -72,6 +72,17 @@ for (const { tip, taps, total } of [
   });
 }
 
+test('paying before Start warns that it ends the visit', async ({ page, salon }) => {
+  const { id } = await guestInChair(salon, ['checked_in']);
+  await visit(page, salon.desk, 'checkout');
+  await button(page, /Zoë.*Checked in/).click();
+  await button(page, /^Take payment/).click();
+  await expect(shown(page, /Paying ends it/)).toBeInViewport();
+
+  await salon.provider.api.updateAppointment({ params: { id }, body: { status: 'in_service' } });
+  await expect(shown(page, /Paying ends it/)).toBeHidden();
+});
+
 test('a decline gives its reason, and a retry pays', async ({ page, salon, terminal }) => {
   terminal.payments.push({ does: 'decline', reason: 'Not enough balance' });
   const invoice = await atPayment(page, salon);
@@ -137,6 +148,7 @@ test('a lost reply and a restart end in one charge', async ({ page, salon, termi
   const reconnect = await cutOffServerAfterPayment(page);
   await method(page, 'Card').click();
   await expect(shown(page, 'The result is not known yet')).toBeVisible();
+  await expect(shown(page, 'Payments need a connection')).toBeVisible();
   await expect.poll(() => charges(terminal)).toEqual([5500]);
 
   await page.goto('/app/checkout');

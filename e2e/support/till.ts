@@ -16,9 +16,12 @@ export const test = base.extend<{ terminal: PairedStandIn }>({
 });
 
 /** Zoë in Ana's chair for a 50.00 haircut, which comes to 55.00 with tax. */
-export async function guestInChair({ desk, center, guest, provider, service }: SmallSalon) {
+export async function guestInChair(
+  { desk, center, guest, provider, service }: SmallSalon,
+  steps = ['checked_in', 'in_service'],
+) {
   const { date, minute } = wallTimeOf(new Date().toISOString(), center.timezone);
-  const { id } = await desk.api.createAppointment({
+  const appointment = await desk.api.createAppointment({
     body: {
       centerId: center.id,
       guestId: guest.id,
@@ -27,8 +30,10 @@ export async function guestInChair({ desk, center, guest, provider, service }: S
       start: instantAt({ date, minute: minute - (minute % center.slotMinutes) }, center.timezone),
     },
   });
-  await desk.api.updateAppointment({ params: { id }, body: { status: 'checked_in' } });
-  return desk.api.updateAppointment({ params: { id }, body: { status: 'in_service' } });
+  for (const status of steps) {
+    await desk.api.updateAppointment({ params: { id: appointment.id }, body: { status } });
+  }
+  return appointment;
 }
 
 export async function openBill(salon: SmallSalon) {

@@ -9,6 +9,8 @@ interface AmountTileProps {
   /** Given, the tile is one choice among several. Left out, it is a button. */
   selected?: boolean;
   large?: boolean;
+  /** Two to a row, as a large tile is, instead of four. */
+  wide?: boolean;
   onPress: () => void;
 }
 
@@ -18,6 +20,7 @@ export function AmountTile({
   detail,
   selected,
   large,
+  wide = large,
   onPress,
 }: AmountTileProps): ReactElement {
   return (
@@ -28,7 +31,8 @@ export function AmountTile({
       onPress={onPress}
       className={classNames(
         'grow items-center justify-center border px-1 py-2',
-        large ? 'min-h-[76px] basis-[40%] rounded-card' : 'min-h-button basis-[21%] rounded-field',
+        large ? 'min-h-[76px] rounded-card' : 'min-h-button rounded-field',
+        wide ? 'basis-[40%]' : 'basis-[21%]',
         selected ? 'border-ink bg-ink' : 'border-outline bg-card',
       )}
     >

@@ -4,12 +4,10 @@ import type { Part } from '@salon/core/checkout/split';
 import type { Invoice } from '@salon/core/contract/invoices';
 import type { Payment, PaymentMethod } from '@salon/core/contract/payments';
 import { READER_NOT_CONNECTED } from '@salon/core/contract/readers';
-import { hasPassed, isOpen } from '@salon/core/scheduling/status';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { editsSaved } from '@/hooks/use-invoice';
 import { useOnline } from '@/hooks/use-online';
-import { useRead } from '@/hooks/use-read';
 import { useReader } from '@/hooks/use-reader';
 import { useWaitingUpgrades } from '@/hooks/use-upgrades';
 import { newId } from '@/lib/ids';
@@ -18,20 +16,6 @@ import { CashSheet } from './cash-sheet';
 import { MethodTiles } from './method-tiles';
 import { PaymentList } from './payment-list';
 import { ReaderChoice } from './reader-choice';
-
-function UnstartedWarning({ visitId }: { visitId: string }): ReactElement | null {
-  const visit = useRead('getVisit', { params: { id: visitId } }).data?.appointments ?? [];
-  const hasStarted = visit.some(
-    ({ status }) => status === 'in_service' || hasPassed(status, 'in_service'),
-  );
-  if (hasStarted || !visit.some(isOpen)) return null;
-  return (
-    <Notice
-      tone="warn"
-      message="This visit has not started. Paying ends it, and anything added later is a new sale."
-    />
-  );
-}
 
 interface PaymentChoiceProps {
   invoice: Invoice;
@@ -108,7 +92,6 @@ export function PaymentChoice(props: PaymentChoiceProps): ReactElement {
         />
       )}
       <ReaderChoice />
-      {invoice.visitId && <UnstartedWarning visitId={invoice.visitId} />}
       {invoice.amountPaid > 0 && <PaymentList invoice={invoice} />}
       {takingCash && !disabled && (
         <CashSheet

@@ -15,6 +15,9 @@ import { useAppNavigation } from '@/navigation/params';
 import { AmountDialog } from './amount-dialog';
 import { AmountTile } from './amount-tile';
 
+/** The most characters that fit four to a row on a small phone. */
+const SHORT_AMOUNT = 7;
+
 interface TipChoicesProps {
   invoice: Invoice;
   /** For a guest: large, and with nothing chosen for them. */
@@ -38,6 +41,7 @@ export function TipChoices({ invoice, large, onChoose }: TipChoicesProps): React
           <AmountTile
             key={preset.percent}
             large={large}
+            wide={large || presets.some(({ amount }) => money(amount).length > SHORT_AMOUNT)}
             label={`${preset.percent}%`}
             detail={money(preset.amount)}
             selected={large ? undefined : preset === chosen}

@@ -28,5 +28,5 @@ export function buyerName({ guestName }: Pick<Invoice, 'guestName'>): string {
 }
 
 export function invoiceCaption(invoice: Invoice): string {
-  return `${buyerName(invoice)} · No. ${invoice.number}`;
+  return `No. ${invoice.number} · ${buyerName(invoice)}`;
 }

@@ -53,7 +53,7 @@ function QueueRow({ entry, onPress }: { entry: QueueEntry; onPress: () => void }
       )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-3">
-          <Text variant="strong" className="flex-1">
+          <Text variant="strong" className="min-w-0 flex-1">
             {buyerName(entry)}
           </Text>
           <Text variant="heading">{money(entry.balance)}</Text>

@@ -33,7 +33,7 @@ import { useWideLayout } from '@/hooks/use-wide-layout';
 import { useWrite } from '@/hooks/use-write';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
 
-const STATUS_NOTES = { open: '', paid: ' · Paid', voided: ' · Discarded' };
+const STATUS_NOTES = { open: '', paid: 'Paid · ', voided: 'Discarded · ' };
 
 function NoLines({ catalogIsEmpty }: { catalogIsEmpty: boolean }): ReactElement {
   const navigation = useAppNavigation();
@@ -141,7 +141,7 @@ function Till({ invoice, providerId }: { invoice: Invoice; providerId?: string }
     <Screen
       fullWidth
       title="Invoice"
-      subtitle={invoiceCaption(invoice) + STATUS_NOTES[invoice.status]}
+      subtitle={STATUS_NOTES[invoice.status] + invoiceCaption(invoice)}
       actions={
         <>
           {guestId && (

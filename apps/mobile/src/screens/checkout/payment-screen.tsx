@@ -20,13 +20,18 @@ import { SplitSheet } from '@/components/checkout/split-sheet';
 import { TimelineButton } from '@/components/checkout/timeline-button';
 import { invoiceCaption } from '@/components/checkout/wording';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { useMoney } from '@/hooks/use-money';
 import { usePaymentRun } from '@/hooks/use-payment-run';
 import { useTillExit } from '@/hooks/use-till-exit';
+import { useVisitUnstarted } from '@/hooks/use-visit-unstarted';
 import { useScreenAwake } from '@/lib/keep-awake';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
 import type { PaymentStep } from '@/services/payment-run';
+
+const ENDS_THE_VISIT =
+  'This visit has not started. Paying ends it, and anything added later is a new sale.';
 
 type Finished = Extract<PaymentStep, { name: 'finished' }>;
 
@@ -65,6 +70,7 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
   const success = step.name === 'finished' && step.payment.status === 'succeeded' ? step : null;
   const paidCount = invoice.payments.filter(({ status }) => status === 'succeeded').length;
   const part = nextPart(invoice.balance, paidCount, split);
+  const unstarted = useVisitUnstarted(invoice.visitId);
   useMoveOn(success);
   useScreenAwake();
 
@@ -121,7 +127,9 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
         onSplit={() => setSplitting(true)}
       />
     );
-    return { amount: part.amount, body };
+    // Pinned, so that it is always in view and never moves a tile under a finger.
+    const footer = unstarted && <Notice tone="warn" message={ENDS_THE_VISIT} />;
+    return { amount: part.amount, body, footer };
   }
 
   const { label = part.name ?? 'Amount due', amount, body, footer } = face();

@@ -69,7 +69,6 @@ function Summary({ invoice, paymentId }: SummaryProps): ReactElement {
           {appointmentId && <RebookCard appointmentId={appointmentId} guestId={guestId} />}
         </>
       )}
-      <PaymentList invoice={invoice} />
     </>
   );
   const side = (
@@ -77,6 +76,7 @@ function Summary({ invoice, paymentId }: SummaryProps): ReactElement {
       <SectionTitle title="Summary" />
       <InvoiceLines invoice={invoice} />
       <TotalsCard invoice={invoice} />
+      <PaymentList invoice={invoice} />
       {isPaid && guestId && (
         <Button
           compact

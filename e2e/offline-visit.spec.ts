@@ -150,3 +150,45 @@ test('a booking that clashes on its return offers the nearest free times', async
     );
   await expect.poll(starts).toEqual([at(13.5), at(14.5)]);
 });
+
+test('from a cold start without the server, bookings never opened can be moved and cancelled', async ({
+  page,
+  salon,
+}) => {
+  const { center, desk, guest, provider, service } = salon;
+  const date = addDays(todayAt(salon), 14);
+  const at = (hour) => instantAt({ date, minute: hour * 60 }, center.timezone);
+  const book = (hour) =>
+    desk.api.createAppointment({
+      body: {
+        centerId: center.id,
+        guestId: guest.id,
+        providerId: provider.id,
+        serviceId: service.id,
+        start: at(hour),
+      },
+    });
+  const [moved, cancelled] = [await book(10), await book(16)];
+  await signIn(page, desk);
+  await fetchedAhead(page);
+  const reconnect = await cutOffServer(page);
+
+  await page.goto(`/app/appointments/${moved.id}`);
+  await button(page, 'Move').tap();
+  await page.getByRole('radio', { name: /^2:00 PM/ }).tap();
+  await button(page, /^Move/).tap();
+  await expect(banner(page)).toContainText('1 change waiting');
+  await page.goto(`/app/appointments/${cancelled.id}`);
+  await button(page, 'Cancel').tap();
+  await fillIn(page, { Reason: 'Unwell' });
+  await button(page.getByRole('dialog'), /^Cancel/).tap();
+  await expect(banner(page)).toContainText('2 changes waiting');
+
+  await reconnect();
+  const day = async () =>
+    (await desk.api.listDayAppointments({ params: { id: center.id }, query: { date } })).items;
+  await expect.poll(day).toMatchObject([
+    { start: at(14), status: 'booked' },
+    { status: 'cancelled', cancelReason: 'Unwell' },
+  ]);
+});

@@ -5,18 +5,15 @@ export interface Review {
   /** Queues a refused change again, as it was or as revised. */
   retry(change: PendingChange): Promise<void>;
   discard(change: PendingChange): Promise<void>;
+  setAside(change: PendingChange): Promise<void>;
 }
 
 export function useReview(): Review {
   const { outbox, sender } = useAccount();
+  const thenSend = (step: Promise<void>): Promise<void> => step.then(() => void sender.flush());
   return {
-    async retry(change) {
-      await outbox.retry(change);
-      void sender.flush();
-    },
-    async discard(change) {
-      await outbox.discard(change);
-      void sender.flush();
-    },
+    retry: (change) => thenSend(outbox.retry(change)),
+    discard: (change) => thenSend(outbox.discard(change)),
+    setAside: (change) => thenSend(outbox.setAside(change)),
   };
 }

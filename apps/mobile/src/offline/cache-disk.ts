@@ -6,7 +6,7 @@ import { limits } from '@salon/core/limits';
 import type { AnyInput, ReadName } from '@/services/route-types';
 import type { ReadRequest } from './overlay';
 import { requestOf, type ReadCache } from './read-cache';
-import { Turns } from './turns';
+import { breathe, Turns } from './turns';
 import type { Vault } from './vault';
 
 const WRITE_DELAY_MS = 500;
@@ -23,9 +23,6 @@ function isWorthKeeping({ name, input }: ReadRequest): boolean {
     name === 'getPayment' || name === 'getWorkplace' || entities.includes('reader');
   return response !== 'bytes' && entities.length > 0 && !isMomentary && !input.query?.q;
 }
-
-/** Lets taps and frames through between two pieces of work. */
-const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 /** Keeps the read cache on the disk, an answer to a key, within a size that leaves the outbox room. */
 export class CacheDisk {

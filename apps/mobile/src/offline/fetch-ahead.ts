@@ -11,6 +11,7 @@ import { aheadPlan, DIRECTORY, directoryPage, type Planned } from './ahead-plan'
 import { changed, type Row } from './effect';
 import { rowsIn, viewOf, type ReadRequest } from './overlay';
 import { keyOf, requestOf, type ReadCache } from './read-cache';
+import { breathe } from './turns';
 
 /** Beyond this many changed records, fetching the days again is cheaper than asking about each. */
 const MOST_NOTICES = 60;
@@ -109,7 +110,7 @@ export class FetchAhead {
 
   /** Undefined when the server refuses: what this user may not read is not needed offline. */
   private async fetch(request: ReadRequest): Promise<unknown> {
-    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+    await breathe(PAUSE_MS);
     try {
       return await this.cache.client.fetchQuery({ queryKey: keyOf(request), staleTime: 0 });
     } catch (error) {

@@ -19,6 +19,12 @@ import {
 import { Turns } from './turns';
 import type { Vault } from './vault';
 
+const SET_ASIDE = {
+  status: 503,
+  code: 'set_aside',
+  message: 'Set aside, because sending it kept failing',
+};
+
 export interface OutboxState {
   changes: readonly PendingChange[];
   effects: readonly Effect[];
@@ -88,7 +94,16 @@ export class Outbox {
   }
 
   recordAttempt(change: PendingChange, refusal?: PendingChange['refusal']): Promise<void> {
-    return this.turns.take(() => this.store({ ...change, attempts: change.attempts + 1, refusal }));
+    return this.amend(change, (held) => ({
+      ...held,
+      attempts: held.attempts + 1,
+      refusal: refusal ?? held.refusal,
+    }));
+  }
+
+  /** Sends a change that keeps failing to review, so that those behind it can go. */
+  setAside(change: PendingChange): Promise<void> {
+    return this.amend(change, (held) => ({ ...held, refusal: SET_ASIDE }));
   }
 
   confirm(change: PendingChange, answer: unknown): Promise<void> {
@@ -103,11 +118,11 @@ export class Outbox {
     });
   }
 
-  /** Queues a refused change again, in its old place. A new request needs a new key. */
+  /** Queues a refused change again, in its old place. */
   retry(change: PendingChange): Promise<void> {
-    return this.turns.take(() =>
-      this.store({ ...change, id: this.device.newId(), attempts: 0, refusal: undefined }),
-    );
+    // A revised request needs a new key. One that was set aside may have arrived, and keeps its own.
+    const id = change.refusal?.code === SET_ASIDE.code ? change.id : this.device.newId();
+    return this.amend(change, () => ({ ...change, id, attempts: 0, refusal: undefined }));
   }
 
   /** Drops a refused change, and those that name what it would have made. */
@@ -143,6 +158,17 @@ export class Outbox {
     };
   }
 
+  /** Does nothing to a change that has been confirmed, discarded or replaced meanwhile. */
+  private amend(
+    { id }: PendingChange,
+    revise: (held: PendingChange) => PendingChange,
+  ): Promise<void> {
+    return this.turns.take(async () => {
+      const held = this.changes.find((change) => change.id === id);
+      if (held) await this.store(revise(held));
+    });
+  }
+
   /** Stored under its place in the queue, so that replacing a change is a single write. */
   private async store(change: PendingChange): Promise<void> {
     await this.vault.set('outbox', String(change.order), change);
@@ -150,7 +176,8 @@ export class Outbox {
   }
 
   private async remove(changes: PendingChange[]): Promise<void> {
-    const orders = changes.map(({ order }) => order);
+    const held = this.changes.filter(({ id }) => changes.some((change) => change.id === id));
+    const orders = held.map(({ order }) => order);
     await this.vault.remove('outbox', orders.map(String));
     this.show(this.changes.filter(({ order }) => !orders.includes(order)));
     if (changes.some((change) => change.payload.files)) await this.sweepFiles();

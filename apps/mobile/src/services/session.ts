@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import { Refusal } from '@salon/core/refusal';
-import { IDLE_LIMIT_MS } from '@salon/core/access/session';
 import type { Tokens } from '@salon/core/contract/auth';
 import { Account } from '@/offline/account';
 import type { Device } from '@/offline/device';
@@ -9,14 +8,13 @@ import { shelves, Vault, wipeCaches } from '@/offline/vault';
 import type { Profile } from '@/offline/view';
 import { authorizedCall } from './authorized-call';
 import { Connection } from './connection';
+import { IdleClock } from './idle-clock';
 import type { Output } from './route-types';
 import { parseServerAddress } from './server-address';
 import type { Call } from './transport';
 
 const SESSION_KEY = 'session';
 const SERVER_KEY = 'server-url';
-const TOUCH_KEY = 'last-touch';
-const TOUCH_SAVE_MS = 60_000;
 const SIGN_OUT_PATIENCE_MS = 5_000;
 
 export interface ServerDefaults {
@@ -51,8 +49,7 @@ export class Session {
   /** Calls a route as whoever is signed in. */
   call: Call;
   private saved: Saved | null = null;
-  private touchedAt = 0;
-  private touchSavedAt = 0;
+  private readonly idle: IdleClock;
 
   constructor(
     readonly device: Device,
@@ -67,6 +64,7 @@ export class Session {
       locked: false,
     }));
     this.connection = new Connection(transport(() => this.state.getState().serverUrl));
+    this.idle = new IdleClock(device);
     this.call = this.callAs(null);
   }
 
@@ -78,8 +76,8 @@ export class Session {
       if (serverUrl) this.state.setState({ serverUrl });
       const saved = JSON.parse((await secureStore.get(SESSION_KEY)) ?? 'null') as Saved | null;
       if (!saved) return;
+      await this.idle.load();
       this.saved = saved;
-      this.touchedAt = Number(await storage.get(TOUCH_KEY));
       if (await this.expireIfIdle()) return;
       await this.unlock();
       await wipeCaches(this.device, shelves.cache);
@@ -109,9 +107,8 @@ export class Session {
     const profile = (await this.connection.call('getWorkplace', {}, { headers })) as Profile;
     await this.unlock();
     await wipeCaches(this.device);
+    await this.idle.touch();
     await this.keep({ accessToken, refreshToken, userId: employee.id });
-    this.touchedAt = this.touchSavedAt = this.device.now();
-    await this.device.storage.set(TOUCH_KEY, String(this.touchedAt));
     // An only center counts as chosen, so that joining a second does not interrupt the work.
     const [first, second] = profile.centers;
     await this.enter({ profile, centerId: first && !second ? first.id : null });
@@ -150,15 +147,11 @@ export class Session {
 
   /** Only a touch keeps a session alive, and one that comes too late ends it. */
   readonly touch = async (): Promise<void> => {
-    if (!this.saved || (await this.expireIfIdle())) return;
-    this.touchedAt = this.device.now();
-    if (Math.abs(this.touchedAt - this.touchSavedAt) < TOUCH_SAVE_MS) return;
-    this.touchSavedAt = this.touchedAt;
-    await this.device.storage.set(TOUCH_KEY, String(this.touchedAt));
+    if (this.saved && !(await this.expireIfIdle())) await this.idle.touch();
   };
 
   async expireIfIdle(): Promise<boolean> {
-    if (!this.saved || this.idleMs() <= IDLE_LIMIT_MS) return false;
+    if (!this.saved || !this.idle.hasRunOut) return false;
     await this.leave('You were signed out after 12 hours without use');
     return true;
   }
@@ -188,17 +181,13 @@ export class Session {
     }
   }
 
-  private idleMs(): number {
-    return Math.max(0, this.device.now() - this.touchedAt);
-  }
-
   /** Bound to one user, so that a late retry never goes out under the next user's token. */
   private callAs(userId: string | null): Call {
     return authorizedCall(this.connection.call, {
       tokens: () => (this.saved?.userId === userId ? this.saved : null),
       renewed: (tokens) => this.keep({ ...tokens, userId: userId ?? '' }),
       ended: (reason) => void this.leave(reason.message),
-      idleSeconds: () => Math.round(this.idleMs() / 1000),
+      idleSeconds: () => Math.round(this.idle.idleMs / 1000),
     });
   }
 

@@ -1,8 +1,10 @@
 import { onlineManager, QueryObserver } from '@tanstack/react-query';
 import type { Center } from '@salon/core/contract/business';
+import type { Guest } from '@salon/core/contract/guests';
 import type { Account } from '@/offline/account';
 import { keyOf } from '@/offline/read-cache';
 import type { Profile } from '@/offline/view';
+import { prepareGuestSearch } from '@/offline/views/guests';
 import { listenLive } from './live';
 import type { Session } from './session';
 
@@ -32,6 +34,11 @@ function followProfile(session: Session, account: Account): () => void {
   });
 }
 
+async function prepareForOffline({ cache, disk }: Account): Promise<void> {
+  await disk.whenRestored();
+  await prepareGuestSearch([...cache.knownRows('guest').values()] as Guest[]);
+}
+
 /** Keeps a signed-in account in step with the server until the returned function is called. */
 export function stayCurrent(session: Session, account: Account): () => void {
   const { connection } = session;
@@ -39,6 +46,7 @@ export function stayCurrent(session: Session, account: Account): () => void {
   const follow = ({ online }: { online: boolean }): void => {
     onlineManager.setOnline(online);
     if (online) account.ahead.missedNotices();
+    else void prepareForOffline(account);
     stopNotices?.();
     stopNotices = online ? followNotices(session, account) : undefined;
   };

@@ -105,6 +105,26 @@ test('retries come by themselves, ever further apart, up to a minute', async () 
   await vi.waitFor(async () => expect((await stored()).notes).toBe('Eventually'), 30_000);
 });
 
+test('a change that keeps failing can be set aside, and is applied once if it had arrived after all', async () => {
+  const { phone, desk, params, stored, edit } = await atTheGuest();
+  phone.goOffline();
+  await edit({ notes: 'Stuck' });
+  await edit({ phone: '555 0100' });
+  phone.fault = (_name, input) => (input?.body?.notes ? 'replyLost' : undefined);
+  await phone.reconnect();
+  await phone.account.outbox.setAside(phone.changes[0]);
+  await phone.reconnect();
+  expect((await stored()).phone).toBe('555 0100');
+  expect(phone.changes).toMatchObject([{ refusal: { code: 'set_aside' } }]);
+
+  await desk.api.updateGuest({ params, body: { notes: 'Changed since' } });
+  phone.fault = () => undefined;
+  await phone.account.outbox.retry(phone.changes[0]);
+  await phone.reconnect();
+  expect(phone.changes).toEqual([]);
+  expect((await stored()).notes).toBe('Changed since');
+});
+
 test('a refusal holds back only the changes that depend on it', async () => {
   const { phone, desk, params, shown, stored, edit } = await atTheGuest();
   phone.goOffline();

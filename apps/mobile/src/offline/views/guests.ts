@@ -1,6 +1,7 @@
 import type { Guest } from '@salon/core/contract/guests';
 import { sortName } from '@salon/core/guests/name';
 import { matchesSearch, parseSearch, searchTerms } from '@salon/core/guests/search';
+import { breathe } from '../turns';
 import { ascending, descending, fixedListOf, listOf, one, type Views } from '../view';
 
 /** Folding names and parsing phone numbers is too slow to repeat for each guest at each key. */
@@ -14,6 +15,17 @@ function remembered<Value>(compute: (guest: Guest) => Value): (guest: Guest) => 
 
 const termsOf = remembered(searchTerms);
 const nameTermsOf = remembered((guest) => searchTerms({ ...guest, phone: '' }));
+const sortNameOf = remembered(sortName);
+
+const GUESTS_PER_BREATH = 40;
+
+/** Does the slow part of an offline search ahead of the first key, a little at a time. */
+export async function prepareGuestSearch(guests: readonly Guest[]): Promise<void> {
+  for (const [index, guest] of guests.entries()) {
+    for (const prepare of [sortNameOf, nameTermsOf, termsOf]) prepare(guest);
+    if (index % GUESTS_PER_BREATH === 0) await breathe();
+  }
+}
 
 export const guestViews: Views = {
   getGuest: one('guest'),
@@ -24,7 +36,7 @@ export const guestViews: Views = {
       const terms = /\d/.test(text.normalize('NFKC')) ? termsOf : nameTermsOf;
       return (guest) => (search.length === 0 ? text === '' : matchesSearch(terms(guest), search));
     },
-    order: ascending(remembered(sortName)),
+    order: ascending(sortNameOf),
     answerOffline: true,
   }),
   listRecentGuests: listOf('guest', {

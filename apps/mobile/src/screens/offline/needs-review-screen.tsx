@@ -2,18 +2,42 @@ import type { ReactElement } from 'react';
 import { can } from '@salon/core/access/permissions';
 import { ColleaguesChanges } from '@/components/offline/colleagues-changes';
 import { ReviewCard } from '@/components/offline/review-card';
+import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
+import { showFailure } from '@/components/ui/toast';
 import { useWorkplace } from '@/context/workplace';
 import { usePendingChanges } from '@/hooks/use-outbox';
-import { sendable } from '@/offline/pending-change';
+import { useReview } from '@/hooks/use-review';
+import { plural } from '@/lib/plural';
+import { sendable, type PendingChange } from '@/offline/pending-change';
 
-function attemptsText(attempts: number): string | undefined {
-  if (attempts === 0) return undefined;
-  return attempts === 1 ? 'Tried once' : `Tried ${attempts} times`;
+/** By then it has failed for half a minute, and holds up everything behind it. */
+const STUCK_ATTEMPTS = 5;
+
+function WaitingRow({ change }: { change: PendingChange }): ReactElement {
+  const { setAside } = useReview();
+  const { label, attempts } = change;
+  return (
+    <ListRow
+      icon="cloud-upload-outline"
+      title={label}
+      subtitle={attempts > 0 ? `${attempts} failed ${plural(attempts, 'attempt')}` : undefined}
+      trailing={
+        attempts >= STUCK_ATTEMPTS && (
+          <Button
+            compact
+            variant="tinted"
+            label="Set aside"
+            onPress={() => setAside(change).catch(showFailure)}
+          />
+        )
+      }
+    />
+  );
 }
 
 export function NeedsReviewScreen(): ReactElement {
@@ -39,13 +63,8 @@ export function NeedsReviewScreen(): ReactElement {
         <>
           <SectionTitle title="Waiting to send" />
           <RowGroup>
-            {waiting.map(({ id, label, attempts }) => (
-              <ListRow
-                key={id}
-                icon="cloud-upload-outline"
-                title={label}
-                subtitle={attemptsText(attempts)}
-              />
+            {waiting.map((change) => (
+              <WaitingRow key={change.id} change={change} />
             ))}
           </RowGroup>
         </>

@@ -87,7 +87,8 @@ export class Sender {
         this.runAgain = true;
       }
     } catch (error) {
-      if (!isPassing(error) && !hasStatus(error, 401)) console.error('Sending failed', error);
+      const isExpected = this.stopped || isPassing(error) || hasStatus(error, 401);
+      if (!isExpected) console.error('Sending failed', error);
       this.flushAfter(retryDelayMs((change?.attempts ?? 0) + 1));
     } finally {
       this.running = undefined;

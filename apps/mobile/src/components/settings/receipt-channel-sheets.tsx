@@ -6,6 +6,7 @@ import {
   type ReceiptChannel,
   type ReceiptSettings,
 } from '@salon/core/contract/receipts';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/chips';
 import { FormField } from '@/components/ui/form-field';
@@ -61,6 +62,7 @@ function ChannelSheet({
 
   return (
     <Sheet title={TITLES[channel]} unsaved={form.unsaved} onClose={onClose}>
+      <NeedsConnection />
       {children}
       <SaveBar form={form} label="Check and save" />
       <Notice tone="bad" message={removal.failure} />

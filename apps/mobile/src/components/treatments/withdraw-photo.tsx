@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { can } from '@salon/core/access/permissions';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { IconButton } from '@/components/ui/icon-button';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
 import { showToast } from '@/components/ui/toast';
@@ -44,7 +45,9 @@ export function WithdrawPhoto({ recordId, photoId }: WithdrawPhotoProps): ReactE
           suggestions={['Wrong guest', 'Guest asked']}
           onConfirm={withdraw}
           onClose={() => setAsking(false)}
-        />
+        >
+          <NeedsConnection action="Withdrawing" />
+        </ReasonDialog>
       )}
     </>
   );

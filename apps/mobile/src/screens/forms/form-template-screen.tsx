@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { formKinds, type FormTemplate } from '@salon/core/contract/forms';
 import { TemplateFields } from '@/components/forms/template-fields';
 import { kindLabels, whenDue } from '@/components/forms/wording';
+import { NeedsConnection } from '@/components/offline/needs-connection';
 import { Card } from '@/components/ui/card';
 import { Choice, MultiChoice } from '@/components/ui/chips';
 import { FormField } from '@/components/ui/form-field';
@@ -39,6 +40,7 @@ function TemplateForm({ template }: { template?: FormTemplate }): ReactElement {
       unsaved={form.unsaved}
       footer={<SaveBar form={form} />}
     >
+      <NeedsConnection />
       <Card>
         {!template && (
           <FormField form={form} name="kind" as={Choice} fill label="Kind" options={KIND_OPTIONS} />

@@ -5,15 +5,6 @@ import { DateField } from '@/components/ui/date-field';
 import { Select } from '@/components/ui/select';
 import { App } from './app';
 
-jest.mock('@react-native-community/datetimepicker', () => {
-  const { View } = require('react-native');
-  return {
-    __esModule: true,
-    default: (props) => <View testID="system-picker" {...props} />,
-    DateTimePickerAndroid: { open: jest.fn() },
-  };
-});
-
 test('a phone starts on Sign-in, which asks for the server and checks its address', async () => {
   await render(<App />);
   await fireEvent.changeText(await screen.findByLabelText('Username'), 'mara');

@@ -27,3 +27,12 @@ jest.mock('expo-network', () => ({
 }));
 
 jest.mock('expo-crypto', () => require('./expo-crypto'));
+
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { View } = require('react-native');
+  return {
+    __esModule: true,
+    default: (props) => <View testID="system-picker" {...props} />,
+    DateTimePickerAndroid: { open: jest.fn() },
+  };
+});

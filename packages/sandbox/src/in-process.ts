@@ -37,7 +37,7 @@ export function actAs(services: Services, employee: Employee, now: Instant, batc
       body: route.body?.parse(body),
       files,
     };
-    return (handlers[name] as (call: Call, args: unknown) => Promise<never>)(call, args);
+    return (handlers[name] as unknown as (call: Call, args: unknown) => Promise<never>)(call, args);
   };
   return Object.assign(callRoute, { write });
 }

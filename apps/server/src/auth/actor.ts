@@ -29,22 +29,24 @@ export async function authenticate(
   accessToken: string | undefined,
 ): Promise<Actor> {
   if (!accessToken) throw notSignedIn();
-  const found = await database.queryAcrossBusinesses((db) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('employees', 'employees.id', 'sessions.employeeId')
-      .innerJoin('businesses', 'businesses.id', 'sessions.businessId')
-      .select([
-        'employees.id',
-        'employees.businessId',
-        'employees.name',
-        'role',
-        'centerIds',
-        'active',
-      ])
-      .select(['sessions.id as sessionId', 'accessExpiresAt', 'enabled'])
-      .where('accessHash', '=', hashToken(accessToken))
-      .executeTakeFirst(),
+  const accessHash = hashToken(accessToken);
+  const [found] = await database.queryAcrossBusinesses((db) =>
+    database.queries.run(db, 'authenticate', [accessHash], () =>
+      db
+        .selectFrom('sessions')
+        .innerJoin('employees', 'employees.id', 'sessions.employeeId')
+        .innerJoin('businesses', 'businesses.id', 'sessions.businessId')
+        .select([
+          'employees.id',
+          'employees.businessId',
+          'employees.name',
+          'role',
+          'centerIds',
+          'active',
+        ])
+        .select(['sessions.id as sessionId', 'accessExpiresAt', 'enabled'])
+        .where('accessHash', '=', accessHash),
+    ),
   );
   if (!found?.active || found.accessExpiresAt <= database.now()) throw notSignedIn();
   if (!found.enabled) throw notEnabled();

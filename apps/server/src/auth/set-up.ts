@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@salon/core/refusal';
 import { assertKnownCurrency } from '../business/business';
-import { BusinessDb } from '../db/business-db';
 import type { Database } from '../db/database';
 import { findByUsername, newEmployeeRow, shownTo, usernameTaken } from '../employees/employees';
 import { addStarterTemplates } from '../forms/templates';
@@ -71,7 +70,7 @@ export async function setUp(
       .insertInto('businesses')
       .values({ ...business, enabled: true })
       .execute();
-    const db = new BusinessDb(connection, business.id);
+    const db = database.businessDb(connection, business.id);
     await db.insert('centers', center);
     await db.insert('employees', manager);
     await addStarterTemplates(db);

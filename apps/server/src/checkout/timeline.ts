@@ -1,6 +1,5 @@
 import type { Invoice, InvoiceEvent } from '@salon/core/contract/invoices';
 import { wholePage, type Page } from '@salon/core/contract/shapes';
-import { sql } from 'kysely';
 import type { Writing } from '../db/database';
 import type { Args, ReadScope } from '../http/handler';
 import { getOwnInvoice } from './invoices';
@@ -14,9 +13,10 @@ export async function recordEvent(
   invoice: Pick<Invoice, 'id' | 'centerId'>,
   text: string,
 ): Promise<void> {
+  const earlier = await scope.db.findBy('invoiceEvents', 'invoiceId', invoice.id);
   await scope.db.insert('invoiceEvents', {
     invoiceId: invoice.id,
-    position: sql<number>`(select count(*) + 1 from "invoiceEvents" where "invoiceId" = ${invoice.id})`,
+    position: earlier.length + 1,
     at: scope.now,
     employeeId: scope.actor?.id ?? null,
     text,

@@ -3,6 +3,7 @@ import { conflict, Refusal } from '@salon/core/refusal';
 import type { Instant } from '@salon/core/time/calendar';
 import { BusinessDb } from './business-db';
 import type { Connection, Engine, Failure } from './engine';
+import { QueryCache } from './query-cache';
 
 /** Locks are taken in this order, so that two writes do not wait for each other. */
 export type LockKind =
@@ -52,6 +53,7 @@ const refusals: Record<Failure, () => Refusal> = {
  * password hashing or image work, and never open another: SQLite has a single connection.
  */
 export class Database {
+  readonly queries = new QueryCache();
   private readonly listeners = new Set<(announcements: Announcement[]) => void>();
 
   constructor(
@@ -62,7 +64,7 @@ export class Database {
   read<T>(businessId: string, work: (scope: Reading) => Promise<T>): Promise<T> {
     return this.explained(() =>
       this.engine.read((connection) =>
-        work({ db: new BusinessDb(connection, businessId), now: this.now() }),
+        work({ db: this.businessDb(connection, businessId), now: this.now() }),
       ),
     );
   }
@@ -74,7 +76,7 @@ export class Database {
         const announcements = new Map<string, Announcement>();
         const actions: (() => void)[] = [];
         const result = await work({
-          db: new BusinessDb(connection, businessId),
+          db: this.businessDb(connection, businessId),
           now: this.now(),
           lock: async (kind, ...ids) => {
             for (const id of [...new Set(ids)].sort())
@@ -115,6 +117,10 @@ export class Database {
         }
       }
     });
+  }
+
+  businessDb(connection: Connection, businessId: string): BusinessDb {
+    return new BusinessDb(connection, this.queries, businessId);
   }
 
   onCommit(listener: (announcements: Announcement[]) => void): void {

@@ -14,6 +14,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { encodeJson, type Engine, type Failure } from './engine';
+import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
 
 const JSON_TYPE = 'json_text';
@@ -107,6 +108,7 @@ export function openSqlite(filePath: string): Engine {
   // With NORMAL, a power cut can lose rows that were acknowledged.
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  file.pragma('temp_store = MEMORY');
   const root = new Kysely<Tables>({ dialect: dialectFor(file) });
   return {
     kind: 'sqlite',
@@ -120,7 +122,7 @@ export function openSqlite(filePath: string): Engine {
       json: sql.raw(JSON_TYPE),
     },
     read: (work) => root.transaction().setAccessMode('read only').execute(work),
-    write: (work) => root.transaction().execute(work),
+    write: groupCommits(root, file),
     // A write already has the whole database to itself.
     lock: () => Promise.resolve(),
     failureOf,

@@ -9,6 +9,7 @@ import { addMarks } from '@salon/core/treatments/sketch';
 import { Button } from '@/components/ui/button';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
+import { showFailure } from '@/components/ui/toast';
 import { useCopiesDue } from '@/hooks/use-copies-due';
 import { useOutbox } from '@/hooks/use-outbox';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
@@ -24,6 +25,9 @@ import { LabelDialog } from './label-dialog';
 import { SketchStage } from './sketch-stage';
 import { SketchTools, ZoomButtons } from './sketch-tools';
 import { WithdrawPhoto } from './withdraw-photo';
+
+/** Sending waits until the screen has been handed back. */
+const SEND_AFTER_MS = 400;
 
 interface AnnotatorProps {
   treatment: Treatment;
@@ -85,9 +89,10 @@ export function Annotator({ treatment, photo, startsOnOriginal }: AnnotatorProps
 
   async function saveMarks(): Promise<void> {
     const { marks } = store.getState();
-    if (changed) await save(annotation(treatment, { ...photo, marks: base }, marks));
+    const change = annotation(treatment, { ...photo, marks: base }, marks);
+    if (changed) await save(change, { sendAfterMs: SEND_AFTER_MS });
     if (changed ? hasMarks : lacksCopy(photo))
-      await copies.add({ recordId: record.id, photoId: photo.id, guestName });
+      copies.add({ recordId: record.id, photoId: photo.id, guestName }).catch(showFailure);
     setSaved(true);
   }
 

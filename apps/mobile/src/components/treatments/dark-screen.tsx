@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { classNames } from '@/lib/class-names';
 import { useAppNavigation } from '@/navigation/params';
 
 interface DarkScreenProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
-  /** The controls under the picture, within a thumb's reach. */
+  /** The controls: under the picture, or beside it in a wide window. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -18,6 +19,7 @@ interface DarkScreenProps {
 export function DarkScreen(props: DarkScreenProps): ReactElement {
   const { title, subtitle, actions, footer, children } = props;
   const navigation = useAppNavigation();
+  const { width, height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
@@ -39,10 +41,19 @@ export function DarkScreen(props: DarkScreenProps): ReactElement {
         </View>
         {actions}
       </View>
-      <View className="flex-1">{children}</View>
-      {footer ? (
-        <View className="w-full max-w-[560px] gap-3 self-center px-4 py-3">{footer}</View>
-      ) : null}
+      <View className={width > height ? 'flex-1 flex-row' : 'flex-1'}>
+        <View className="flex-1">{children}</View>
+        {footer ? (
+          <View
+            className={classNames(
+              'gap-3 self-center px-4 py-3',
+              width > height ? 'w-[336px]' : 'w-full max-w-[560px]',
+            )}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -50,8 +61,8 @@ export function DarkScreen(props: DarkScreenProps): ReactElement {
 /** Holds the kit's messages, which are made for a light ground, on a dark screen. */
 export function LightPanel({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="flex-1 items-center justify-center p-5">
+    <ScrollView contentContainerClassName="grow items-center justify-center p-5">
       <View className="w-full max-w-[420px] rounded-dialog bg-card">{children}</View>
-    </View>
+    </ScrollView>
   );
 }

@@ -1,15 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { G, Path, Text } from 'react-native-svg';
+import { Path, Text } from 'react-native-svg';
 import type { Mark } from '@salon/core/contract/marks';
 import { LABEL_FONT, paintOf } from '@salon/core/treatments/paint';
 
+const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
 /** Memoised, so that a new mark does not work out the paths of all the others again. */
-const MarkShape = memo(function MarkShape({ mark }: { mark: Mark }): ReactElement {
+export const MarkShape = memo(function MarkShape({ mark }: { mark: Mark }): ReactElement {
   const { path, lines, text } = paintOf(mark);
   return (
     <>
       {lines.map(({ color, width }, index) => (
-        <Path key={index} d={path} fill="none" stroke={color} strokeWidth={width} />
+        <Path key={index} d={path} {...LINE} stroke={color} strokeWidth={width} />
       ))}
       {text && (
         <Text
@@ -37,8 +39,6 @@ interface MarkShapesProps {
 /** For an Svg whose units are the photo's pixels. */
 export function MarkShapes({ marks, except }: MarkShapesProps): ReactElement {
   return (
-    <G strokeLinecap="round" strokeLinejoin="round">
-      {marks.map((mark, index) => index !== except && <MarkShape key={index} mark={mark} />)}
-    </G>
+    <>{marks.map((mark, index) => index !== except && <MarkShape key={index} mark={mark} />)}</>
   );
 }

@@ -66,7 +66,8 @@ export default function NoteEditor({ html, onChange }: NoteEditorProps): ReactEl
   });
   const active = useEditorState({
     editor,
-    selector: (state) => FORMATS.map(({ name }) => state.editor.isActive(name)),
+    selector: (state) =>
+      FORMATS.map(({ name }) => state.editor.isFocused && state.editor.isActive(name)),
   });
 
   useEffect(() => {

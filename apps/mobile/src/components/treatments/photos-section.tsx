@@ -52,7 +52,7 @@ export function PhotosSection({ appointmentId, treatment }: PhotosSectionProps):
                 label={phaseLabels[phase]}
                 spokenLabel={`${phaseLabels[phase]} photo`}
                 variant={phase === nextPhase ? 'primary' : 'tinted'}
-                className="grow basis-32"
+                className="grow basis-28"
                 onPress={() => navigation.push('Camera', { appointmentId, phase })}
               />
             ))}

@@ -21,7 +21,7 @@ import {
 import { colors } from '@/constants/theme';
 import type { SketchStore } from '@/hooks/use-sketch';
 import { ownTouches } from '@/lib/own-touches';
-import { MarkShapes } from './mark-shapes';
+import { MarkShape, MarkShapes } from './mark-shapes';
 import { PrivateImage } from './private-image';
 
 const SELECTION_MARGIN = 8;
@@ -71,27 +71,33 @@ function SettledMarks({ store, view }: LayerProps): ReactElement {
   );
 }
 
-function LiveInk({ store, view }: LayerProps): ReactElement {
+/** All that renders while a finger draws. */
+function WetInk({ store }: { store: SketchStore }): ReactElement | null {
   const draft = useStore(store, (sketch) => sketch.draft);
-  const selected = useStore(store, (sketch) => sketch.marks[sketch.selected ?? -1]);
-  const box = selected && boundsOf(draft ?? selected);
-  const unit = 1 / scaleOf(view);
-  const margin = SELECTION_MARGIN * unit;
-  const frame = box && {
+  return draft && <MarkShape mark={draft} />;
+}
+
+function SelectionFrame({ store, view }: LayerProps): ReactElement | null {
+  const mark = useStore(store, ({ selected, draft, marks }) =>
+    selected === null ? null : (draft ?? marks[selected]),
+  );
+  if (!mark) return null;
+  const box = boundsOf(mark);
+  const margin = SELECTION_MARGIN / scaleOf(view);
+  const frame = {
     x: box.x - margin,
     y: box.y - margin,
     width: box.width + 2 * margin,
     height: box.height + 2 * margin,
     rx: margin,
     fill: 'none',
-    strokeWidth: 2 * unit,
+    strokeWidth: margin / 4,
   };
   return (
-    <Layer view={view}>
-      {draft && <MarkShapes marks={[draft]} />}
-      {frame && <Rect {...frame} stroke={colors.ink} />}
-      {frame && <Rect {...frame} stroke={colors.card} strokeDasharray={[margin, margin]} />}
-    </Layer>
+    <>
+      <Rect {...frame} stroke={colors.ink} />
+      <Rect {...frame} stroke={colors.card} strokeDasharray={[margin, margin]} />
+    </>
   );
 }
 
@@ -140,7 +146,10 @@ export function SketchStage({ store, uri, showsMarks }: SketchStageProps): React
           <>
             <Picture uri={uri} view={view} />
             {showsMarks && <SettledMarks store={store} view={view} />}
-            {showsMarks && <LiveInk store={store} view={view} />}
+            <Layer view={view}>
+              <WetInk store={store} />
+              {showsMarks && <SelectionFrame store={store} view={view} />}
+            </Layer>
           </>
         )}
       </View>

@@ -40,7 +40,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
   const unit = room ? scaleOf(wholeView(shape, room)) : 0;
 
   return (
-    <View className="flex-1" onLayout={onLayout}>
+    <View testID="viewfinder" className="flex-1" onLayout={onLayout}>
       <View className="absolute inset-0 items-center justify-center">
         <View
           className="overflow-hidden rounded-card bg-ink-raised"

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { StartupError, type Config } from './config';
 import { createApp, serveApi } from './http/app';
+import { drainOnClose } from './http/drain';
 import { assertNoClearText, clearTextGuard } from './http/secure-transport';
 import { serveWebApp } from './http/web-app';
 import { serveLiveUpdates } from './live/live-updates';
@@ -24,7 +25,14 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function listen(app: FastifyInstance, { HOST, PORT, TLS_CERT }: Config): Promise<string> {
+/** The server's address as seen from its own machine. */
+export function urlOf({ HOST, PORT, TLS_CERT }: Config): string {
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  return `${TLS_CERT ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${PORT}`;
+}
+
+async function listen(app: FastifyInstance, config: Config): Promise<string> {
+  const { HOST, PORT } = config;
   try {
     await app.listen({ host: HOST, port: PORT });
   } catch (error) {
@@ -36,8 +44,7 @@ async function listen(app: FastifyInstance, { HOST, PORT, TLS_CERT }: Config): P
         : `Cannot listen on ${HOST}:${PORT} (${code})`,
     );
   }
-  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
-  return `${TLS_CERT ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+  return urlOf({ ...config, PORT: (app.server.address() as AddressInfo).port });
 }
 
 export async function startServer(
@@ -47,6 +54,7 @@ export async function startServer(
   if (!options.allowClearText) assertNoClearText(config);
   const refusalFor = options.allowClearText ? () => null : clearTextGuard(config);
   const app = createApp(config);
+  drainOnClose(app);
   const services = await openServices(config, app.log, options);
   const stopHousekeeping = startHousekeeping(services);
   app.addHook('onClose', () => stopHousekeeping().then(() => services.close()));

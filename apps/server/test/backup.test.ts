@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { addDays } from '@salon/core/time/calendar';
 import { scratchStorage } from '@salon/sandbox/scratch-storage';
@@ -10,7 +10,8 @@ import { readConfig } from '../src/config';
 import { migrations } from '../src/db/migrate';
 import { openDatabase } from '../src/db/open';
 import { withSqlite } from '../src/db/snapshot';
-import { backUp, moveToPostgres, restore } from '../src/operations/backup';
+import { backUp, moveToPostgres, restore, setAsideDamaged } from '../src/operations/backup';
+import { copyStoredFiles } from '../src/operations/copy-files';
 import { keepHouse } from '../src/operations/housekeeping';
 import { contentsOf } from './contents';
 import { serverForFile } from './harness';
@@ -77,6 +78,7 @@ describe('a backup', () => {
     const [other, target] = [await serverWith(), await serverWith()];
     const [kept, replaced] = [await smallSalon(other), await smallSalon(target)];
     const folder = await backupOf(other);
+    const { key } = await contentsOf(target.services);
     await expect(restoreTo(target, folder)).rejects.toThrow('Add --overwrite');
     await restoreTo(target, folder, true);
     expect((await signInAs(target.url, kept.desk.username)).id).toBe(kept.desk.id);
@@ -91,6 +93,57 @@ describe('a backup', () => {
       true,
     );
     expect((await signInAs(target.url, replaced.desk.username)).id).toBe(replaced.desk.id);
+    expect((await contentsOf(target.services)).key).toBe(key);
+  });
+
+  it('takes a file again that was half written when it was first copied', async () => {
+    const { files, config } = (await serverWith()).services;
+    const { DATA_DIR: folder } = await scratch();
+    const name = path.join(
+      'files/business',
+      await files.save('business', Buffer.from('whole'), 'jpg'),
+    );
+    truncateSync(path.join(config.DATA_DIR, name), 2);
+    await copyStoredFiles(config.DATA_DIR, folder);
+    writeFileSync(path.join(config.DATA_DIR, name), 'whole');
+    await copyStoredFiles(config.DATA_DIR, folder);
+    expect(readFileSync(path.join(folder, name), 'utf8')).toBe('whole');
+  });
+
+  it('is refused from a folder that is not the server’s, which would leave the photos out', async () => {
+    const { database, config } = source.services;
+    const services = { database, config: { ...config, ...(await scratch()) } };
+    await expect(backupOf({ services })).rejects.toThrow('Is DATA_DIR');
+  });
+
+  it('from a newer release changes nothing, the key included', async () => {
+    const [other, target] = [await serverWith(), await serverWith()];
+    await Promise.all([smallSalon(other), smallSalon(target)]);
+    const folder = await backupOf(other);
+    await withSqlite(path.join(folder, 'salon.sqlite'), ({ root }) =>
+      root.insertInto('schemaVersions').values({ version: 99 }).execute(),
+    );
+    const before = await contentsOf(target.services);
+    await expect(restoreTo(target, folder, true)).rejects.toThrow('newer Salon POS');
+    expect(await contentsOf(target.services)).toEqual(before);
+  });
+
+  it('replaces a database too damaged to open, which is kept', async () => {
+    const other = await serverWith();
+    const { desk } = await smallSalon(other);
+    const folder = await backupOf(other);
+    const config = readConfig(await scratch());
+    writeFileSync(path.join(config.DATA_DIR, 'salon.sqlite'), 'noise'.repeat(1000));
+    await expect(setAsideDamaged(config, folder, false)).rejects.toThrow('Add --overwrite');
+    await setAsideDamaged(config, folder, true);
+
+    const target = await serverWith({ ...onSqlite, DATA_DIR: config.DATA_DIR });
+    await restoreTo(target, folder);
+    expect((await signInAs(target.url, desk.username)).id).toBe(desk.id);
+    const copies = path.join(config.DATA_DIR, 'copies');
+    expect(readFileSync(path.join(copies, readdirSync(copies)[0], 'salon.sqlite'), 'utf8')).toMatch(
+      /^noise/,
+    );
   });
 
   it('is not written over anything, and nothing else passes for one', async () => {
@@ -142,8 +195,11 @@ describe('the embedded database', () => {
       .finally(() => migrations.pop());
     await expect(open(environment)).rejects.toThrow('newer Salon POS');
     const [copy] = readdirSync(copies);
-    expect(await withSqlite(path.join(copies, copy), async () => 'opens in this release')).toBe(
-      'opens in this release',
-    );
+    expect(
+      await withSqlite(
+        path.join(copies, copy, 'salon.sqlite'),
+        async () => 'opens in this release',
+      ),
+    ).toBe('opens in this release');
   });
 });

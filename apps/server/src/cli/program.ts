@@ -5,7 +5,8 @@ import { issueSetupCode } from '../auth/set-up';
 import { readConfig, StartupError, type Config } from '../config';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
-import { backUp, moveToPostgres, restore } from '../operations/backup';
+import { backUp, moveToPostgres, restore, setAsideDamaged } from '../operations/backup';
+import { urlOf } from '../server';
 import { listBusinesses, resetPassword, setBusinessEnabled } from './accounts';
 import { serve, setupLink } from './serve';
 
@@ -41,9 +42,7 @@ export function createProgram(webDir: string): Command {
     .command('invite')
     .description('print a set-up link for a further business')
     .action(() =>
-      admin(async (database, { PORT }) =>
-        setupLink(`http://localhost:${PORT}`, await issueSetupCode(database)),
-      ),
+      admin(async (database, config) => setupLink(urlOf(config), await issueSetupCode(database))),
     );
   program
     .command('businesses')
@@ -93,12 +92,13 @@ export function createProgram(webDir: string): Command {
     .command('restore <backup>')
     .description("restore a backup's folder, or one of the daily copies of the database")
     .option(...OVERWRITE, false)
-    .action((backup: string, { overwrite }: { overwrite: boolean }) =>
-      admin(async (database, config) => {
+    .action(async (backup: string, { overwrite }: { overwrite: boolean }) => {
+      await setAsideDamaged(readConfig(process.env), typedPath(backup), overwrite);
+      await admin(async (database, config) => {
         await restore(database, config, typedPath(backup), overwrite);
-        return 'Restored. Start the server again';
-      }),
-    );
+        return `Restored to ${config.DATA_DIR}. Start the server again`;
+      });
+    });
   program
     .command('move-to-postgres')
     .description('copy the SQLite database in DATA_DIR to the PostgreSQL at DATABASE_URL')

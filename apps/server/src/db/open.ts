@@ -1,7 +1,8 @@
 import { mkdirSync } from 'node:fs';
+import path from 'node:path';
 import { toInstant, type Instant } from '@salon/core/time/calendar';
 import { StartupError, type Config } from '../config';
-import { databaseFile, safetyCopyFile } from '../operations/data-folder';
+import { DATABASE_FILE, databaseFile, safetyCopy } from '../operations/data-folder';
 import { Database } from './database';
 import type { Engine } from './engine';
 import { migrate } from './migrate';
@@ -28,7 +29,10 @@ export async function openDatabase(
     engine = opened;
     await migrate(opened, async () => {
       if (opened.kind === 'sqlite')
-        await writeSnapshot(opened, safetyCopyFile(config, 'migration', now()));
+        await writeSnapshot(
+          opened,
+          path.join(safetyCopy(config, 'migration', now()), DATABASE_FILE),
+        );
     });
     return new Database(opened, now);
   } catch (error) {

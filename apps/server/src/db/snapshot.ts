@@ -51,13 +51,24 @@ export async function writeSnapshot(engine: Engine, file: string): Promise<void>
   }
 }
 
+export function isDamaged(file: string): boolean {
+  const database = new Sqlite(file, { readonly: true });
+  try {
+    return database.pragma('quick_check', { simple: true }) !== 'ok';
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError && /^SQLITE_(CORRUPT|NOTADB)/.test(error.code))
+      return true;
+    throw error;
+  } finally {
+    database.close();
+  }
+}
+
 export function isSoundSnapshot(file: string): boolean {
+  if (isDamaged(file)) return false;
   const snapshot = new Sqlite(file);
   try {
-    return (
-      snapshot.pragma('quick_check', { simple: true }) === 'ok' &&
-      snapshot.prepare('select 1 from businesses').get() !== undefined
-    );
+    return snapshot.prepare('select 1 from businesses').get() !== undefined;
   } catch (error) {
     if (error instanceof Sqlite.SqliteError) return false;
     throw error;

@@ -1,28 +1,26 @@
-import { constants, existsSync, statSync } from 'node:fs';
-import { copyFile, cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { toInstant } from '@salon/core/time/calendar';
 import { hasBusiness } from '../auth/set-up';
 import { StartupError, type Config } from '../config';
 import type { Database } from '../db/database';
-import { isSoundSnapshot, loadSnapshot, writeSnapshot } from '../db/snapshot';
+import { isDamaged, isSoundSnapshot, loadSnapshot, writeSnapshot } from '../db/snapshot';
 import { KEY_FILE } from '../secrets/vault';
-import { DATABASE_FILE, databaseFile, FILES_FOLDER, safetyCopyFile } from './data-folder';
+import { copyStoredFiles, copyWhole } from './copy-files';
+import { DATABASE_FILE, databaseFile, safetyCopy } from './data-folder';
 
 // A backup is a data folder: a SQLite database, whichever kind it was taken from, the stored
 // files, and the key to the credentials in the database.
 
-async function copyStoredFiles(from: string, to: string): Promise<void> {
-  const copy = async (name: string, force: boolean): Promise<void> => {
-    if (existsSync(path.join(from, name)))
-      await cp(path.join(from, name), path.join(to, name), { recursive: true, force });
-  };
-  // Stored files never change, so one that is there already is left alone.
-  await copy(FILES_FOLDER, false);
-  await copy(KEY_FILE, true);
+async function copyKey(from: string, to: string): Promise<void> {
+  if (existsSync(path.join(from, KEY_FILE)))
+    await copyWhole(path.join(from, KEY_FILE), path.join(to, KEY_FILE));
 }
 
 export async function backUp(database: Database, config: Config, folder: string): Promise<void> {
-  if (!(await hasBusiness(database)))
+  // With PostgreSQL, a wrong folder would still give a backup: one without a single photo.
+  if (!(await hasBusiness(database)) || !existsSync(path.join(config.DATA_DIR, KEY_FILE)))
     throw new StartupError(
       `There is no business to back up. Is DATA_DIR (${config.DATA_DIR}) right?`,
     );
@@ -35,6 +33,7 @@ export async function backUp(database: Database, config: Config, folder: string)
     await copyStoredFiles(config.DATA_DIR, partial);
     await writeSnapshot(database.engine, path.join(partial, DATABASE_FILE));
     await copyStoredFiles(config.DATA_DIR, partial);
+    await copyKey(config.DATA_DIR, partial);
     await rename(partial, folder);
   } finally {
     await rm(partial, { recursive: true, force: true });
@@ -49,7 +48,33 @@ async function assertMayReplace(
   if (!(await hasBusiness(database))) return;
   if (!overwrite)
     throw new StartupError('The database already holds a business. Add --overwrite to replace it');
-  await writeSnapshot(database.engine, safetyCopyFile(config, 'restore', database.now()));
+  const kept = safetyCopy(config, 'restore', database.now());
+  await writeSnapshot(database.engine, path.join(kept, DATABASE_FILE));
+  await copyKey(config.DATA_DIR, kept);
+}
+
+function snapshotOf(source: string): string {
+  const isFolder = statSync(source, { throwIfNoEntry: false })?.isDirectory();
+  const snapshot = isFolder ? path.join(source, DATABASE_FILE) : source;
+  if (!existsSync(snapshot)) throw new StartupError(`There is no backup at ${source}`);
+  return snapshot;
+}
+
+/** A damaged database can be neither opened nor written to, so before a restore it is moved away. */
+export async function setAsideDamaged(
+  config: Config,
+  source: string,
+  overwrite: boolean,
+): Promise<void> {
+  const file = databaseFile(config);
+  if (config.DATABASE_URL || !existsSync(file) || !isDamaged(file)) return;
+  snapshotOf(source);
+  if (!overwrite) throw new StartupError(`${file} is damaged. Add --overwrite to replace it`);
+  const kept = safetyCopy(config, 'restore', toInstant(Date.now()));
+  await mkdir(kept, { recursive: true, mode: 0o700 });
+  await copyKey(config.DATA_DIR, kept);
+  for (const part of [`${file}-shm`, `${file}-wal`, file].filter(existsSync))
+    await rename(part, path.join(kept, path.basename(part)));
 }
 
 /** `source` is a backup's folder, or one of the server's own copies of the database. */
@@ -59,20 +84,21 @@ export async function restore(
   source: string,
   overwrite: boolean,
 ): Promise<void> {
-  const isFolder = statSync(source, { throwIfNoEntry: false })?.isDirectory();
-  const snapshot = isFolder ? path.join(source, DATABASE_FILE) : source;
-  if (!existsSync(snapshot)) throw new StartupError(`There is no backup at ${source}`);
+  const snapshot = snapshotOf(source);
+  const isFolder = snapshot !== source;
   await assertMayReplace(database, config, overwrite);
 
   // A backup from an earlier release is migrated, so it is opened through a copy.
   const scratch = await mkdtemp(path.join(config.DATA_DIR, 'restoring-'));
   try {
     const copy = path.join(scratch, DATABASE_FILE);
-    await copyFile(snapshot, copy, constants.COPYFILE_FICLONE);
+    await copyWhole(snapshot, copy);
     if (!isSoundSnapshot(copy))
       throw new StartupError(`${source} is damaged, or is not a Salon POS backup`);
     if (isFolder) await copyStoredFiles(source, config.DATA_DIR);
     await loadSnapshot(database.engine, copy);
+    // Last, so that a restore which fails leaves the present credentials readable.
+    if (isFolder) await copyKey(source, config.DATA_DIR);
   } finally {
     await rm(scratch, { recursive: true });
   }

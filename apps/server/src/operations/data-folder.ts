@@ -14,11 +14,7 @@ export function copiesFolder({ DATA_DIR }: Config): string {
   return path.join(DATA_DIR, COPIES_FOLDER);
 }
 
-/** A place for a copy taken before something that cannot be undone. */
-export function safetyCopyFile(
-  config: Config,
-  before: 'migration' | 'restore',
-  now: string,
-): string {
-  return path.join(copiesFolder(config), `before-${before}-${now.replaceAll(':', '-')}.sqlite`);
+/** The folder for a copy taken before something that cannot be undone. */
+export function safetyCopy(config: Config, before: 'migration' | 'restore', now: string): string {
+  return path.join(copiesFolder(config), `before-${before}-${now.replaceAll(':', '-')}`);
 }

@@ -1,7 +1,8 @@
 import { addMinutes } from '@salon/core/time/calendar';
 import { apiClient } from '@salon/sandbox/api-client';
 import { emptySalon, signInAs, smallSalon, TEST_PASSWORD } from '@salon/sandbox/small-salon';
-import { describe, expect, it } from 'vitest';
+import { startTestServer } from '@salon/sandbox/test-server';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { issueSetupCode } from '../src/auth/set-up';
 import { resetPassword, setBusinessEnabled } from '../src/cli/accounts';
 import { expectRefusal, serverForFile } from './harness';
@@ -38,6 +39,15 @@ describe('set-up', () => {
       center: { timezone: 'Europe/Berlin', slotMinutes: 15 },
       employee: { role: 'manager', bookable: true },
     });
+  });
+
+  it('takes the codes that were printed at the start only while there is no business', async () => {
+    const fresh = await startTestServer();
+    onTestFinished(() => fresh.close());
+    const issue = () => issueSetupCode(fresh.services.database, { firstOnly: true });
+    const [earlier, later] = [await issue(), await issue()];
+    await apiClient(fresh.url).setUp(request(later, 'jo'));
+    await expectRefusal(apiClient(fresh.url).setUp(request(earlier, 'kim')), 403, 'invalid_code');
   });
 
   it('keeps the code when the request is refused', async () => {

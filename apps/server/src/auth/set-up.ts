@@ -11,10 +11,16 @@ function invalidCode(): Refusal {
   return new Refusal(403, 'invalid_code', 'This set-up link is not valid, or has been used');
 }
 
+/** Every start without a business leaves a code in the log. All of them lapse with the first use. */
+const FIRST_BUSINESS = 'first';
+
 /** A code that lets its holder create one business. */
-export async function issueSetupCode(database: Database): Promise<string> {
+export async function issueSetupCode(
+  database: Database,
+  { firstOnly = false } = {},
+): Promise<string> {
   // Letters and digits only, so that a double click or a mail program takes the whole of it.
-  const code = newToken().replace(/[-_]/g, '');
+  const code = (firstOnly ? FIRST_BUSINESS : 'invite') + newToken().replace(/[-_]/g, '');
   await database.writeAcrossBusinesses((db) =>
     db
       .insertInto('setupCodes')
@@ -41,7 +47,8 @@ export async function setUp(
     const codes = await database.queryAcrossBusinesses((db) =>
       db.selectFrom('setupCodes').selectAll().where('codeHash', '=', codeHash).execute(),
     );
-    return codes.length > 0;
+    const hasLapsed = body.code.startsWith(FIRST_BUSINESS) && (await hasBusiness(database));
+    return codes.length > 0 && !hasLapsed;
   });
   if (!isIssued) throw invalidCode();
   assertKnownCurrency(body.business.currency, 'business.currency');

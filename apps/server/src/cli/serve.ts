@@ -15,7 +15,9 @@ export async function serve(config: Config, options: ServerOptions): Promise<Run
     process.on(signal, () => (closing ??= server.close()));
 
   const { database } = server.services;
-  const code = (await hasBusiness(database)) ? null : await issueSetupCode(database);
+  const code = (await hasBusiness(database))
+    ? null
+    : await issueSetupCode(database, { firstOnly: true });
   console.log(`Salon POS is running at ${server.url}/app/`);
   if (code) console.log(`Create your business at ${setupLink(server.url, code)}`);
   return server;

@@ -85,9 +85,11 @@ describe.each([
   test('every offered time can be booked, and nobody is double-booked', { timeout: 120_000 }, () =>
     fc.assert(
       fc.asyncProperty(scenario, async ({ slotMinutes, minutes, gapMinutes, picks }) => {
-        const { desk, manager, provider, params, book, addService, day, service } =
+        const { desk, manager, provider, params, book, addService, day, service, setHours } =
           await salonWithBook(server, { timezone });
         await manager.api.updateCenter({ params, body: { slotMinutes } });
+        // So that the hours in which the clocks change are offered.
+        await setHours(shiftsOn([0, 1, 2, 3, 4, 5, 6], 0, 24));
         const followOn = gapMinutes === null ? {} : { followOnServiceId: service.id, gapMinutes };
         const serviceId = (await addService('Treatment', minutes, followOn)).id;
         const earlier = await book('2:00', { serviceId, date: addDays(date, -7) });

@@ -1,6 +1,6 @@
 import type { FreeStart, ProviderHours } from '../contract/availability';
 import { addMinutes, minutesBetween, type Instant } from '../time/calendar';
-import type { Span } from '../time/zone';
+import { wallTimeOf, type Span } from '../time/zone';
 import { findConflict, holdsSlot, type Held } from './conflict';
 import { nextSlot, snapUp, type Grid } from './grid';
 import { openSpansAround } from './hours';
@@ -17,9 +17,16 @@ export interface Diary {
 export interface Opening extends FreeStart {
   /** How many stretches it would leave that are too short to sell. */
   uselessGaps: number;
+  /** Free only because its provider has set no hours, at a time when few salons are open. */
+  atNight: boolean;
 }
 
 const SHORTEST_USEFUL_GAP_MINUTES = 30;
+const DAYTIME = { fromMinute: 8 * 60, toMinute: 20 * 60 };
+
+export function isNight(minuteOfDay: number): boolean {
+  return minuteOfDay < DAYTIME.fromMinute || minuteOfDay >= DAYTIME.toMinute;
+}
 
 /** The time whose bookings decide which starts within `range` are free. */
 export function diaryRange(steps: readonly VisitStep[], range: Span, grid: Grid): Span {
@@ -69,28 +76,32 @@ export function openingsIn(
   diary: Diary,
   steps: readonly VisitStep[],
   range: Span,
-  limit = Infinity,
+  { limit = Infinity, daytimeOnly = false } = {},
 ): Opening[] {
   const { grid } = diary;
   const [first] = steps;
   if (!first) return [];
   const around = diaryRange(steps, range, grid);
   const free = new Map(providersOf(steps).map((id) => [id, freeSpans(diary, id, around)]));
+  const hasHours = diary.hours.some((own) => own.providerId === first.providerId && own.shifts);
   const openings: Opening[] = [];
   for (const room of free.get(first.providerId) ?? []) {
     if (!overlaps(room, range)) continue;
     const lastStart = addMinutes(room.end, -first.minutes);
     let start = snapUp(later(room.start, range.start), grid);
     for (; start <= lastStart && start < range.end; start = nextSlot(start, grid)) {
+      const atNight = !hasHours && isNight(wallTimeOf(start, grid.timezone).minute);
+      if (atNight && daytimeOnly) continue;
       const uselessGaps = uselessGapsOf(layOutVisit(steps, start, grid), free, grid);
-      if (uselessGaps !== null) openings.push({ start, providerId: first.providerId, uselessGaps });
+      if (uselessGaps !== null)
+        openings.push({ start, providerId: first.providerId, uselessGaps, atNight });
       if (openings.length >= limit) return openings;
     }
   }
   return openings;
 }
 
-/** "First available": the earliest starts, each with the first of `plans` that is free then. */
+/** "First available": the earliest starts not at night, each with the first of `plans` that is free then. */
 export function firstFreeStarts(
   diary: Diary,
   plans: readonly (readonly VisitStep[])[],
@@ -102,9 +113,12 @@ export function firstFreeStarts(
     // Once the list is full, only an earlier start can get onto it.
     const end: Instant = best[limit - 1]?.start ?? range.end;
     const listed = new Set(best.map(({ start }) => start));
-    const openings = openingsIn(diary, steps, { start: range.start, end }, limit).filter(
-      ({ start }) => !listed.has(start),
-    );
+    const openings = openingsIn(
+      diary,
+      steps,
+      { start: range.start, end },
+      { limit, daytimeOnly: true },
+    ).filter(({ start }) => !listed.has(start));
     best = [...best, ...openings].sort(byStart).slice(0, limit);
   }
   return best.map(({ start, providerId }) => ({ start, providerId }));

@@ -1,7 +1,7 @@
 import type { FreeStart } from '../contract/availability';
 import { addDays, daysBetween, minutesBetween, type Instant } from '../time/calendar';
 import { daySpan, instantAt, localDateOf, wallTimeOf, type Span } from '../time/zone';
-import { openingsIn, type Diary, type Opening } from './free-times';
+import { isNight, openingsIn, type Diary, type Opening } from './free-times';
 import { snapNearest } from './grid';
 import type { VisitStep } from './layout';
 import { byStart, later } from './spans';
@@ -16,6 +16,7 @@ export const REBOOK_SEARCH_DAYS = [3, 21, 366] as const;
 // Ranking counts in minutes from the wanted time of day.
 const DAY_AWAY_COST = 180;
 const USELESS_GAP_COST = 45;
+const NIGHT_COST = 7 * DAY_AWAY_COST;
 
 // Three starts a quarter of an hour apart would be one choice, not three.
 const MINUTES_APART = 60;
@@ -60,7 +61,8 @@ function distinctChoices(ranked: readonly Ranked[]): Ranked[] {
 
 /**
  * The best free starts for a visit: the target itself, then the nearest that leave no useless
- * gap. When the target has gone by, the first free ones from now.
+ * gap. When the target has gone by, the first free ones from now. Times at night come last, unless
+ * the guest came at night.
  */
 export function rebookOptions(
   diary: Diary,
@@ -71,6 +73,7 @@ export function rebookOptions(
   const gone = search.target < search.now;
   const ideal = gone ? search.now : snapNearest(search.target, diary.grid);
   const wanted = wallTimeOf(ideal, zone);
+  const nightCost = !gone && isNight(wanted.minute) ? 0 : NIGHT_COST;
 
   const rank = (opening: Opening): Ranked => {
     const { date, minute } = wallTimeOf(opening.start, zone);
@@ -78,7 +81,8 @@ export function rebookOptions(
       Math.abs(minute - wanted.minute) +
       Math.abs(daysBetween(wanted.date, date)) * DAY_AWAY_COST +
       opening.uselessGaps * USELESS_GAP_COST;
-    return { ...opening, date, cost: gone || opening.start === ideal ? -1 : distance };
+    const cost = gone || opening.start === ideal ? -1 : distance;
+    return { ...opening, date, cost: cost + (opening.atNight ? nightCost : 0) };
   };
   const rankedOn = (offset: number): Ranked[] => {
     const day = daySpan(addDays(wanted.date, offset), zone);

@@ -4,7 +4,7 @@ import { addMinutes } from '../time/calendar';
 import { formatTime } from '../time/display';
 import { daySpan, instantAt, wallTimeOf } from '../time/zone';
 import { findConflict } from './conflict';
-import { openingsIn } from './free-times';
+import { firstFreeStarts, openingsIn } from './free-times';
 import { isOnGrid, slotsOn, snapDown, snapNearest, snapUp } from './grid';
 import { closedSpansOn, hoursWarning } from './hours';
 import { layOutVisit } from './layout';
@@ -220,6 +220,27 @@ describe('free times', { timeout: 120_000 }, () => {
       days: 3,
     });
     expect(clock(options[0])).toBe('11:15 AM');
+  });
+
+  describe('with no hours set', () => {
+    const steps = [{ serviceId: 's', providerId: 'ana', minutes: 60 }];
+    const diary = { grid, busy: [{ providerId: 'ana', start: at(8), end: at(20) }], hours: [] };
+    const offered = (target, now) =>
+      rebookOptions(diary, steps, { target, now, days: 3 }).map(clock);
+
+    test('the first available is in the morning, unless the provider works nights', () => {
+      const first = (hours) =>
+        firstFreeStarts({ ...diary, hours }, [steps], { start: at(2), end: at(48) }, 1)[0].start;
+      expect(first([])).toBe(at(8, 0, '2027-02-24'));
+      const shifts = [{ weekday: 1, fromMinute: 0, toMinute: 360 }];
+      expect(first([{ providerId: 'ana', shifts, timeOff: [] }])).toBe(at(2));
+    });
+
+    test('rebooking offers the night only to a guest who came at night', () => {
+      expect(offered(at(10, 0, '2026-01-01'), at(2))).toEqual(['8:00 AM', '9:00 AM', '8:00 AM']);
+      expect(offered(at(19), at(0))).toEqual(['7:00 PM', '6:00 PM', '7:00 PM']);
+      expect(offered(at(22), at(0))[0]).toBe('10:00 PM');
+    });
   });
 
   test('N weeks later keeps the wall clock, in both directions of a change', () => {

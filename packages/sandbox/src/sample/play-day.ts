@@ -1,6 +1,7 @@
 import type { Appointment } from '@salon/core/contract/appointments';
 import { newPayment } from '@salon/core/contract/payments';
 import { percentOf } from '@salon/core/money/percent';
+import { isOpen } from '@salon/core/scheduling/status';
 import { addMinutes, type Instant } from '@salon/core/time/calendar';
 import { instantAt, wallTimeOf } from '@salon/core/time/zone';
 import { paymentSucceeded } from '@salon/server/checkout/payment-results';
@@ -58,14 +59,15 @@ async function checkOut(act: Act, lead: Appointment, chance: Chance): Promise<vo
       params,
       body: { catalogItemId: itemId(lead.centerId, chance.pick(memberships).name) },
     });
-  const { total } = await act('updateInvoice', { params, body: { tip } });
+  const { balance } = await act('updateInvoice', { params, body: { tip } });
   if (chance.percent(80)) return payByCard(act, params.id, chance);
   await act('takePayment', {
     params,
-    body: { method: 'cash', amount: total, tendered: Math.ceil(total / 2000) * 2000 },
+    body: { method: 'cash', amount: balance, tendered: Math.ceil(balance / 2000) * 2000 },
   });
 }
 
+/** Takes a visit on from wherever the demo's last run left it. */
 async function playVisit(
   at: ActAt,
   lead: Appointment,
@@ -76,17 +78,20 @@ async function playVisit(
   const params = { id: lead.id };
   const arrival = addMinutes(lead.start, -10);
   if (arrival > reached) return;
-  if (chance.percent(4)) {
+  if (chance.percent(4) && lead.status === 'booked') {
     const body = chance.percent(60)
       ? ({ status: 'cancelled', cancelReason: 'Feeling unwell' } as const)
       : ({ status: 'no_show' } as const);
     await at(lead.start)('updateAppointment', { params, body });
     return;
   }
-  await at(arrival)('updateAppointment', { params, body: { status: 'checked_in' } });
+  if (lead.status === 'booked')
+    await at(arrival)('updateAppointment', { params, body: { status: 'checked_in' } });
   if (lead.start > reached) return;
-  await at(lead.start)('updateAppointment', { params, body: { status: 'in_service' } });
-  await addUpgrade(at(addMinutes(lead.start, 5)), lead, chance);
+  if (lead.status !== 'in_service') {
+    await at(lead.start)('updateAppointment', { params, body: { status: 'in_service' } });
+    await addUpgrade(at(addMinutes(lead.start, 5)), lead, chance);
+  }
   if (addMinutes(end, 5) <= reached) await checkOut(at(addMinutes(end, 3)), lead, chance);
 }
 
@@ -104,6 +109,6 @@ export async function playDay(at: ActAt, day: SampleDay, now: Instant): Promise<
     });
   }
   for (const { lead, end } of [...visits.values()].sort((a, b) => a.end.localeCompare(b.end))) {
-    if (lead.status === 'booked') await playVisit(at, lead, end, reachedBy(day, now));
+    if (isOpen(lead)) await playVisit(at, lead, end, reachedBy(day, now));
   }
 }

@@ -88,9 +88,10 @@ export async function fillSampleSalon(
   const today = localDateOf(services.database.now(), centers[0]?.timezone ?? timezone);
   if (filledOn === today) return progress;
 
-  for (let offset = -DAYS_OF_HISTORY; offset <= DAYS_AHEAD; offset += 1) {
-    const date = addDays(today, offset);
-    if (filledOn && date < filledOn) continue;
+  const oldest = addDays(today, -DAYS_OF_HISTORY);
+  for (let date = filledOn ?? oldest; date <= addDays(today, DAYS_AHEAD); date = addDays(date, 1)) {
+    // After a long break, the days that were booked ahead are finished and the rest stay empty.
+    if (filledOn && date > addDays(filledOn, DAYS_AHEAD) && date < oldest) continue;
     for (const center of centers) {
       try {
         await fillDay(services, progress, { center, date, today, firstRun });

@@ -1,7 +1,8 @@
 import { AsYouType, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
+/** Four digits such as 0042 are the end of a number, not a call abroad. */
 function isInternational(phone: string): boolean {
-  return /^[\s(]*(\+|00)/.test(phone.normalize('NFKC'));
+  return /^[\s(]*(\+|00(\D*\d){3})/.test(phone.normalize('NFKC'));
 }
 
 /** Without an extension. */

@@ -44,6 +44,11 @@ it.each(['na', 'ana smith', '555 01', '0143'])('does not find by "%s"', (query) 
   expect(finds('Ana Reyes', '+1 (415) 555-0142', query)).toBe(false);
 });
 
+it('takes four digits that begin with 00 for the end of a number', () => {
+  expect(finds('Ana Reyes', '+1 (415) 555-0001', '0001')).toBe(true);
+  expect(finds('Ana Reyes', '+1 (415) 555-0142', '0001')).toBe(false);
+});
+
 it('recognises one phone in two spellings', () => {
   expect(samePhone('+1 415 555 0142', '(415) 555-0142')).toBe(true);
   expect(samePhone('+1 415 555 0142', '(415) 555-0143')).toBe(false);

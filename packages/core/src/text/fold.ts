@@ -10,6 +10,12 @@ const PLAIN_LETTERS: Record<string, string> = {
   ð: 'd',
   ħ: 'h',
   ŧ: 't',
+  ƀ: 'b',
+  ǥ: 'g',
+  ɨ: 'i',
+  ʉ: 'u',
+  ƶ: 'z',
+  ŋ: 'n',
   ı: 'i',
   ς: 'σ',
 };

@@ -42,7 +42,13 @@ export function useEmployeeForm(
     },
     onSubmit: async ({ password: typed, ...fields }) => {
       if (original) {
-        const body = { ...editBetween(original, fields), password: typed || undefined };
+        // Without the switch as it is shown, a new role would bring its own default.
+        const bookable = fields.role === original.role ? {} : { bookable: fields.bookable };
+        const body = {
+          ...editBetween(original, fields),
+          ...bookable,
+          password: typed || undefined,
+        };
         await write('updateEmployee', { params: { id: original.id }, body });
       } else {
         await write('createEmployee', { body: { ...fields, id, password: typed } });

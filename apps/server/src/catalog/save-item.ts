@@ -61,6 +61,10 @@ export async function updateCatalogItem(
   const stored = await getCatalogItem(scope, params.id);
   assertWorksAt(scope, stored.centerId);
   const changes = changesOf(stored, body);
+  if (changes.kind)
+    throw brokenRule('kind_fixed', 'The kind cannot change. Archive this item and add another', {
+      field: 'kind',
+    });
   const item = { ...stored, ...changes };
   assertDuration(item);
   if (changes.followOnServiceId) await assertFollowOn(scope, item, changes.followOnServiceId);

@@ -1,4 +1,4 @@
-import { isBookableAt } from '@salon/core/access/providers';
+import { isBookableAt, isBookableByDefault } from '@salon/core/access/providers';
 import type { Employee } from '@salon/core/contract/employees';
 import { changesOf } from '@salon/core/edits/edit';
 import { conflict } from '@salon/core/refusal';
@@ -23,6 +23,11 @@ async function assertManagerRemains({ db }: WriteScope): Promise<void> {
     .execute();
   if (managers.length === 0)
     throw conflict('last_manager', 'The business needs one active manager. Add another first');
+}
+
+/** Someone who leaves the front desk gets a column, as they would have if hired into that role. */
+function bookableOnPromotion(stored: EmployeeRow, role = stored.role): { bookable?: boolean } {
+  return isBookableByDefault(role) && !isBookableByDefault(stored.role) ? { bookable: true } : {};
 }
 
 async function stopBeingDefault(scope: WriteScope, employee: EmployeeRow): Promise<void> {
@@ -67,7 +72,7 @@ export async function updateEmployee(
     await scope.lock('business', scope.db.businessId);
     const stored = await getEmployee(scope, params.id);
     if (holder && holder.id !== stored.id) throw usernameTaken();
-    const changes = changesOf(stored, edit);
+    const changes = changesOf(stored, { ...bookableOnPromotion(stored, edit.role), ...edit });
     const employee = { ...stored, ...changes };
     await assertCentersExist(scope, changes.centerIds ?? []);
     await scope.db.change('employees', employee.id, changes);

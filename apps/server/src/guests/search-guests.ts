@@ -2,6 +2,7 @@ import type { Guest } from '@salon/core/contract/guests';
 import { wholePage, type Page } from '@salon/core/contract/shapes';
 import { sortName } from '@salon/core/guests/name';
 import { parseSearch, searchTerms, type Search } from '@salon/core/guests/search';
+import { brokenRule } from '@salon/core/refusal';
 import type { NewRow } from '../db/business-db';
 import type { Reading } from '../db/database';
 import { pageFrom, pastCursor } from '../db/paging';
@@ -12,11 +13,17 @@ type Hit = NewRow<'guestTerms'>;
 type Query = Args<'searchGuests'>['query'];
 
 const ORDER = ['term', 'sortName', 'guestId'] as const;
+/** PostgreSQL indexes up to 2,704 bytes, and a folded Korean syllable takes nine. */
+const INDEX_ENTRY_BYTES = 2_500;
 const LAST_CHARACTER = '\u{10FFFF}';
 
 export function termRowsOf(guest: Pick<Guest, 'id' | 'firstName' | 'lastName' | 'phone'>): Hit[] {
   const terms = searchTerms(guest).sort();
   const shared = { guestId: guest.id, sortName: sortName(guest), allTerms: ` ${terms.join(' ')}` };
+  const bytesOf = (term: string): number =>
+    Buffer.byteLength(term + shared.sortName + shared.allTerms);
+  if (terms.some((term) => bytesOf(term) > INDEX_ENTRY_BYTES))
+    throw brokenRule('name_too_long', 'This name is too long. Shorten it', { field: 'firstName' });
   return terms.map((term) => ({ ...shared, term }));
 }
 

@@ -58,6 +58,11 @@ async function readMultipart(
     if (need === 'required' && !files.has(name))
       throw malformed(`${name}: Attach this file`, { field: name });
   }
+  const stray = [...files.keys()].find((name) => !Object.hasOwn(expected, name));
+  if (stray !== undefined)
+    throw malformed(`${stray}: Name a file ${Object.keys(expected).join(' or ')}`, {
+      field: stray,
+    });
   return { fields: Object.fromEntries(fields), files: Object.fromEntries(files) };
 }
 

@@ -76,7 +76,7 @@ export const catalogRoutes = {
     access: 'manage',
     entities: ['catalogItem'],
     params: byId,
-    body: editOf(catalogFields),
+    body: editOf({ ...catalogFields, kind: newCatalogItem.shape.kind }),
     response: catalogItemSchema,
   },
 } as const satisfies RouteTable;

@@ -3,7 +3,7 @@ import { limits } from '../limits';
 import { id, instant, line, name, text, wholeNumber } from './fields';
 import type { RouteTable } from './route';
 import { byId, editOf, pageOf, paging } from './shapes';
-import { newSignature } from './signatures';
+import { newSignature, SIGNATURE_EXAMPLE } from './signatures';
 
 export const formKinds = ['intake', 'consent'] as const;
 export const fieldTypes = ['text', 'checkbox', 'date', 'signature'] as const;
@@ -49,6 +49,8 @@ export const formSubmissionSchema = wordingSchema.extend({
   signedAt: z.string(),
 });
 export type FormSubmission = z.infer<typeof formSubmissionSchema>;
+
+export const WHERE_TO_SIGN = `A signature goes beside "answers", as "signature": ${SIGNATURE_EXAMPLE}`;
 
 const fieldKey = z.string().regex(/^[a-z\d][\w-]{0,59}$/i, 'Use up to 60 letters, digits, - and _');
 
@@ -130,9 +132,18 @@ export const formRoutes = {
       guestId: id,
       appointmentId: id.nullable().default(null),
       answers: z
-        .record(fieldKey, z.union([text(limits.notesLength), z.boolean(), z.null()]))
+        .record(
+          fieldKey,
+          z.union(
+            [text(limits.notesLength), z.boolean(), z.null()],
+            `Must be text, true or false. ${WHERE_TO_SIGN}`,
+          ),
+          'Must map the keys of the fields to their answers',
+        )
         .default({}),
       signature: newSignature.nullable().default(null),
+      /** A signature is stored with its form, so there is no id to give. */
+      signatureId: z.null(WHERE_TO_SIGN).optional(),
       /** For a form that was signed offline. */
       signedAt: instant.optional(),
     }),

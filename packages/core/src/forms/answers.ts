@@ -1,5 +1,5 @@
 import { localDate } from '../contract/fields';
-import type { FormField, FormSubmission } from '../contract/forms';
+import { WHERE_TO_SIGN, type FormField, type FormSubmission } from '../contract/forms';
 import { brokenRule } from '../refusal';
 import { formatDate } from '../time/display';
 
@@ -45,11 +45,15 @@ export function lockAnswers(
 ): FormSubmission['answers'] {
   const unknown = Object.keys(answers).find((key) => !fields.some((field) => field.key === key));
   if (unknown) throw brokenRule('invalid_answer', `This form has no field "${unknown}"`);
+  const signature = fields.find(({ type }) => type === 'signature');
+  if (signature && !isSigned && answerTo(answers, signature))
+    throw brokenRule('invalid_answer', WHERE_TO_SIGN, { field: `answers.${signature.key}` });
   const missing = missingFields(fields, answers, isSigned);
   if (missing.length > 0) {
     const names = missing.map(({ label }) => `“${label}”`).join(', ');
     throw brokenRule('required_fields', `Still needed: ${names}`, {
       missing: missing.map(({ key }) => key),
+      ...(signature && missing.includes(signature) && { hint: WHERE_TO_SIGN }),
     });
   }
   const asked = fields.filter(({ type }) => type !== 'signature');

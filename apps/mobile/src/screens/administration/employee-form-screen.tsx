@@ -53,8 +53,9 @@ function EmployeeForm({ employee }: { employee?: Employee }): ReactElement {
     navigation.goBack();
   });
   const active = useWatch({ control: form.control, name: 'active' });
+  // Someone who has a column keeps it through a change of role: they may have bookings.
   const suggestBookable = (role: Role): void =>
-    form.setValue('bookable', isBookableByDefault(role));
+    form.setValue('bookable', employee?.bookable === true || isBookableByDefault(role));
 
   return (
     <Screen
@@ -89,7 +90,7 @@ function EmployeeForm({ employee }: { employee?: Employee }): ReactElement {
           fill
           label="Role"
           options={ROLE_OPTIONS}
-          onChanged={employee ? undefined : suggestBookable}
+          onChanged={suggestBookable}
         />
         <FormField
           form={form}

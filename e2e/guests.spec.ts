@@ -1,6 +1,15 @@
+import { smallSalon } from '@salon/sandbox/small-salon';
 import { openFromMenu } from './support/offline';
 import { button, expectAccessible, field, fillIn, title } from './support/screens';
-import { expect, signIn, test } from './support/test';
+import { expect, signIn, test as base } from './support/test';
+
+// A center where it is about noon, so that a sale and its void fall on one day.
+const test = base.extend({
+  salon: async ({ server }, use) => {
+    const behind = new Date().getUTCHours() - 12;
+    await use(await smallSalon(server, { timezone: `Etc/GMT${behind < 0 ? '' : '+'}${behind}` }));
+  },
+});
 
 test.beforeEach(async ({ page, salon }) => {
   await signIn(page, salon.manager);
@@ -19,6 +28,23 @@ test('search finds a guest by plain spelling or by phone', async ({ page, salon 
   await page.getByRole('searchbox').fill('nobody');
   await expect(page.getByText('No guests found')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a long list keeps its place while a profile covers it', async ({ page, salon }) => {
+  for (let number = 10; number < 50; number++) {
+    await salon.desk.api.createGuest({ body: { firstName: `Guest ${number}` } });
+  }
+  const last = button(page, /Zoë D’Ávila/);
+  await expect(button(page, /Guest 15/)).toBeVisible();
+  await page.mouse.move(100, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(button(page, /Guest 49/)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await last.click();
+  await expect(title(page)).toHaveText('Zoë D’Ávila');
+  await button(page, 'Back').click();
+  await expect(last).toBeInViewport();
 });
 
 test('a known phone is pointed out, and still allowed', async ({ page, salon }) => {

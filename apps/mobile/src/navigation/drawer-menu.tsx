@@ -77,8 +77,8 @@ export function DrawerMenu(
   const [signingOut, setSigningOut] = useState(false);
   const shown = useDrawerStatus() === 'open' || permanent;
   const current = state.routes[0]?.state?.routes[1]?.name ?? 'Home';
-  const items = (Object.keys(hubIcons) as HubScreen[]).filter(
-    (name) => screens[name].component && can(employee, screens[name].permission ?? 'staff'),
+  const items = (Object.keys(hubIcons) as HubScreen[]).filter((name) =>
+    can(employee, screens[name].permission ?? 'staff'),
   );
 
   /** A hub screen sits directly on Home, so Back leads there and the stack never piles up. */

@@ -9,6 +9,7 @@ import { useWorkplace } from '@/context/workplace';
 import { useOnline } from '@/hooks/use-online';
 import { useWideLayout } from '@/hooks/use-wide-layout';
 import { preloadAll } from '@/lib/preload';
+import { StackedScreen, stackOptions } from '@/lib/stack-layout';
 import { DrawerMenu } from './drawer-menu';
 import { useGuestHolding } from './guest-lock';
 import { NavigationRoot } from './navigation-root';
@@ -21,9 +22,7 @@ const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 
 function screensFor(person: Person): [string, (typeof screens)['Home']][] {
-  return Object.entries(screens).filter(
-    ([, { component, permission = 'staff' }]) => component && can(person, permission),
-  );
+  return Object.entries(screens).filter(([, { permission = 'staff' }]) => can(person, permission));
 }
 
 function StaffStack(): ReactElement {
@@ -31,9 +30,11 @@ function StaffStack(): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName="Home"
-      screenOptions={{ headerShown: false }}
+      screenOptions={stackOptions}
       screenLayout={({ navigation, children }) => (
-        <ErrorBoundary onLeave={navigation.goBack}>{children}</ErrorBoundary>
+        <StackedScreen>
+          <ErrorBoundary onLeave={navigation.goBack}>{children}</ErrorBoundary>
+        </StackedScreen>
       )}
     >
       {screensFor(employee).map(([name, { title, component }]) => (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/offline/offline-banner';
@@ -46,6 +46,8 @@ export function Screen(props: ScreenProps): ReactElement {
   } = props;
   const insets = useSafeAreaInsets();
   const column = fullWidth ? widths.full : widths.column;
+  // The header answers the tap at once, and the body follows a frame later.
+  const body = useDeferredValue(true, false) ? children : null;
   const bottom = footer ? 0 : insets.bottom;
 
   return (
@@ -73,12 +75,12 @@ export function Screen(props: ScreenProps): ReactElement {
             }}
           >
             <View className="gap-3 px-5 pt-4" style={column}>
-              {children}
+              {body}
             </View>
           </KeyboardScroll>
         ) : (
           <View className="flex-1" style={column}>
-            {children}
+            {body}
           </View>
         )}
         {floating ? (

@@ -1,0 +1,9 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+export const stackOptions: NativeStackNavigationOptions = { headerShown: false };
+
+/** On a phone, the system hides a covered screen and keeps its layout. */
+export function StackedScreen({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

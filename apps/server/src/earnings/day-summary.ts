@@ -73,16 +73,19 @@ async function disagreementsUpTo(
   { id, timezone }: Center,
   date: LocalDate,
 ): Promise<DaySummary['disagreements']> {
-  const byHand = await db
+  const since = daySpan(addDays(date, -DISAGREEMENT_DAYS), timezone).start;
+  const disputed = db
     .from('payments')
     .select(['id', 'invoiceId', 'disagreement'])
     .where('centerId', '=', id)
-    .where('settledByHand', '=', true)
-    .where('createdAt', '>=', daySpan(addDays(date, -DISAGREEMENT_DAYS), timezone).start)
+    .where('disagreement', 'is not', null)
     .where('createdAt', '<', daySpan(date, timezone).end)
-    .orderBy('createdAt')
-    .execute();
-  return byHand.flatMap(({ id: paymentId, invoiceId, disagreement: text }) =>
+    .orderBy('createdAt');
+  // These count from their last request, which may be the reversal of a far older payment.
+  const byHand = disputed.where('settledByHand', '=', true).where('overdueAt', '>=', since);
+  const overcharged = disputed.where('settledByHand', '=', false).where('createdAt', '>=', since);
+  const payments = [...(await byHand.execute()), ...(await overcharged.execute())];
+  return payments.flatMap(({ id: paymentId, invoiceId, disagreement: text }) =>
     text ? { paymentId, invoiceId, text } : [],
   );
 }

@@ -32,7 +32,7 @@ export const paymentSchema = z.object({
   /** True once the terminal has been silent for so long that a manager may settle it by hand. */
   overdue: z.boolean(),
   settledByHand: z.boolean(),
-  /** What the terminal said later, when that contradicts a settlement by hand. */
+  /** How the terminal differs from the books: an overcharge, or a settlement by hand that it denies. */
   disagreement: z.string().nullable(),
   createdAt: z.string(),
   settledAt: z.string().nullable(),

@@ -2,7 +2,7 @@ import type { paymentRoutes } from '@salon/core/contract/payments';
 import { cancelPayment } from '../../checkout/cancel-payment';
 import { getOwnPayment } from '../../checkout/payments';
 import { previewVoid, voidPayment } from '../../checkout/void-payment';
-import { reading, writing, type Handlers } from '../../http/handler';
+import { reading, type Handlers } from '../../http/handler';
 import { reversePayment } from './reverse-payment';
 import { settleByHand } from './settle-by-hand';
 import { startPayment } from './start-payment';
@@ -16,7 +16,8 @@ export const paymentHandlers: Handlers<typeof paymentRoutes> = {
     cancelPayment(call, args, (scope, locked) =>
       stopPayment(scope, call.services.readers.worker, locked),
     ),
-  settlePayment: writing(settleByHand),
+  settlePayment: (call, args) =>
+    call.write((scope) => settleByHand(scope, call.services.readers.worker, args)),
   previewVoid: reading(previewVoid),
   voidPayment: (call, args) =>
     call.write((scope) =>

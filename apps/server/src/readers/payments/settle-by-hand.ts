@@ -6,11 +6,12 @@ import { changePayment, lockOwnPayment } from '../../checkout/payments';
 import { recordEvent } from '../../checkout/timeline';
 import type { Args, WriteScope } from '../../http/handler';
 import { reversalAccepted, reversalRefused } from './conclude';
-import { requestsOf } from './requests';
+import { requestsOf, type Dispatcher } from './requests';
 
 /** A manager's word for a payment or a reversal that the terminal never answered. */
 export async function settleByHand(
   scope: WriteScope,
+  dispatcher: Dispatcher,
   { params, body: { outcome, reason } }: Args<'settlePayment'>,
 ): Promise<Payment> {
   const locked = await lockOwnPayment(scope, params.id);
@@ -24,12 +25,14 @@ export async function settleByHand(
     throw conflict('not_overdue', 'The reader may still answer. Wait for its result');
 
   const succeeded = outcome === 'succeeded';
-  await scope.db.change('terminalRequests', request.id, {
+  const followed = {
     state: 'following',
     handOutcome: outcome,
     // The guest is about to pay another way, so the terminal must not take a card for this one.
     stopWanted: request.kind === 'payment' && !succeeded,
-  });
+  } as const;
+  await scope.db.change('terminalRequests', request.id, followed);
+  scope.afterCommit(() => dispatcher.wake({ ...request, ...followed }));
   scope.announce('reader', request.readerId, locked.invoice.centerId);
   await putOnRecord(scope, {
     employeeId: scope.actor.id,

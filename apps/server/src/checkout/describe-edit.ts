@@ -22,12 +22,14 @@ async function describeChange(
     from.providerId !== to.providerId &&
     (to.providerId ? (await getEmployee(scope, to.providerId)).name : 'nobody');
   const parts = [
-    from.name !== to.name && `service to ${to.name}`,
+    from.name !== to.name && `${to.kind} to ${to.name}`,
     from.qty !== to.qty && `quantity from ${from.qty} to ${to.qty}`,
     from.unitPrice !== to.unitPrice &&
       `price from ${money(from.unitPrice)} to ${money(to.unitPrice)}`,
     from.discount !== to.discount &&
       `discount from ${money(from.discount)} to ${money(to.discount)}`,
+    from.addedAsUpgrade !== to.addedAsUpgrade &&
+      (to.addedAsUpgrade ? 'marked as an upgrade' : 'no longer an upgrade'),
     provider && `provider to ${provider}`,
   ].filter(Boolean);
   return parts.length > 0 && `Changed ${from.name}: ${parts.join(', ')}`;

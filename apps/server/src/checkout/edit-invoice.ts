@@ -1,29 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { isBookableAt } from '@salon/core/access/providers';
 import {
   editInvoice,
   isCovered,
   lineOf,
   withLineAdded,
-  withLineChanged,
   withLineRemoved,
+  withLineReplaced,
 } from '@salon/core/checkout/edit-invoice';
 import { assertInvoiceAllows } from '@salon/core/checkout/invoice-actions';
-import { lineFor, serviceProviders } from '@salon/core/checkout/lines';
-import { assertUpgrade, canUpgrade } from '@salon/core/checkout/upgrades';
-import type { CatalogKind } from '@salon/core/contract/catalog';
+import { lineFor } from '@salon/core/checkout/lines';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { changesOf } from '@salon/core/edits/edit';
 import { fullName } from '@salon/core/guests/name';
 import { brokenRule } from '@salon/core/refusal';
-import { getCenter } from '../business/centers';
 import { getOfferedItem } from '../catalog/catalog';
-import { getEmployee, getProvider } from '../employees/employees';
 import { getGuest } from '../guests/guests';
 import type { Args, WriteScope } from '../http/handler';
-import { appointmentsOfVisit } from '../scheduling/visits';
 import { describeEdit } from './describe-edit';
 import { lockOwnInvoice, type StoredInvoice } from './invoices';
+import { assertSeller, likelyProvider, upgradingProvider } from './line-provider';
 import { settleInvoice } from './settlement';
 import { recordEvent, type TillScope } from './timeline';
 
@@ -58,44 +53,6 @@ export async function updateInvoice(
   return saveEdit(scope, invoice, { ...edited, guestName });
 }
 
-/** A service needs someone who takes bookings here. Anyone may be credited with a product. */
-async function assertSeller(
-  scope: WriteScope,
-  { centerId }: Invoice,
-  kind: CatalogKind,
-  employeeId: string,
-): Promise<void> {
-  await (kind === 'service'
-    ? getProvider(scope, employeeId, centerId)
-    : getEmployee(scope, employeeId));
-}
-
-/** Who performs a service that was added without a provider. */
-async function likelyProvider(scope: WriteScope, invoice: Invoice): Promise<string | null> {
-  const { actor, db } = scope;
-  const { defaultProviderId } = await getCenter(scope, invoice.centerId);
-  const candidates = await db.findAll('employees', [
-    ...(actor.role === 'provider' ? [actor.id] : []),
-    ...serviceProviders(invoice.items),
-    ...(defaultProviderId ? [defaultProviderId] : []),
-    actor.id,
-  ]);
-  return candidates.find((employee) => isBookableAt(employee, invoice.centerId))?.id ?? null;
-}
-
-/** The provider of the chair that the guest is in. Refuses when they are in none. */
-async function upgradingProvider(
-  scope: WriteScope,
-  { visitId }: Invoice,
-  kind: CatalogKind,
-): Promise<string> {
-  const visit = visitId ? await appointmentsOfVisit(scope, visitId) : [];
-  const current = visit.find(({ status }) => canUpgrade(status)) ?? visit[0];
-  if (!current) throw brokenRule('invalid_upgrade', 'An upgrade needs an appointment');
-  assertUpgrade(current.status, kind);
-  return current.providerId;
-}
-
 export async function addLine(
   scope: WriteScope,
   { params, body }: Args<'addLine'>,
@@ -123,8 +80,19 @@ export async function updateLine(
   const line = lineOf(invoice, params.itemId);
   const changes = changesOf(line, body);
   if (Object.keys(changes).length === 0) return invoice;
-  if (changes.providerId) await assertSeller(scope, invoice, line.kind, changes.providerId);
-  return saveEdit(scope, invoice, withLineChanged(invoice, line.id, changes));
+  assertInvoiceAllows('edit', invoice);
+
+  const changed = { ...line, ...changes };
+  if (changes.catalogItemId) {
+    const item = await getOfferedItem(scope, changes.catalogItemId, invoice.centerId);
+    Object.assign(changed, lineFor(item, { ...changed, unitPrice: body.unitPrice }));
+  }
+  const { kind, providerId, addedAsUpgrade } = changed;
+  if (providerId && (changes.providerId || kind !== line.kind))
+    await assertSeller(scope, invoice, kind, providerId);
+  if (addedAsUpgrade && (changes.addedAsUpgrade || changes.catalogItemId))
+    await upgradingProvider(scope, invoice, kind);
+  return saveEdit(scope, invoice, withLineReplaced(invoice, changed));
 }
 
 export async function removeLine(

@@ -43,6 +43,9 @@ async function createInvoice(
   const { db, actor, now } = scope;
   const guestName = sale.guestId && fullName(await getGuest(scope, sale.guestId));
   const { timezone, requireSignature } = await getOwnCenter(scope, sale.centerId);
+  const number = await nextNumber(scope, sale.centerId);
+  // The first invoice fixes the currency, so it waits out a change that saw none.
+  if (number === 1) await scope.lock('business', db.businessId);
   const { currency, taxRate } = await db.business();
   const row = {
     ...sale,
@@ -50,7 +53,7 @@ async function createInvoice(
     ...totalsOf(bill.items, taxRate),
     id,
     businessId: db.businessId,
-    number: await nextNumber(scope, sale.centerId),
+    number,
     status: 'open' as const,
     currency,
     taxRate,

@@ -45,14 +45,17 @@ export function withLineAdded(invoice: Invoice, line: InvoiceItem): Invoice {
   return editInvoice(invoice, { items: [...invoice.items, line] });
 }
 
+export function withLineReplaced(invoice: Invoice, line: InvoiceItem): Invoice {
+  return editInvoice(invoice, {
+    items: invoice.items.map((item) => (item.id === line.id ? line : item)),
+  });
+}
+
 export function withLineChanged(invoice: Invoice, lineId: string, changes: LineChanges): Invoice {
   const line = lineOf(invoice, lineId);
   const { qty = line.qty, unitPrice = line.unitPrice, discount = line.discount } = changes;
   const { providerId = line.providerId } = changes;
-  const changed = { ...line, qty, unitPrice, discount, providerId };
-  return editInvoice(invoice, {
-    items: invoice.items.map((item) => (item === line ? changed : item)),
-  });
+  return withLineReplaced(invoice, { ...line, qty, unitPrice, discount, providerId });
 }
 
 export function withLineRemoved(invoice: Invoice, lineId: string): Invoice {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { limits } from '../limits';
 import { catalogKinds } from './catalog';
-import { amount, id, wholeNumber } from './fields';
+import { amount, id } from './fields';
 import { paymentSchema } from './payments';
 import type { RouteTable } from './route';
 import { byId, editOf, pageOf, paging } from './shapes';
@@ -72,21 +71,24 @@ export const invoiceEventSchema = z.object({
 });
 export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
 
-export const lineFields = {
-  qty: wholeNumber(1, limits.lineQuantity),
+const lineFields = {
+  catalogItemId: id,
+  /** Its range is a rule of the invoice: see `assertLine`. */
+  qty: z.int('Must be a whole number'),
   unitPrice: amount,
   discount: amount,
   providerId: id.nullable(),
+  addedAsUpgrade: z.boolean(),
 };
 
 export const newLine = z.object({
   id: id.optional(),
-  catalogItemId: id,
+  catalogItemId: lineFields.catalogItemId,
   qty: lineFields.qty.default(1),
   unitPrice: lineFields.unitPrice.optional(),
   discount: lineFields.discount.default(0),
   providerId: lineFields.providerId.optional(),
-  addedAsUpgrade: z.boolean().default(false),
+  addedAsUpgrade: lineFields.addedAsUpgrade.default(false),
 });
 
 const byLine = byId.extend({ itemId: id });
@@ -96,7 +98,7 @@ export const invoiceRoutes = {
   listCheckoutQueue: {
     method: 'GET',
     path: '/centers/{id}/checkout-queue',
-    summary: 'The guests who arrived today, and every open invoice',
+    summary: 'The guests who arrived today, and every open invoice but a blank sale',
     access: 'invoices',
     entities: ['invoice', 'appointment'],
     params: byId,
@@ -165,7 +167,7 @@ export const invoiceRoutes = {
     ...invoiceEdit,
     method: 'PATCH',
     path: '/invoices/{id}/items/{itemId}',
-    summary: 'Change a line',
+    summary: 'Change a line. Another `catalogItemId` brings its own name and price',
     params: byLine,
     body: editOf(lineFields),
   },

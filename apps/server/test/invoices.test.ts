@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pairStandIn } from '@salon/sandbox/terminal/pair-stand-in';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { keepHouse } from '../src/operations/housekeeping';
 import { expectRefusal } from './harness';
 import { salonWithTill, serverWithClock, TODAY } from './till';
 
@@ -37,7 +38,9 @@ describe('totals', () => {
   test('refuses quantities and amounts out of range', async () => {
     const { sale, add, tip, product, service } = await salonWithTill(server);
     const invoice = await sale([service]);
-    for (const line of [{ qty: 0 }, { qty: 100 }, { qty: 1.5 }, { discount: -1 }])
+    for (const qty of [-1, 0, 100])
+      await expectRefusal(add(invoice, product, { qty }), 422, 'invalid_quantity');
+    for (const line of [{ qty: 1.5 }, { discount: -1 }])
       await expectRefusal(add(invoice, product, line), 400);
     await expectRefusal(
       add(invoice, product, { qty: 2, unitPrice: 1e11 }),
@@ -248,6 +251,20 @@ describe('the checkout queue', () => {
     expect(await queue(otherProvider)).toMatchObject([{ ...entry, invoiceId: invoice.id }]);
     await cash(invoice);
     expect(await queue()).toMatchObject([{ invoiceId: old.id }]);
+  });
+
+  test('leaves out a sale with nothing on it, which is discarded after a week', async () => {
+    const { sale, reread, summary, product, desk, params } = await salonWithTill(server);
+    const [blank, begun] = [await sale(), await sale([product])];
+    const { items } = await desk.api.listCheckoutQueue({ params });
+    expect(items).toMatchObject([{ invoiceId: begun.id }]);
+    expect((await summary()).openInvoices).toMatchObject([{ id: begun.id }]);
+
+    server.travelTo('2027-01-14T15:00:00Z');
+    const sales = [blank, begun, await sale()];
+    await keepHouse(server.services);
+    const statuses = (await Promise.all(sales.map(reread))).map(({ status }) => status);
+    expect(statuses).toEqual(['voided', 'open', 'open']);
   });
 });
 

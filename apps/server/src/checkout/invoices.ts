@@ -77,12 +77,18 @@ export async function getInvoice(scope: Reading, id: string): Promise<StoredInvo
   return invoice;
 }
 
+/** A sale with nothing on it, as a mis-tapped "New sale" leaves. Nobody is waiting to pay it. */
+export function isBlankSale(invoice: Pick<Invoice, 'status' | 'visitId' | 'items'>): boolean {
+  return invoice.status === 'open' && invoice.visitId === null && invoice.items.length === 0;
+}
+
+/** Blank sales are left out. */
 export async function openInvoicesAt(scope: Reading, centerId: string): Promise<StoredInvoice[]> {
   const open = await findInvoices(scope, (all) =>
     all.where('centerId', '=', centerId).where('status', '=', 'open'),
   );
   // Sorted here, as ordering in the query would draw SQLite to the index of every number.
-  return open.sort((a, b) => a.number - b.number);
+  return open.filter((invoice) => !isBlankSale(invoice)).sort((a, b) => a.number - b.number);
 }
 
 /** The one invoice of a visit that has not been discarded. */

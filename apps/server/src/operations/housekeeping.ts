@@ -3,6 +3,7 @@ import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { IDLE_LIMIT_MS } from '@salon/core/access/session';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@salon/core/time/calendar';
+import { discardBlankSales } from '../checkout/discard-blank-sales';
 import { writeSnapshot } from '../db/snapshot';
 import type { Services } from '../services';
 import { copiesFolder } from './data-folder';
@@ -11,6 +12,8 @@ const DAILY_COPIES_KEPT = 14;
 
 /** Far longer than a device takes to repeat a request whose reply it lost. */
 const ANSWERS_KEPT_MS = 90 * DAY_MS;
+
+const BLANK_SALES_KEPT_MS = 7 * DAY_MS;
 
 async function keepDailyCopy({ database, config }: Services): Promise<void> {
   const folder = copiesFolder(config);
@@ -31,6 +34,7 @@ export async function keepHouse(services: Services): Promise<void> {
       .execute();
     await db.deleteFrom('answeredRequests').where('createdAt', '<', ago(ANSWERS_KEPT_MS)).execute();
   });
+  await discardBlankSales(database, ago(BLANK_SALES_KEPT_MS));
   if (database.engine.kind === 'sqlite') await keepDailyCopy(services);
 }
 

@@ -113,13 +113,6 @@ export function CheckoutQueueScreen({ navigation }: ScreenProps<'CheckoutQueue'>
     else if (appointmentId) openCheckout({ id: appointmentId, invoiceId });
   }
 
-  /** Takes up a sale that was abandoned empty, so that they do not pile up. */
-  function sell(): void {
-    const blank = entries.find(({ guestId, itemNames }) => !guestId && itemNames.length === 0);
-    if (blank) open(blank);
-    else startSale();
-  }
-
   return (
     <Screen
       title="Checkout queue"
@@ -128,7 +121,7 @@ export function CheckoutQueueScreen({ navigation }: ScreenProps<'CheckoutQueue'>
       actions={
         opening && <ActivityIndicator aria-label="Opening the invoice" color={colors.card} />
       }
-      floating={<AddButton label="New sale" onPress={sell} />}
+      floating={<AddButton label="New sale" onPress={() => startSale()} />}
     >
       <List
         items={entries}

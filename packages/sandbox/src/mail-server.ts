@@ -14,12 +14,19 @@ export interface LocalMailServer {
   close(): Promise<void>;
 }
 
-/** A real SMTP server on loopback, which keeps what it is sent. */
-export async function startMailServer(): Promise<LocalMailServer> {
+export interface MailTls {
+  security: 'starttls' | 'tls';
+  cert: string;
+  key: string;
+}
+
+/** A real SMTP server on loopback, which keeps what it is sent. With `tls`, it insists on that. */
+export async function startMailServer(tls?: MailTls): Promise<LocalMailServer> {
   const login = { username: 'salon', password: 'stand-in mail password' };
   const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
+    ...(tls
+      ? { cert: tls.cert, key: tls.key, secure: tls.security === 'tls' }
+      : { disabledCommands: ['STARTTLS'], allowInsecureAuth: true }),
     disableReverseLookup: true,
     closeTimeout: 100,
     onAuth: ({ username, password }, _session, answer) =>
@@ -38,9 +45,17 @@ export async function startMailServer(): Promise<LocalMailServer> {
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  // A client that rejects the certificate hangs up, which it reports as an error of its own.
+  smtp.on('error', () => undefined);
   const { address: host, port } = smtp.server.address() as AddressInfo;
   const mail: LocalMailServer = {
-    settings: { ...login, host, port, security: 'none', from: 'desk@salon.example' },
+    settings: {
+      ...login,
+      host,
+      port,
+      security: tls?.security ?? 'none',
+      from: 'desk@salon.example',
+    },
     inbox: [],
     refuseWith: null,
     close: () => new Promise((resolve) => smtp.close(resolve)),

@@ -1,6 +1,12 @@
-import { request } from 'node:https';
-import type { PeerCertificate, TLSSocket } from 'node:tls';
+import { request, type RequestOptions } from 'node:https';
+import {
+  createSecureContext,
+  type PeerCertificate,
+  type SecureContext,
+  type TLSSocket,
+} from 'node:tls';
 import { Refusal } from '@salon/core/refusal';
+import { LRUCache } from 'lru-cache';
 import { localAddressOf } from '../local-address';
 import type { Delivery, SendOptions } from '../nexo/dialect';
 import type { Pairing } from '../terminal';
@@ -9,6 +15,12 @@ const LARGEST_REPLY_BYTES = 1024 * 1024;
 
 const NO_ANSWER = 'The reader does not answer. Check that it is on and on the network';
 const UNTRUSTED = "The reader's certificate does not match its terminal ID and root certificate";
+
+/** By root certificate. Readers are polled, and parsing it is a good part of each connection. */
+const trustIn = new LRUCache<string, SecureContext>({
+  max: 1_000,
+  memoMethod: (ca) => createSecureContext({ ca }),
+});
 
 /** A terminal's certificate names the terminal, since its address changes. */
 function identityCheck({ poiId, environment }: Pairing) {
@@ -27,19 +39,20 @@ function exchange(
 ): Promise<Delivery<string>> {
   return new Promise((resolve) => {
     let sent = false;
-    const call = request({
+    const options: RequestOptions & { secureContext: SecureContext } = {
       host: address,
       port: pairing.port,
       path: '/nexo/',
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      ca: pairing.rootCertificate,
+      secureContext: trustIn.memo(pairing.rootCertificate),
       checkServerIdentity: identityCheck(pairing),
       rejectUnauthorized: true,
       // A reused connection can die unnoticed, which would blur "never sent" into "unknown".
       agent: false,
       signal,
-    });
+    };
+    const call = request(options);
     const finish = (delivery: Delivery<string>): void => {
       clearTimeout(timer);
       call.destroy();

@@ -108,7 +108,6 @@ export function openSqlite(filePath: string): Engine {
   // With NORMAL, a power cut can lose rows that were acknowledged.
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
-  file.pragma('temp_store = MEMORY');
   const root = new Kysely<Tables>({ dialect: dialectFor(file) });
   return {
     kind: 'sqlite',

@@ -25,7 +25,7 @@ function failureOf(error: unknown): Failure | null {
   if (code === '40P01') return 'deadlock';
   if (code === '53100') return 'full';
   const isDown =
-    /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)/.test(code) ||
     /^Connection terminated|not queryable|timeout exceeded when trying to connect/.test(
       error.message,
     );

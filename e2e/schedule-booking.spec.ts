@@ -118,7 +118,7 @@ test('a new guest gets a visit of two providers, with a gap that another guest t
   await button(page, 'Save').tap();
 
   await expect(card(page, /^Nora/)).toHaveCount(3);
-  await expect(page.getByText('Free while Nora Lind processes')).toBeVisible();
+  await expect(page.getByText('Free while Nora processes')).toBeVisible();
   await tapSlot(page, 'Ana Reyes', '09:30');
   await pickGuest(page, 'zoe', /Zoë/);
   await button(page, 'Manicure').tap();

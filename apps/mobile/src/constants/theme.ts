@@ -10,6 +10,8 @@ export const sizes = {
   /** The width of a page of reading or a form on a tablet or desk. */
   column: 760,
   sheet: 560,
+  /** The day grid grows with the system's text size, up to this many times. */
+  largestGridText: 2,
   /** From this window width on, the drawer stays open. */
   wideWindow: 1000,
 } as const;

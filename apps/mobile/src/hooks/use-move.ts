@@ -7,8 +7,10 @@ import { useAppointmentEdits } from './use-appointment-edits';
 
 type Visit = readonly Appointment[];
 
+export type MoveVisit = (visit: Visit, moved: Visit, diary: Diary) => Promise<void>;
+
 /** Saves a move that core's `planMove` worked out, then offers to undo it. */
-export function useMove(): (visit: Visit, moved: Visit, diary: Diary) => Promise<void> {
+export function useMove(): MoveVisit {
   const { move } = useAppointmentEdits();
 
   return async (visit, moved, { busy, grid }) => {

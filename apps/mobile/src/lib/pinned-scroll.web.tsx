@@ -10,6 +10,10 @@ import {
 import { listenForDrags } from './browser-drag';
 import type { PinnedScrollProps, Point } from './pinned-scroll';
 
+/** The same as react-native-web gives its own text. */
+const SYSTEM_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 const pointOf = ({ nativeEvent }: MouseEvent): Point => ({
   x: nativeEvent.offsetX,
   y: nativeEvent.offsetY,
@@ -59,6 +63,7 @@ export function PinnedScroll(props: PinnedScrollProps): ReactElement {
         gridTemplateColumns: `${corner.width}px ${content.width}px`,
         gridTemplateRows: `${corner.height}px ${content.height}px`,
         scrollPadding: `${corner.height}px 0 0 ${corner.width}px`,
+        fontFamily: SYSTEM_FONT,
         scrollbarWidth: 'thin',
         overflowAnchor: 'none',
         contain: 'strict',

@@ -68,11 +68,14 @@ export class CardDrag {
           Math.max(this.offset[axis], geometry.content[side] - view[side]),
         );
       const next = { x: pulled('x', 'width'), y: pulled('y', 'height') };
-      if (next.x !== this.offset.x || next.y !== this.offset.y) scroller.scrollTo(next);
+      const differs = ({ x, y }: Point): boolean => x !== this.offset.x || y !== this.offset.y;
+      if (differs(next)) scroller.scrollTo(next);
       // A mouse wheel can scroll in the middle of a drag too.
-      else Object.assign(next, scroller.offset());
-      this.offset = next;
-      this.aim();
+      const reached = differs(next) ? next : scroller.offset();
+      if (differs(reached)) {
+        this.offset = reached;
+        this.aim();
+      }
       this.followEdges(now);
     });
   }

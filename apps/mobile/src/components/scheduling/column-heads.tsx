@@ -1,8 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
-import { Text } from '@/components/ui/text';
-import { Touch } from '@/components/ui/touch';
+import { BareButton, BareText, BareView } from '@/lib/bare-views';
 import type { Geometry } from './grid-geometry';
 
 const AVATAR_FROM_WIDTH = 140;
@@ -18,22 +16,20 @@ const ColumnHead = memo(function ColumnHead(props: ColumnHeadProps): ReactElemen
   const { id, name, width, onPress } = props;
   const roomy = width >= AVATAR_FROM_WIDTH;
   return (
-    <Touch
+    <BareButton
       label={`${name}: book, week and hours`}
       className="flex-row items-center justify-center gap-2 border-b border-ink-pale px-1"
       style={{ width }}
       onPress={() => onPress(id)}
     >
       {roomy && <Avatar name={name} size={32} />}
-      <Text
-        variant="label"
-        numberOfLines={2}
-        maxFontSizeMultiplier={2}
-        className={roomy ? 'shrink' : 'shrink text-center'}
+      <BareText
+        lines={2}
+        className={`shrink text-sm font-semibold text-ink ${roomy ? '' : 'text-center'}`}
       >
         {name}
-      </Text>
-    </Touch>
+      </BareText>
+    </BareButton>
   );
 });
 
@@ -44,10 +40,10 @@ interface ColumnHeadsProps {
 
 export function ColumnHeads({ geometry, onPress }: ColumnHeadsProps): ReactElement {
   return (
-    <View className="flex-1 flex-row">
+    <BareView className="flex-1 flex-row">
       {geometry.columns.map(({ id, name }) => (
         <ColumnHead key={id} id={id} name={name} width={geometry.columnWidth} onPress={onPress} />
       ))}
-    </View>
+    </BareView>
   );
 }

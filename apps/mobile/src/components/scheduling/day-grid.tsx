@@ -1,70 +1,58 @@
 import { useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Appointment } from '@salon/core/contract/appointments';
+import { View } from 'react-native';
 import type { FreeStart } from '@salon/core/contract/availability';
 import { snapDown } from '@salon/core/scheduling/grid';
 import { extentOf } from '@salon/core/scheduling/spans';
-import type { LocalDate } from '@salon/core/time/calendar';
 import { formatDate } from '@salon/core/time/display';
-import { sizes } from '@/constants/theme';
-import { useDiary } from '@/hooks/use-appointments';
-import { useWideLayout } from '@/hooks/use-wide-layout';
+import type { Span } from '@salon/core/time/zone';
+import type { MoveVisit } from '@/hooks/use-move';
 import { PinnedScroll, type DragListener, type Point, type Scroller } from '@/lib/pinned-scroll';
-import { AppointmentCard } from './appointment-card';
 import type { Stage } from './card-drag';
+import { CardStrips } from './card-strips';
 import { ColumnHeads } from './column-heads';
-import { placeCards, placeShades, workingDay } from './day-layout';
+import { workingDay } from './day-layout';
 import { DragLayer, type DragControl } from './drag-layer';
 import { GridBackdrop } from './grid-backdrop';
-import { columnAt, geometryOf, intersects, timeAt, type Box, type Column } from './grid-geometry';
+import { columnAt, intersects, timeAt, type Box } from './grid-geometry';
 import { SlotHover, type ShowSlot } from './slot-hover';
-import { hourMarksOf, NowLine, TimeGutter } from './time-gutter';
+import { NowLine, TimeGutter } from './time-gutter';
+import { useDayLayout, type Day } from './use-day-layout';
 import { useGridView } from './use-grid-view';
 
 const HOLD_MS = 300;
 
-interface DayGridProps {
-  date: LocalDate;
-  columns: readonly Column[];
-  /** Undefined while they load. */
-  appointments: readonly Appointment[] | undefined;
-  revealId: string | undefined;
+export interface Reveal {
+  revealId?: string;
+}
+
+interface DayGridProps extends Day {
+  onMove: MoveVisit;
+  /** Each new object brings that appointment into view once. */
+  reveal: Reveal | undefined;
   onBook: (slot: FreeStart) => void;
   onOpen: (appointmentId: string) => void;
   onProvider: (providerId: string) => void;
 }
 
-/** The width is worked out, not measured, so that the first frame is already the right one. */
-function useRoom(): Parameters<typeof geometryOf>[3] {
-  const { width, fontScale } = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
-  const wide = useWideLayout();
-  return { width: width - left - right - (wide ? sizes.drawer : 0), wide, fontScale };
-}
-
 export function DayGrid(props: DayGridProps): ReactElement {
-  const { date, columns, appointments, revealId, onBook, onOpen, onProvider } = props;
+  const { date, columns, appointments, diary, reveal, onMove, onBook, onOpen, onProvider } = props;
   const scroller = useRef<Scroller>(null);
   const dragControl = useRef<DragControl>(null);
   const showSlot = useRef<ShowSlot>(null);
   const frame = useRef({ width: 0, height: 0 });
 
-  const diary = useDiary(date);
   const { grid } = diary;
-  const geometry = geometryOf(date, grid, columns, useRoom());
-  const hours = hourMarksOf(geometry);
-  const cards = placeCards(geometry, appointments ?? []);
-  const shades = appointments ? placeShades(geometry, appointments, diary) : [];
-  const revealed = cards.find(({ appointment }) => appointment.id === revealId);
+  const { geometry, hours, hourTops, cards, shades } = useDayLayout(props);
+  const revealed = cards.find(({ appointment }) => appointment.id === reveal?.revealId);
   const providerIds = columns.map(({ id }) => id);
-  const working = extentOf([workingDay(diary, providerIds, date), ...(appointments ?? [])]);
+  const working = (): Span =>
+    extentOf([workingDay(diary, providerIds, date), ...(appointments ?? [])]);
   const area = useGridView({
     scroller,
     geometry,
     ready: appointments !== undefined,
     working,
-    reveal: revealed ? { id: revealed.appointment.id, box: revealed.box } : null,
+    reveal: reveal && revealed ? { request: reveal, box: revealed.box } : null,
   });
   const isDrawn = ({ box }: { box: Box }): boolean => area !== null && intersects(box, area);
 
@@ -97,11 +85,7 @@ export function DayGrid(props: DayGridProps): ReactElement {
         top={<ColumnHeads geometry={geometry} onPress={onProvider} />}
         left={<TimeGutter geometry={geometry} hours={hours} />}
         backdrop={
-          <GridBackdrop
-            geometry={geometry}
-            hourTops={hours.map(({ top }) => top)}
-            shades={shades.filter(isDrawn)}
-          />
+          <GridBackdrop geometry={geometry} hourTops={hourTops} shades={shades.filter(isDrawn)} />
         }
         drag={drag}
         onHover={(point) => showSlot.current?.(slotAt(point))}
@@ -112,16 +96,7 @@ export function DayGrid(props: DayGridProps): ReactElement {
         }}
       >
         <SlotHover ref={showSlot} geometry={geometry} />
-        {cards.filter(isDrawn).map(({ appointment, box }) => (
-          <AppointmentCard
-            key={appointment.id}
-            appointment={appointment}
-            {...box}
-            zone={grid.timezone}
-            textScale={geometry.textScale}
-            onOpen={onOpen}
-          />
-        ))}
+        <CardStrips geometry={geometry} cards={cards.filter(isDrawn)} onOpen={onOpen} />
         <NowLine geometry={geometry} />
         <DragLayer
           ref={dragControl}
@@ -129,6 +104,7 @@ export function DayGrid(props: DayGridProps): ReactElement {
           cards={cards}
           diary={diary}
           stageOf={stageOf}
+          onMove={onMove}
         />
       </PinnedScroll>
     </View>

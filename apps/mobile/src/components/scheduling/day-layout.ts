@@ -63,7 +63,7 @@ function processingGaps(day: readonly Appointment[]): Stretch[] {
           ...gap,
           providerId,
           kind: 'processing',
-          label: `Free while ${guestName} processes`,
+          label: `Free while ${guestName.split(' ')[0]} processes`,
         }),
       );
     });

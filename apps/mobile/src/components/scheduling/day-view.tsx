@@ -11,9 +11,11 @@ import { LoadState } from '@/components/ui/load-state';
 import { Text } from '@/components/ui/text';
 import { shadows } from '@/constants/theme';
 import { useWorkplace } from '@/context/workplace';
+import { useDiary } from '@/hooks/use-appointments';
+import { useMove } from '@/hooks/use-move';
 import type { Read } from '@/hooks/use-read';
 import { useAppNavigation } from '@/navigation/params';
-import { DayGrid } from './day-grid';
+import { DayGrid, type Reveal } from './day-grid';
 import type { Column } from './grid-geometry';
 import { ProviderSheet } from './provider-sheet';
 
@@ -53,13 +55,15 @@ interface DayViewProps {
   date: LocalDate;
   day: Read<Page<Appointment>>;
   columns: readonly Column[];
-  revealId: string | undefined;
+  reveal: Reveal | undefined;
 }
 
 /** The day grid, with where its taps lead and why it may have nothing to show. */
-export function DayView({ date, day, columns, revealId }: DayViewProps): ReactElement {
+export function DayView({ date, day, columns, reveal }: DayViewProps): ReactElement {
   const navigation = useAppNavigation();
   const [providerId, setProviderId] = useState<string | null>(null);
+  const diary = useDiary(date);
+  const moveVisit = useMove();
   const provider = columns.find(({ id }) => id === providerId);
 
   if (columns.length === 0) return <NoColumns />;
@@ -70,7 +74,9 @@ export function DayView({ date, day, columns, revealId }: DayViewProps): ReactEl
         date={date}
         columns={columns}
         appointments={day.data?.items}
-        revealId={revealId}
+        diary={diary}
+        reveal={reveal}
+        onMove={moveVisit}
         onBook={(slot) => navigation.navigate('NewAppointment', slot)}
         onOpen={(appointmentId) => navigation.navigate('AppointmentDetail', { appointmentId })}
         onProvider={setProviderId}

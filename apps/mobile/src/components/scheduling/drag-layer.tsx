@@ -19,7 +19,7 @@ import { showFailure } from '@/components/ui/toast';
 import { shadows } from '@/constants/theme';
 import { useWorkplace } from '@/context/workplace';
 import { useVisit } from '@/hooks/use-appointments';
-import { useMove } from '@/hooks/use-move';
+import type { MoveVisit } from '@/hooks/use-move';
 import { nameIn } from '@/hooks/use-offer';
 import { classNames } from '@/lib/class-names';
 import type { DragListener, Point } from '@/lib/pinned-scroll';
@@ -41,6 +41,7 @@ interface DragLayerProps {
   cards: readonly PlacedCard[];
   diary: Diary;
   stageOf: () => Stage | null;
+  onMove: MoveVisit;
 }
 
 /** Draws a drag over the grid and saves its drop. The cards below never render again for it. */
@@ -50,9 +51,9 @@ export function DragLayer({
   cards,
   diary,
   stageOf,
+  onMove,
 }: DragLayerProps): ReactElement | null {
   const { employee } = useWorkplace();
-  const moveVisit = useMove();
   const drag = useRef<CardDrag | null>(null);
   const [shown, setShown] = useState<{ held: Appointment; to: FreeStart; view: Box } | null>(null);
   const wholeVisit = useVisit(shown?.held).data;
@@ -89,9 +90,7 @@ export function DragLayer({
     setShown(null);
     if (!ended || !dropped) return;
     const visit = visitOf(ended.held);
-    moveVisit(visit, planMove(visit, ended.held, ended.target, diary.grid), diary).catch(
-      showFailure,
-    );
+    onMove(visit, planMove(visit, ended.held, ended.target, diary.grid), diary).catch(showFailure);
   }
 
   useImperativeHandle(ref, () => ({ pickUp, move: (point) => drag.current?.move(point), release }));

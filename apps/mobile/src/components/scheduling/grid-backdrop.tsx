@@ -1,46 +1,32 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
-import { colors } from '@/constants/theme';
+import { BareText, BareView } from '@/lib/bare-views';
 import type { Shade } from './day-layout';
 import type { Box, Geometry } from './grid-geometry';
 
-const styles = StyleSheet.create({
-  paper: { position: 'absolute', inset: 0, backgroundColor: colors.card },
-  halfHour: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    borderTopWidth: 1,
-    borderTopColor: colors['ink-pale'],
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-  },
-  divider: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.line },
-  shade: {
-    position: 'absolute',
-    overflow: 'hidden',
-    paddingHorizontal: 8,
-    paddingVertical: 4,
-    fontSize: 12,
-    color: colors['ink-soft'],
-  },
-});
+const SHADES: Record<Shade['kind'], string> = {
+  off_hours: 'bg-page',
+  break: 'bg-page',
+  time_off: 'bg-line',
+  elsewhere: 'rounded-lg bg-line',
+  processing: 'border-l-[3px] border-dotted border-outline',
+};
 
-const shadeStyles = StyleSheet.create<Record<Shade['kind'], TextStyle>>({
-  off_hours: { backgroundColor: colors.page },
-  break: { backgroundColor: colors.page },
-  time_off: { backgroundColor: colors.line },
-  elsewhere: { backgroundColor: colors.line, borderRadius: 8 },
-  processing: { borderLeftWidth: 3, borderStyle: 'dotted', borderColor: colors.outline },
-});
+/** A shorter stretch is shaded without its label. */
+const LABEL_HEIGHT = 22;
 
-const ShadeBlock = memo(function ShadeBlock({
-  kind,
-  label,
-  ...box
-}: Box & Pick<Shade, 'kind' | 'label'>): ReactElement {
-  const placed = kind === 'processing' ? { ...box, left: box.left + 2, width: box.width - 2 } : box;
-  return <Text style={[styles.shade, shadeStyles[kind], placed]}>{label}</Text>;
+const ShadeBlock = memo(function ShadeBlock(
+  props: Box & Pick<Shade, 'kind' | 'label'>,
+): ReactElement {
+  const { kind, label, ...box } = props;
+  return (
+    <BareView className={`absolute px-2 pt-1 ${SHADES[kind]}`} style={box}>
+      {box.height >= LABEL_HEIGHT && (
+        <BareText lines={box.height < 2 * LABEL_HEIGHT ? 1 : 2} className="text-xs text-ink-soft">
+          {label}
+        </BareText>
+      )}
+    </BareView>
+  );
 });
 
 interface RulesProps {
@@ -55,10 +41,18 @@ function Rules({ hourTops, halfHour, columnCount, columnWidth }: RulesProps): Re
   return (
     <>
       {hourTops.split(',').map((top) => (
-        <View key={top} style={[styles.halfHour, { top: Number(top), height: halfHour + 1 }]} />
+        <BareView
+          key={top}
+          className="absolute inset-x-0 border-y border-b-line border-t-ink-pale"
+          style={{ top: Number(top), height: halfHour + 1 }}
+        />
       ))}
       {Array.from({ length: columnCount }, (_, column) => (
-        <View key={column} style={[styles.divider, { left: column * columnWidth }]} />
+        <BareView
+          key={column}
+          className="absolute inset-y-0 w-px bg-line"
+          style={{ left: column * columnWidth }}
+        />
       ))}
     </>
   );
@@ -73,7 +67,7 @@ interface GridBackdropProps {
 /** The ruled paper under the cards. An empty slot has no view: a tap's position names it. */
 export function GridBackdrop({ geometry, hourTops, shades }: GridBackdropProps): ReactElement {
   return (
-    <View style={styles.paper}>
+    <BareView className="absolute inset-0 bg-card">
       {shades.map(({ key, kind, label, box }) => (
         <ShadeBlock key={key} kind={kind} label={label} {...box} />
       ))}
@@ -83,6 +77,6 @@ export function GridBackdrop({ geometry, hourTops, shades }: GridBackdropProps):
         columnCount={geometry.columns.length}
         columnWidth={geometry.columnWidth}
       />
-    </View>
+    </BareView>
   );
 }

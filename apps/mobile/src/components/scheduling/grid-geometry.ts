@@ -7,6 +7,7 @@ import {
   type LocalDate,
 } from '@salon/core/time/calendar';
 import { daySpan, type Span } from '@salon/core/time/zone';
+import { sizes } from '@/constants/theme';
 import type { Point, Size } from '@/lib/pinned-scroll';
 
 export interface Column {
@@ -46,7 +47,6 @@ const NARROWEST_COLUMN = { phone: 104, desk: 76 };
 const CORNER = { width: 50, height: 52 };
 /** Keeps the last column clear of a desk's scroll bar. */
 const END_MARGIN = 12;
-const LARGEST_TEXT_SCALE = 2;
 
 export function geometryOf(
   date: LocalDate,
@@ -54,7 +54,7 @@ export function geometryOf(
   columns: readonly Column[],
   room: Room,
 ): Geometry {
-  const textScale = Math.min(LARGEST_TEXT_SCALE, Math.max(1, room.fontScale));
+  const textScale = Math.min(sizes.largestGridText, Math.max(1, room.fontScale));
   const corner = { width: CORNER.width * textScale, height: CORNER.height * textScale };
   const share = (room.width - corner.width - END_MARGIN) / Math.max(1, columns.length);
   const narrowest = NARROWEST_COLUMN[room.wide ? 'desk' : 'phone'] * textScale;

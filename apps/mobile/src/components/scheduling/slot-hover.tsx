@@ -9,6 +9,8 @@ import { boxOf, type Geometry } from './grid-geometry';
 
 export type ShowSlot = (slot: FreeStart | null) => void;
 
+const keyOf = (slot: FreeStart | null): string => (slot ? slot.providerId + slot.start : '');
+
 /** Shows a mouse which slot a click would book. It keeps its own state, to spare the grid. */
 export function SlotHover({
   ref,
@@ -20,10 +22,7 @@ export function SlotHover({
   const [slot, setSlot] = useState<FreeStart | null>(null);
   useImperativeHandle(
     ref,
-    (): ShowSlot => (next) =>
-      setSlot((last) =>
-        last?.start === next?.start && last?.providerId === next?.providerId ? last : next,
-      ),
+    (): ShowSlot => (next) => setSlot((last) => (keyOf(last) === keyOf(next) ? last : next)),
   );
 
   const box = slot && boxOf(geometry, { ...slot, end: nextSlot(slot.start, geometry.grid) });

@@ -1,43 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { slotsOn } from '@salon/core/scheduling/grid';
+import { View } from 'react-native';
+import { addMinutes, minutesBetween } from '@salon/core/time/calendar';
 import { formatHour, formatTime } from '@salon/core/time/display';
 import { wallTimeOf } from '@salon/core/time/zone';
-import { colors } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
+import { BareText } from '@/lib/bare-views';
 import { heightAt, type Geometry } from './grid-geometry';
 
 const LABEL_HEIGHT = 18;
-
-const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    right: 4,
-    fontSize: 12,
-    lineHeight: LABEL_HEIGHT,
-    fontWeight: '600',
-    color: colors['ink-soft'],
-  },
-  now: {
-    right: 0,
-    left: 3,
-    overflow: 'hidden',
-    borderRadius: LABEL_HEIGHT,
-    textAlign: 'center',
-    color: colors.card,
-    backgroundColor: colors['accent-deep'],
-  },
-  nowLine: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 2,
-    // It crosses the cards, whose text must stay legible.
-    opacity: 0.45,
-    backgroundColor: colors.accent,
-    pointerEvents: 'none',
-  },
-});
 
 export interface HourMark {
   top: number;
@@ -46,9 +16,11 @@ export interface HourMark {
 
 export function hourMarksOf(geometry: Geometry): HourMark[] {
   const { timezone } = geometry.grid;
-  return slotsOn(geometry.date, { timezone, slotMinutes: 30 }).flatMap((slot) => {
-    const { minute } = wallTimeOf(slot, timezone);
-    return minute % 60 === 0 ? { top: heightAt(geometry, slot), label: formatHour(minute) } : [];
+  const { day, minuteHeight } = geometry;
+  // Every zone's clocks change by whole half hours.
+  return Array.from({ length: minutesBetween(day.start, day.end) / 30 }).flatMap((_, half) => {
+    const { minute } = wallTimeOf(addMinutes(day.start, 30 * half), timezone);
+    return minute % 60 === 0 ? { top: 30 * half * minuteHeight, label: formatHour(minute) } : [];
   });
 }
 
@@ -58,9 +30,12 @@ const GutterLabel = memo(function GutterLabel(
   const { top, label, textScale, isNow } = props;
   const centered = { top: Math.max(0, top - (LABEL_HEIGHT * textScale) / 2) };
   return (
-    <Text maxFontSizeMultiplier={textScale} style={[styles.label, isNow && styles.now, centered]}>
+    <BareText
+      className={`absolute text-xs font-semibold leading-[18px] ${isNow ? 'left-1 right-0 overflow-hidden rounded-full bg-accent-deep text-center text-card' : 'right-1 text-ink-soft'}`}
+      style={centered}
+    >
       {label}
-    </Text>
+    </BareText>
   );
 });
 
@@ -93,5 +68,14 @@ export function TimeGutter({ geometry, hours }: TimeGutterProps): ReactElement {
 
 export function NowLine({ geometry }: { geometry: Geometry }): ReactElement | null {
   const now = useNowMark(geometry);
-  return now && <View testID="now-line" style={[styles.nowLine, { top: now.top - 1 }]} />;
+  return (
+    now && (
+      <View
+        testID="now-line"
+        pointerEvents="none"
+        className="absolute inset-x-0 h-0.5 bg-accent/50"
+        style={{ top: now.top - 1 }}
+      />
+    )
+  );
 }

@@ -16,9 +16,9 @@ interface GridViewOptions {
   /** Whether the day's appointments have arrived. */
   ready: boolean;
   /** From the first shift or appointment to the last. */
-  working: Span;
+  working: () => Span;
   /** A card to bring into view, such as one just booked. */
-  reveal: { id: string; box: Box } | null;
+  reveal: { request: object; box: Box } | null;
 }
 
 /** Today opens at now. Another day keeps the hour in view, so that days can be compared. */
@@ -34,7 +34,8 @@ function openingOffset({ geometry, working, reveal }: GridViewOptions, view: Box
   if (now >= geometry.day.start && now < geometry.day.end) {
     return { x, y: heightAt(geometry, now) - LEAD_PX };
   }
-  const [first, last] = [heightAt(geometry, working.start), heightAt(geometry, working.end)];
+  const { start, end } = working();
+  const [first, last] = [heightAt(geometry, start), heightAt(geometry, end)];
   const showsWork = y > 0 && y >= first - LEAD_PX && y + view.height / 2 <= last;
   return { x, y: showsWork ? y : first - LEAD_PX / 4 };
 }
@@ -66,7 +67,7 @@ export function useGridView(options: GridViewOptions): Box | null {
     setDrawn((last) => (last?.date === date && last.steps > 0 ? last : { date, view, steps: 0 }));
   });
   // eslint-disable-next-line react-hooks/set-state-in-effect -- It measures the scroller before the paint.
-  useLayoutEffect(() => open(), [date, ready, reveal?.id]);
+  useLayoutEffect(() => open(), [date, ready, reveal?.request]);
 
   const growing = ready && drawn !== null && drawn.steps <= geometry.columns.length;
   useEffect(() => {

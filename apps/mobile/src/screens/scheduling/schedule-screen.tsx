@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { localDate } from '@salon/core/contract/fields';
 import type { LocalDate } from '@salon/core/time/calendar';
@@ -20,12 +20,34 @@ import { useWideLayout } from '@/hooks/use-wide-layout';
 import { plural } from '@/lib/plural';
 import type { ScreenProps } from '@/navigation/params';
 
+const ADDRESS_DELAY_MS = 400;
+
+/** A chosen day shows at once, and reaches the route later: that renders every navigator again. */
+function useScheduleDate({
+  route: { params },
+  navigation,
+}: ScreenProps<'Schedule'>): [LocalDate, (date: LocalDate) => void] {
+  const today = useToday();
+  const [chosen, setChosen] = useState<{ date: LocalDate; over: string | undefined } | null>(null);
+  const pending = chosen && chosen.over === params?.date ? chosen.date : null;
+  useEffect(() => {
+    if (!chosen) return;
+    const timer = setTimeout(() => {
+      if (pending) navigation.setParams({ date: pending, revealId: undefined });
+      setChosen(null);
+    }, ADDRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [chosen, pending, navigation]);
+  const date = pending ?? localDate.safeParse(params?.date).data ?? today;
+  return [date, (next) => setChosen({ date: next, over: params?.date })];
+}
+
 export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>): ReactElement {
   const { employee } = useWorkplace();
   const today = useToday();
   const wide = useWideLayout();
-  const { weekFor, revealId } = route.params ?? {};
-  const date = localDate.safeParse(route.params?.date).data ?? today;
+  const weekFor = route.params?.weekFor;
+  const [date, goTo] = useScheduleDate({ route, navigation });
   const day = useDayAppointments(date);
   const columns = useColumns(day.data?.items);
   const [listingCancelled, setListingCancelled] = useState(false);
@@ -36,7 +58,6 @@ export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>): 
   ).length;
   const weekColumn = columns.data?.find(({ id }) => id === weekFor);
   const ownColumn = columns.data?.find(({ id }) => id === employee.id) ?? columns.data?.[0];
-  const goTo = (to: LocalDate): void => navigation.setParams({ date: to, revealId: undefined });
 
   return (
     <Screen
@@ -111,7 +132,7 @@ export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>): 
               onProvider={(id) => navigation.setParams({ weekFor: id })}
             />
           ) : (
-            <DayView date={date} day={day} columns={shown} revealId={revealId} />
+            <DayView date={date} day={day} columns={shown} reveal={route.params} />
           )
         }
       </LoadState>

@@ -9,7 +9,6 @@ import { limits } from '@salon/core/limits';
 import { malformed } from '@salon/core/refusal';
 import { assertNoConflict } from '@salon/core/scheduling/conflict';
 import { snapDown, snapNearest } from '@salon/core/scheduling/grid';
-import { usualBooking } from '@salon/core/scheduling/habits';
 import { layOutVisit, type VisitStep } from '@salon/core/scheduling/layout';
 import { DEFAULT_REBOOK_WEEKS, weeksLater } from '@salon/core/scheduling/rebook-options';
 import type { Instant, LocalDate } from '@salon/core/time/calendar';
@@ -19,6 +18,7 @@ import {
   choiceOf,
   serviceChoice,
   stepsOf,
+  usualOf,
   withDefaults,
   type ServiceChoice,
 } from '@/components/scheduling/service-choices';
@@ -112,9 +112,7 @@ export function useBookingForm({ params, offer, rebooking }: BookingStart): Book
   });
   const guest = useGuest(guestId).data;
   const history = useGuestHistory(guestId);
-  const usual = usualBooking(
-    history.filter((row) => offer.services.some((service) => service.id === row.serviceId)),
-  );
+  const usual = usualOf(history, offer);
   const services = withDefaults(chosen, offer, employee, usual);
   const steps = stepsOf(services, offer);
   const date = start ? localDateOf(start, center.timezone) : day;

@@ -8,8 +8,12 @@ import type { BareButtonProps, BareIconProps, BareProps, BareTextProps } from '.
 
 const CLAMPS = { 1: 'truncate', 2: 'line-clamp-2 break-words' };
 
+/** A column unless it says otherwise, like a native view. */
+const flexOf = (className: string): string =>
+  `flex ${className.includes('flex-row') ? '' : 'flex-col'} ${className}`;
+
 export function BareView({ className = '', ...props }: BareProps): ReactElement {
-  return <span className={`flex flex-col ${className}`} {...props} />;
+  return <span className={flexOf(className)} {...props} />;
 }
 
 /** The browser neither lays out nor paints a strip while it is out of view. */
@@ -36,7 +40,7 @@ export function BareButton({
     <button
       type="button"
       aria-label={label}
-      className={`pointer-events-auto flex flex-col text-left -outline-offset-2 active:opacity-70 ${className}`}
+      className={`pointer-events-auto text-left -outline-offset-2 active:opacity-70 ${flexOf(className)}`}
       onClick={onPress}
       {...props}
     />

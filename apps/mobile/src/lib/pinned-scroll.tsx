@@ -10,9 +10,9 @@ import {
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
 
 export interface Point {
@@ -62,10 +62,12 @@ export function PinnedScroll(props: PinnedScrollProps): ReactElement {
   const { ref, label, content, corner, top, left, backdrop, children, onTap, drag } = props;
   const early = useRef<Point | null>({ x: 0, y: 0 });
   const [dragging, setDragging] = useState(false);
-  const across = useAnimatedRef<Animated.ScrollView>();
-  const down = useAnimatedRef<Animated.ScrollView>();
-  const x = useScrollOffset(across);
-  const y = useScrollOffset(down);
+  const across = useRef<Animated.ScrollView>(null);
+  const down = useRef<Animated.ScrollView>(null);
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+  const onAcross = useAnimatedScrollHandler(({ contentOffset }) => x.set(contentOffset.x));
+  const onDown = useAnimatedScrollHandler(({ contentOffset }) => y.set(contentOffset.y));
   const followsAcross = useAnimatedStyle(() => ({ transform: [{ translateX: -x.get() }] }));
 
   function scrollTo(offset: Point): void {
@@ -110,11 +112,17 @@ export function PinnedScroll(props: PinnedScrollProps): ReactElement {
       </View>
       <GestureDetector gesture={hold}>
         <View collapsable={false} className="flex-1">
-          <Animated.ScrollView ref={down} scrollEnabled={!dragging} onContentSizeChange={catchUp}>
+          <Animated.ScrollView
+            ref={down}
+            onScroll={onDown}
+            scrollEnabled={!dragging}
+            onContentSizeChange={catchUp}
+          >
             <View className="flex-row" style={{ height: content.height }}>
               <View style={{ width: corner.width }}>{left}</View>
               <Animated.ScrollView
                 ref={across}
+                onScroll={onAcross}
                 horizontal
                 bounces={false}
                 scrollEnabled={!dragging}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Person } from '@salon/core/access/permissions';
 import type { Appointment } from '@salon/core/contract/appointments';
+import { usualBooking } from '@salon/core/scheduling/habits';
 import { stepFor, type VisitStep } from '@salon/core/scheduling/layout';
 import type { CenterOffer } from '@/hooks/use-offer';
 
@@ -17,6 +18,21 @@ export function choiceOf(step: VisitStep): ServiceChoice {
   const { serviceId, providerId, followOn, alongsideAtMinute } = step;
   const followOnProviderId = followOn?.providerId === providerId ? undefined : followOn?.providerId;
   return { serviceId, providerId, followOnProviderId, alongsideAtMinute };
+}
+
+/** Each center has its own catalog, so a service had at another one is matched by its name. */
+export function usualOf(
+  history: readonly Appointment[],
+  { services }: CenterOffer,
+): Appointment | undefined {
+  return usualBooking(
+    history.flatMap((row) => {
+      const service =
+        services.find(({ id }) => id === row.serviceId) ??
+        services.find(({ name }) => name === row.serviceName);
+      return service ? { ...row, serviceId: service.id } : [];
+    }),
+  );
 }
 
 function firstOffered(

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { findConflict, type Held } from '@salon/core/scheduling/conflict';
-import { slotsOn } from '@salon/core/scheduling/grid';
+import { slotsOn, snapDown } from '@salon/core/scheduling/grid';
 import { openSpansAround } from '@salon/core/scheduling/hours';
 import { covers } from '@salon/core/scheduling/spans';
 import type { Instant, LocalDate } from '@salon/core/time/calendar';
@@ -12,6 +12,7 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import type { DayDiary } from '@/hooks/use-appointments';
+import { useNow } from '@/hooks/use-now';
 import { classNames } from '@/lib/class-names';
 import { workingDay } from './day-layout';
 
@@ -19,6 +20,7 @@ const LOOKS = {
   free: { word: 'Free', box: 'border-outline bg-card', color: 'good' },
   busy: { word: 'Busy', box: 'border-line bg-line', color: 'ink-soft' },
   off: { word: 'Off', box: 'border-dashed border-outline', color: 'ink-soft' },
+  past: { word: 'Past', box: 'border-dashed border-outline', color: 'ink-soft' },
   unknown: { word: '', box: 'border-outline bg-card', color: 'ink-soft' },
 } as const;
 type SlotState = keyof typeof LOOKS;
@@ -57,7 +59,7 @@ const Slot = memo(function Slot({
     >
       <Text
         variant="label"
-        color={selected ? 'card' : state === 'busy' || state === 'off' ? 'ink-soft' : 'ink'}
+        color={selected ? 'card' : state === 'free' ? 'ink' : 'ink-soft'}
         className="text-center"
       >
         {time}
@@ -100,6 +102,7 @@ export function TimeChoice(props: TimeChoiceProps): ReactElement {
   const { date, diary, providerId, partsAt, value, onChange, error } = props;
   const { grid, hours, status } = diary;
   const [unfolded, setUnfolded] = useState({ earlier: false, later: false });
+  const currentSlot = snapDown(useNow(), grid);
   const working = workingDay(diary, [providerId], date);
   const day = daySpan(date, grid.timezone);
   const rows = inRows(slotsOn(date, grid), grid);
@@ -118,6 +121,7 @@ export function TimeChoice(props: TimeChoiceProps): ReactElement {
   function stateOf(start: Instant): SlotState {
     const parts = partsAt(start);
     if (findConflict(parts, busy)) return 'busy';
+    if (start < currentSlot) return 'past';
     const isWorked = (part: Held): boolean =>
       open.some((span) => span.providerId === part.providerId && covers(span, part));
     if (!parts.every(isWorked)) return 'off';

@@ -105,13 +105,15 @@ function MoveForm({ chosen, visit, offer }: MoveFormProps): ReactElement {
 }
 
 export function MoveAppointmentScreen({ route }: ScreenProps<'MoveAppointment'>): ReactElement {
-  const { employee } = useWorkplace();
+  const { employee, center } = useWorkplace();
   const read = useRead('getAppointment', { params: { id: route.params.appointmentId } });
   const visit = useVisit(read.data);
   const offer = useOffer();
   const chosen = read.data && visit.data && lengthenedBy(visit.data, read.data);
 
-  if (chosen && visit.data && offer.data && allowsAction(employee, chosen, 'move')) {
+  const isHere = chosen?.centerId === center.id;
+
+  if (chosen && isHere && visit.data && offer.data && allowsAction(employee, chosen, 'move')) {
     return <MoveForm chosen={chosen} visit={visit.data} offer={offer.data} />;
   }
   const awaited = [read, visit, offer].find(({ data }) => data === undefined);
@@ -120,7 +122,15 @@ export function MoveAppointmentScreen({ route }: ScreenProps<'MoveAppointment'>)
       {awaited ? (
         <LoadState<unknown> read={awaited} />
       ) : (
-        <EmptyState icon="lock-closed-outline" message="This appointment can no longer be moved" />
+        <EmptyState
+          icon="lock-closed-outline"
+          message={
+            isHere
+              ? 'This appointment can no longer be moved'
+              : 'This appointment is at another center'
+          }
+          hint={isHere ? undefined : 'Switch to that center in Settings to move it.'}
+        />
       )}
     </Screen>
   );

@@ -1,11 +1,13 @@
 import { Refusal } from '@salon/core/refusal';
 import { chanceFrom } from '@salon/sandbox/chance';
-import { signInAs, smallSalon } from '@salon/sandbox/small-salon';
+import { smallSalon } from '@salon/sandbox/small-salon';
 import { pairStandIn } from '@salon/sandbox/terminal/pair-stand-in';
+import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { passTime, until } from '../card';
 import { serverForFile } from '../harness';
-import { checkBooks, impliedEarnings, readBooks } from './invariants';
+import { openDesks } from './desks';
+import { checkBooks, impliedEarnings, indexBooks, readBooks } from './invariants';
 import { deskSteps, otherSteps } from './steps';
 
 // The seed fixes every step's dice. The sockets and the worker are real, so two runs of one seed
@@ -14,10 +16,19 @@ const SEED = process.env.SIMULATION_SEED ?? 'salon';
 const STEPS = 10_000;
 const INVOICES_IN_HAND = 8;
 const RESTART_EVERY = 250;
+const OVER_HTTP_EVERY = 10;
+/** Counted in steps, so that a slow machine does not spend its time on more rounds. */
+const SWEEP_EVERY = { waiting: 10, following: 40 };
 const DAY = '2027-01-15';
 
 const server = await serverForFile({
-  readerTimings: { paymentMs: 300, pollMs: 150, followUpMs: 300, statusFreshMs: 3_000 },
+  readerTimings: {
+    paymentMs: 200,
+    pollMs: 1_000,
+    followUpMs: 1_000,
+    statusFreshMs: 3_000,
+    watchMs: 60_000,
+  },
 });
 server.travelTo(`${DAY}T06:00:00Z`);
 
@@ -42,6 +53,7 @@ async function attempt(step) {
 
 async function openWorld() {
   const salon = await smallSalon(server, { taxRate: 8.25 });
+  await indexBooks(server);
   const terminals = await Promise.all([1, 2, 3, 4].map(() => pairStandIn(salon)));
   onTestFinished(() => Promise.all(terminals.map((terminal) => terminal.close())));
   const membership = await salon.manager.api.createCatalogItem({
@@ -55,8 +67,6 @@ async function openWorld() {
     attempt,
     providers: [salon.provider, salon.otherProvider, await salon.hire('Cy Park', 'provider', 32.5)],
     catalog: [salon.service, salon.service, salon.product, membership],
-    desk: salon.desk.api,
-    manager: salon.manager.api,
     sent: [],
     invoiceIds: [],
   };
@@ -67,13 +77,28 @@ async function openInvoice({ salon, desk, providers, invoiceIds }, chance) {
   const [centerId, guestId] = [salon.center.id, salon.guest.id];
   const providerId = chance.pick(providers).id;
   const start = new Date(Date.parse(`${DAY}T12:00:00Z`) + invoiceIds.length * 3_600_000);
-  const body = { centerId, guestId, providerId, serviceId: salon.service.id, start };
+  const body = {
+    centerId,
+    guestId,
+    providerId,
+    serviceId: salon.service.id,
+    start: start.toISOString(),
+  };
   const appointmentId = chance.percent(40) ? (await desk.createAppointment({ body })).id : null;
   const { id } = await desk.openInvoice({ body: { centerId, guestId, appointmentId } });
   if (!appointmentId)
     await desk.addLine({ params: { id }, body: { catalogItemId: salon.service.id, providerId } });
   invoiceIds.push(id);
   return id;
+}
+
+async function restart({ salon }, faults) {
+  await server.restart();
+  vi.spyOn(server.services.log, 'error').mockImplementation((...fault) => faults.push(fault));
+  // No power is cut here, so a commit need not wait for the disk.
+  const { kind, root } = server.services.database.engine;
+  if (kind === 'sqlite') await sql`pragma synchronous = off`.execute(root);
+  return openDesks(server, salon);
 }
 
 async function audited(world, invoiceId, when) {
@@ -103,14 +128,13 @@ it('keeps the books, the ledgers and the earnings in step', { timeout: 20 * 60_0
   const world = await openWorld();
   const faults = [];
   const inHand = [];
+  let desks;
   for (let step = 0; step < STEPS; step += 1) {
     const chance = chanceFrom(`${SEED} ${step}`);
-    if (step % RESTART_EVERY === 0) {
-      await server.restart();
-      vi.spyOn(server.services.log, 'error').mockImplementation((...fault) => faults.push(fault));
-      world.desk = (await signInAs(server.url, world.salon.desk.username)).api;
-      world.manager = (await signInAs(server.url, world.salon.manager.username)).api;
-    }
+    if (step % RESTART_EVERY === 0) desks = await restart(world, faults);
+    Object.assign(world, step % OVER_HTTP_EVERY === 0 ? desks.http : desks.direct);
+    for (const [state, every] of Object.entries(SWEEP_EVERY))
+      if (step % every === 0) await server.services.readers.worker.sweep(state);
     const slot = chance.below(INVOICES_IN_HAND);
     inHand[slot] ??= (await readBooks(world, await openInvoice(world, chance))).invoice;
     const { name, run } = chance.pick(steps);

@@ -49,7 +49,8 @@ export class TerminalWorker implements Dispatcher {
     void this.background.run(`ask:${request.id}`, () => this.askAfter(request));
   }
 
-  private async sweep(state: Request['state']): Promise<void> {
+  /** One round over the requests in a state. */
+  async sweep(state: Request['state']): Promise<void> {
     const requests = await this.database.queryAcrossBusinesses((db) =>
       db.selectFrom('terminalRequests').selectAll().where('state', '=', state).execute(),
     );

@@ -12,7 +12,7 @@ it(
   'has a full day under way at any hour, and catches up on a later day',
   { timeout: 300_000 },
   async () => {
-    const server = await startTestServer();
+    const server = await startTestServer({}, { DATABASE_URL: undefined });
     onTestFinished(() => server.close());
     const warn = vi.spyOn(console, 'warn');
     const firstRun = '2027-04-02';

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { setImmediate } from 'node:timers/promises';
 import type { Instant } from '@salon/core/time/calendar';
 import type { FastifyBaseLogger } from 'fastify';
 import { GuessGuard } from './auth/guess-guard';
@@ -56,9 +55,6 @@ export async function openServices(
     close: async () => {
       await readers.close();
       await receipts.close();
-      // The last live updates ask `pg` for a connection, which it hands over on a later tick or,
-      // once it is closing, never.
-      await setImmediate();
       await database.close();
     },
   };

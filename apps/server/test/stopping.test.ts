@@ -26,13 +26,13 @@ it('answers what is under way, and waits for no connection that its client keeps
   await closed;
 });
 
-it.runIf(process.env.TEST_DATABASE_URL)(
-  'leaves no live update waiting for PostgreSQL',
-  async () => {
-    const server = await startTestServer();
-    await server.restart();
-    const { pool } = server.services.database.engine;
-    await server.close();
-    expect(pool.waitingCount).toBe(0);
-  },
-);
+it.runIf(process.env.TEST_DATABASE_URL)('sends its last live updates to PostgreSQL', async () => {
+  const server = await startTestServer();
+  const { database } = server.services;
+  await database.write('business', async ({ announce }) => {
+    for (let center = 0; center < 50; center += 1) announce('appointment', 'id', `${center}`);
+  });
+  expect(database.engine.pool.waitingCount).toBeGreaterThan(0);
+  await server.close();
+  expect(database.engine.pool.waitingCount).toBe(0);
+});

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { ChangeNotice, EntityKind } from '@salon/core/contract/route';
 import { conflict, Refusal } from '@salon/core/refusal';
 import type { Instant } from '@salon/core/time/calendar';
@@ -127,8 +128,11 @@ export class Database {
     this.listeners.add(listener);
   }
 
-  close(): Promise<void> {
-    return this.engine.root.destroy();
+  async close(): Promise<void> {
+    const { engine } = this;
+    // A closing pool never serves its queue, where the last live updates may still be.
+    while (engine.kind === 'postgres' && engine.pool.waitingCount > 0) await delay(10);
+    await engine.root.destroy();
   }
 
   private async explained<T>(work: () => Promise<T>): Promise<T> {

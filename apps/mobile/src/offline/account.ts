@@ -35,6 +35,8 @@ export class Account {
   readonly ahead: FetchAhead;
   readonly outbox: Outbox;
   readonly sender: Sender;
+  /** Aborted when the user's session ends. */
+  readonly closing = new AbortController();
   private stopListening?: () => void;
 
   constructor(
@@ -107,11 +109,12 @@ export class Account {
 
   /** Resolves when nothing more will be written to the cache. */
   async close(): Promise<void> {
+    this.closing.abort();
     this.stopListening?.();
     this.sender.stop();
-    const closing = this.disk.close();
+    const written = this.disk.close();
     this.cache.close();
-    await closing;
+    await written;
   }
 }
 

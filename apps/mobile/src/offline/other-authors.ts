@@ -1,4 +1,4 @@
-import type { Call } from '@/services/transport';
+import type { Account } from './account';
 import type { Device } from './device';
 import { Outbox } from './outbox';
 import type { PendingChange } from './pending-change';
@@ -32,15 +32,14 @@ async function outboxOf(device: Device, authorId: string): Promise<Outbox> {
 
 /** A manager sends an author's changes, and the server records both. Resolves with those that remain. */
 export async function sendOnBehalf(
-  device: Device,
-  managerCall: Call,
+  { device, call, closing }: Account,
   authorId: string,
 ): Promise<readonly PendingChange[]> {
   const outbox = await outboxOf(device, authorId);
   const sender = new Sender({
     outbox,
     call: (name, input, options) =>
-      managerCall(name, input, {
+      call(name, input, {
         ...options,
         headers: {
           ...options?.headers,
@@ -49,8 +48,12 @@ export async function sendOnBehalf(
       }),
     isOnline: () => true,
   });
+  // The author may sign in next. A late reply must not remove what they have queued by then.
+  const stop = (): void => sender.stop();
+  closing.signal.addEventListener('abort', stop);
   await sender.flush();
-  sender.stop();
+  closing.signal.removeEventListener('abort', stop);
+  stop();
   return outbox.changes;
 }
 

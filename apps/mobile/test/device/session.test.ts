@@ -128,7 +128,7 @@ test('a manager sends changes on behalf of their author, on the record', async (
   await phone.session.signOut();
   await phone.reconnect();
   await phone.signIn(manager);
-  expect(await sendOnBehalf(phone.device, phone.session.call, provider.id)).toEqual([]);
+  expect(await sendOnBehalf(phone.account, provider.id)).toEqual([]);
   expect(await storedNotes()).toBe('Sensitive scalp');
   const entries = await server.services.database.read(business.id, ({ db }) =>
     db.from('auditEntries').selectAll().where('action', '=', 'sent_on_behalf').execute(),
@@ -142,10 +142,31 @@ test('what is refused on behalf of an author stays until someone discards it', a
   await phone.session.signOut();
   await phone.reconnect();
   await phone.signIn(manager);
-  const left = await sendOnBehalf(phone.device, phone.session.call, provider.id);
+  const left = await sendOnBehalf(phone.account, provider.id);
   expect(left).toMatchObject([{ refusal: { code: 'edit_conflict' } }]);
   await discardRefusedOf(phone.device, provider.id);
   expect(await changesLeftBehind(phone.device)).toEqual([]);
+});
+
+test('a reply that outlasts the manager’s session leaves the author’s newer change alone', async () => {
+  const { phone, provider, manager, params, storedNotes } = await withWaitingNote();
+  await phone.session.signOut();
+  await phone.reconnect();
+  await phone.signIn(manager);
+  phone.beforeReply = async (name) => {
+    if (name !== 'updateGuest') return;
+    phone.beforeReply = () => undefined;
+    await phone.session.signOut();
+    await phone.signIn(provider);
+    await phone.account.sender.flush();
+    const guest = await phone.read('getGuest', { params });
+    phone.goOffline();
+    await phone.account.save(guestEdit(guest, { notes: 'Patch test first' }));
+  };
+  await sendOnBehalf(phone.account, provider.id);
+  await phone.launch();
+  await phone.reconnect();
+  expect(await storedNotes()).toBe('Patch test first');
 });
 
 test('when the secure store throws at launch, Sign-in appears and nothing is lost', async () => {

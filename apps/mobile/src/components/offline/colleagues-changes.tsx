@@ -21,7 +21,7 @@ function ColleagueCard({
   count,
   recount,
 }: LeftBehind & { recount: () => Promise<void> }): ReactElement {
-  const { device, call } = useAccount();
+  const account = useAccount();
   const online = useOnline();
   const { busy, failure, run } = useTask();
   const [unsent, setUnsent] = useState<readonly PendingChange[]>([]);
@@ -29,14 +29,14 @@ function ColleagueCard({
   const refused = unsent.filter((change) => change.refusal);
 
   async function send(): Promise<void> {
-    const left = await sendOnBehalf(device, call, author.id);
+    const left = await sendOnBehalf(account, author.id);
     setUnsent(left);
     if (left.length === 0) showToast(`Sent for ${author.name}`);
     await recount();
   }
 
   async function discard(): Promise<void> {
-    await discardRefusedOf(device, author.id);
+    await discardRefusedOf(account.device, author.id);
     setUnsent([]);
     await recount();
   }

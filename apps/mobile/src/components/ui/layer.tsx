@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Modal } from 'react-native';
+import { ModalWindow } from '@/lib/modal-window';
 
 const CoverContext = createContext<((change: 1 | -1) => void) | null>(null);
 
@@ -27,15 +27,8 @@ export function Layer({ label, onClose, children }: LayerProps): ReactElement {
   }, [coverParent]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={covers > 0}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={label} covered={covers > 0} onClose={onClose}>
       <CoverContext value={cover}>{children}</CoverContext>
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { Refusal } from '@salon/core/refusal';
+import { useMounted } from './use-mounted';
 import { useTask } from './use-task';
 
 /** While `saving`, a form may leave by itself, but Back waits for the result. */
@@ -42,6 +43,7 @@ export function useForm<Values extends FieldValues, Parsed>({
   onSubmit,
 }: FormOptions<Values, Parsed>): Form<Values> {
   const { busy, failure, run } = useTask();
+  const mounted = useMounted();
   const { control, handleSubmit, getValues, setValue, setError, reset } = useHookForm({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Values>,
@@ -52,7 +54,7 @@ export function useForm<Values extends FieldValues, Parsed>({
     try {
       await onSubmit(values);
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof Refusal) || !mounted.current) throw error;
       const field = error.details?.field;
       if (typeof field !== 'string' || get(getValues(), field) === undefined) throw error;
       setError(field as FieldPath<Values>, { message: error.message }, { shouldFocus: true });

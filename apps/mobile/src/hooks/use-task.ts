@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
+import { showFailure } from '@/components/ui/toast';
 import { messageOf } from '@/services/errors';
+import { useMounted } from './use-mounted';
 
 export interface Task {
   busy: boolean;
-  /** Why the last run failed, in words fit to show. */
+  /** Why the last run failed, in words fit to show. Once its screen has closed, a toast says so. */
   failure: string | null;
   /** Resolves to whether the work succeeded. A second tap while it runs does nothing. */
   run: (work: () => unknown) => Promise<boolean>;
@@ -14,6 +16,7 @@ export function useTask(): Task {
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const running = useRef(false);
+  const mounted = useMounted();
 
   async function run(work: () => unknown): Promise<boolean> {
     if (running.current) return false;
@@ -25,7 +28,8 @@ export function useTask(): Task {
       await work();
     } catch (error) {
       succeeded = false;
-      setFailure(messageOf(error));
+      if (mounted.current) setFailure(messageOf(error));
+      else showFailure(error);
     }
     running.current = false;
     setBusy(false);

@@ -5,6 +5,7 @@ import { OfflineBanner } from '@/components/offline/offline-banner';
 import { sizes } from '@/constants/theme';
 import type { Unsaved } from '@/hooks/use-form';
 import { KeyboardScroll, KeyboardSticky } from '@/lib/keyboard';
+import { BackLock } from '@/navigation/back-lock';
 import { GuestLock } from '@/navigation/guest-lock';
 import { LeaveGuard } from '@/navigation/leave-guard';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -27,7 +28,7 @@ interface ScreenProps extends ScreenHeaderProps {
   floating?: ReactNode;
   /** Asks before leaving. */
   unsaved?: Unsaved;
-  /** Turns off Back and the drawer. The screen leaves by `pop`, `popTo` or `replace`. */
+  /** Turns off Back and the drawer. Only the screen's own navigation leaves it. */
   guestFacing?: boolean;
   children?: ReactNode;
 }
@@ -99,6 +100,7 @@ export function Screen(props: ScreenProps): ReactElement {
         </KeyboardSticky>
       ) : null}
       {guestFacing && <GuestLock />}
+      {unsaved === 'saving' && <BackLock />}
       {unsaved === true && <LeaveGuard />}
     </View>
   );

@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
-import { pdfOf, printHtml } from './print';
+import { pdfOf, printHtml, showPdf } from './print';
 import { signaturePng } from './signature-png';
 import { composeText } from './text-composer';
 
@@ -34,6 +34,15 @@ test('closing the print dialog is no failure, and a failed job is one', async ()
   await expect(printHtml('<p>Receipt</p>')).resolves.toBeUndefined();
   printAsync.mockRejectedValueOnce(new Error('Out of paper'));
   await expect(printHtml('<p>Receipt</p>')).rejects.toThrow('Out of paper');
+});
+
+test('a stored PDF goes to the print preview from memory, and may be closed unprinted', async () => {
+  const uri = 'data:application/pdf;base64,JVBERg==';
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+  await expect(showPdf(uri)).resolves.toBeUndefined();
+  expect(printAsync).toHaveBeenLastCalledWith({ uri });
+  printAsync.mockRejectedValueOnce(new Error('Not a PDF'));
+  await expect(showPdf(uri)).rejects.toThrow('Not a PDF');
 });
 
 test('the composer passes on what the system knows, and a device without one says so', async () => {

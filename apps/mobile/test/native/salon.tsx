@@ -1,7 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { App } from '@/app';
 import { session } from '@/services/app-session';
 
@@ -49,6 +50,13 @@ export function salonForFile() {
 
 export async function tap(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+const backListeners = jest.spyOn(BackHandler, 'addEventListener');
+
+/** Android's Back, as the navigator hears it. */
+export async function pressSystemBack() {
+  await act(() => backListeners.mock.calls.findLast(([, listener]) => listener()));
 }
 
 /** The whole app, on Home. */

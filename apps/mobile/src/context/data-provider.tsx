@@ -19,6 +19,8 @@ function watchDevice(): () => void {
   // Timers and sockets stand still in the background.
   const waking = AppState.addEventListener('change', (state) => {
     if (state === 'active') void session.wake();
+    // A note's last words would otherwise wait in the pocket for their pause to end.
+    else void session.state.getState().user?.account.sender.flush();
   });
   const stopNetwork = watchNetwork((hasNetwork) => session.connection.networkChanged(hasNetwork));
   return () => {

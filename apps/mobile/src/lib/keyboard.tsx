@@ -8,6 +8,7 @@ import {
   useKeyboardState,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Room under the focused field for its error and for a pinned footer. */
 const FIELD_CLEARANCE = 120;
@@ -31,9 +32,10 @@ export function KeyboardScroll({
   );
 }
 
-/** Rides on top of the keyboard. */
+/** Rides on top of the keyboard, which covers the room that it leaves for the home bar. */
 export function KeyboardSticky({ children }: { children: ReactNode }): ReactElement {
-  return <KeyboardStickyView>{children}</KeyboardStickyView>;
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
 }
 
 /** Fills the window, less the keyboard. */

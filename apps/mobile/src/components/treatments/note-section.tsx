@@ -18,7 +18,12 @@ import NoteEditor from './note-editor';
 import { NoteText } from './note-text';
 import { NoteVersions } from './note-versions';
 
-const WEB_VIEW = { matchContents: true, scrollEnabled: false };
+const WEB_VIEW = {
+  matchContents: true,
+  // Matching would also fix the width at its first value, which is wrong once the device is turned.
+  containerStyle: { width: '100%' },
+  scrollEnabled: false,
+} as const;
 
 function badgeOf({ html, state, failure }: NoteAutosave, online: boolean): BadgeProps | null {
   if (failure || state === 'review') return { label: 'Not saved', tone: 'bad' };

@@ -60,6 +60,8 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
           )}
           {ghost && (
             <View
+              // NativeWind cannot add a transform to a view that is already mounted.
+              key={facing}
               testID="ghost"
               // A phone's front preview is a mirror image, and its photos are not.
               className={classNames(

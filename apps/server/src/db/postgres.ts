@@ -3,7 +3,8 @@ import pg from 'pg';
 import { encodeJson, type Engine, type Failure } from './engine';
 import type { Tables } from './tables';
 
-const CONNECT_TIMEOUT_MS = 5_000;
+/** Also the longest wait for a free connection of the pool, in a burst. */
+const CONNECT_TIMEOUT_MS = 15_000;
 
 /** `pg` would send a list as a PostgreSQL array. */
 class JsonCompiler extends PostgresQueryCompiler {

@@ -205,6 +205,6 @@ test('a booking and its check-in made offline are marked, then sent', async ({
   expect(await storedDay(salon)).toEqual([]);
 
   await context.setOffline(false);
-  await expect(card(page, /^Zoë.*Checked in, New guest$/)).toBeVisible();
+  await expect(card(page, /^Zoë.*Checked in, New guest, Forms due$/)).toBeVisible();
   await expect.poll(() => storedDay(salon)).toMatchObject([{ status: 'checked_in' }]);
 });

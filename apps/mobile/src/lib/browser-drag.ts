@@ -1,4 +1,5 @@
-import type { DragListener, Point } from './pinned-scroll';
+import type { Point } from '@salon/core/drawing/geometry';
+import type { DragListener } from './pinned-scroll';
 
 /** A press that strays this far is a drag with a mouse, and a scroll with a finger. */
 const SLOP_PX = 6;

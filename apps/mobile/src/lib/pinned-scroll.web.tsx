@@ -7,8 +7,9 @@ import {
   type MouseEvent,
   type ReactElement,
 } from 'react';
+import type { Point } from '@salon/core/drawing/geometry';
 import { listenForDrags } from './browser-drag';
-import type { PinnedScrollProps, Point } from './pinned-scroll';
+import type { PinnedScrollProps } from './pinned-scroll';
 
 /** The same as react-native-web gives its own text. */
 const SYSTEM_FONT =

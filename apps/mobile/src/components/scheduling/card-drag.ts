@@ -1,8 +1,9 @@
 import type { Appointment } from '@salon/core/contract/appointments';
 import type { FreeStart } from '@salon/core/contract/availability';
+import type { Point, Size } from '@salon/core/drawing/geometry';
 import { snapDown, snapNearest } from '@salon/core/scheduling/grid';
 import { addMinutes, minutesBetween } from '@salon/core/time/calendar';
-import type { Point, Scroller, Size } from '@/lib/pinned-scroll';
+import type { Scroller } from '@/lib/pinned-scroll';
 import { clamp, columnAt, timeAt, type Geometry } from './grid-geometry';
 
 /** How near an edge a drag scrolls, and how fast at the very edge. */

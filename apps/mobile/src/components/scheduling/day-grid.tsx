@@ -1,12 +1,13 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FreeStart } from '@salon/core/contract/availability';
+import type { Point } from '@salon/core/drawing/geometry';
 import { snapDown } from '@salon/core/scheduling/grid';
 import { extentOf } from '@salon/core/scheduling/spans';
 import { formatDate } from '@salon/core/time/display';
 import type { Span } from '@salon/core/time/zone';
 import type { MoveVisit } from '@/hooks/use-move';
-import { PinnedScroll, type DragListener, type Point, type Scroller } from '@/lib/pinned-scroll';
+import { PinnedScroll, type DragListener, type Scroller } from '@/lib/pinned-scroll';
 import type { Stage } from './card-drag';
 import { CardStrips } from './card-strips';
 import { ColumnHeads } from './column-heads';

@@ -9,6 +9,7 @@ import {
 import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import type { FreeStart } from '@salon/core/contract/availability';
+import type { Point } from '@salon/core/drawing/geometry';
 import { allowsAction } from '@salon/core/scheduling/actions';
 import { findConflict, PROVIDER_BUSY } from '@salon/core/scheduling/conflict';
 import type { Diary } from '@salon/core/scheduling/free-times';
@@ -22,7 +23,7 @@ import { useVisit } from '@/hooks/use-appointments';
 import type { MoveVisit } from '@/hooks/use-move';
 import { nameIn } from '@/hooks/use-offer';
 import { classNames } from '@/lib/class-names';
-import type { DragListener, Point } from '@/lib/pinned-scroll';
+import type { DragListener } from '@/lib/pinned-scroll';
 import { inset } from './appointment-card';
 import { CardDrag, type Stage } from './card-drag';
 import type { PlacedCard } from './day-layout';

@@ -1,4 +1,5 @@
 import type { Center } from '@salon/core/contract/business';
+import type { Point, Size } from '@salon/core/drawing/geometry';
 import type { Grid } from '@salon/core/scheduling/grid';
 import {
   addMinutes,
@@ -8,7 +9,6 @@ import {
 } from '@salon/core/time/calendar';
 import { daySpan, type Span } from '@salon/core/time/zone';
 import { sizes } from '@/constants/theme';
-import type { Point, Size } from '@/lib/pinned-scroll';
 
 export interface Column {
   id: string;

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
+import type { Point } from '@salon/core/drawing/geometry';
 import { toInstant } from '@salon/core/time/calendar';
 import type { Span } from '@salon/core/time/zone';
-import type { Point, Scroller } from '@/lib/pinned-scroll';
+import type { Scroller } from '@/lib/pinned-scroll';
 import { clamp, contains, heightAt, type Box, type Geometry } from './grid-geometry';
 
 /** How much of what comes before stays in view above the time that the grid opens at. */

@@ -5,15 +5,13 @@ import { formatEvery, formatWeeks } from '@salon/core/scheduling/habits';
 import { daysBetween } from '@salon/core/time/calendar';
 import { formatDate } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
-import { Avatar } from '@/components/ui/avatar';
+import { GuestLink } from '@/components/guests/guest-link';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { Touch } from '@/components/ui/touch';
 import { useWorkplace } from '@/context/workplace';
 import { useToday } from '@/hooks/use-now';
-import { useAppNavigation } from '@/navigation/params';
 
 interface DueGuestRowProps {
   guest: DueGuest;
@@ -22,7 +20,6 @@ interface DueGuestRowProps {
 
 export function DueGuestRow({ guest, onRebook }: DueGuestRowProps): ReactElement {
   const { guestId, guestName, phone, serviceName, providerName, weeks, basis } = guest;
-  const navigation = useAppNavigation();
   const { timezone } = useWorkplace().center;
   const weeksOver = Math.floor(daysBetween(localDateOf(guest.dueAt, timezone), useToday()) / 7);
   const lastVisit = formatDate(localDateOf(guest.lastVisitAt, timezone));
@@ -31,17 +28,7 @@ export function DueGuestRow({ guest, onRebook }: DueGuestRowProps): ReactElement
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <Touch
-          label={`Profile of ${guestName}`}
-          className="min-h-target flex-1 flex-row items-center gap-3"
-          onPress={() => navigation.navigate('GuestProfile', { guestId })}
-        >
-          <Avatar name={guestName} />
-          <View className="flex-1">
-            <Text variant="strong">{guestName}</Text>
-            {phone ? <Text variant="secondary">{phone}</Text> : null}
-          </View>
-        </Touch>
+        <GuestLink guestId={guestId} guestName={guestName} phone={phone} />
         <Button
           compact
           label="Rebook"

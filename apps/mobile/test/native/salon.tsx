@@ -56,7 +56,10 @@ const backListeners = jest.spyOn(BackHandler, 'addEventListener');
 
 /** Android's Back, as the navigator hears it. */
 export async function pressSystemBack() {
-  await act(() => backListeners.mock.calls.findLast(([, listener]) => listener()));
+  await act(() => {
+    const taken = backListeners.mock.calls.findLast(([, listener]) => listener());
+    if (!taken) throw new Error('Back would have closed the app');
+  });
 }
 
 /** The whole app, on Home. */

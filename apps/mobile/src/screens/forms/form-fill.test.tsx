@@ -15,11 +15,10 @@ test('a guest signs a form and stays in it, and staff leave without holding a bu
   pdf.write(new TextEncoder().encode('%PDF-1.4\n%%EOF\n'));
   printToFileAsync.mockResolvedValue({ uri: pdf.uri });
   await launchAs(salon, salon.desk);
-  await tap('Menu');
-  await tap(/^Guests/, /link|button/);
+  await tap(/^Guests,/);
   await tap(/Zoë/);
   await tap('New form');
-  await tap('Treatment consent', /radio|button/);
+  await tap('Treatment consent', 'radio');
 
   await tap(/^I agree/, 'checkbox');
   await pressSystemBack();

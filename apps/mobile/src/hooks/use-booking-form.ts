@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { can } from '@salon/core/access/permissions';
@@ -117,6 +117,12 @@ export function useBookingForm({ params, offer, rebooking }: BookingStart): Book
   const steps = stepsOf(services, offer);
   const date = start ? localDateOf(start, center.timezone) : day;
   const diary = useDiary(date);
+  const { setValue } = form;
+  // The same at each render, so that a choice redraws two of the day's slots and not all.
+  const setStart = useCallback(
+    (next: Instant) => setValue('start', next, { shouldValidate: true }),
+    [setValue],
+  );
 
   async function save(values: z.output<typeof schema>): Promise<void> {
     if (steps.length === 0) throw malformed(INCOMPLETE);
@@ -138,7 +144,7 @@ export function useBookingForm({ params, offer, rebooking }: BookingStart): Book
   return {
     ...{ form, guestId, history, usual, services, steps, date, start, diary, weeks, setDay },
     setServices: (next) => form.setValue('services', next),
-    setStart: (next) => form.setValue('start', next, { shouldValidate: true }),
+    setStart,
     setWeeks(count) {
       setWeeks(count);
       form.setValue('start', targetIn(count));

@@ -47,7 +47,6 @@ export function useFileUri(path: string | null): Read<string> {
     status: query.data ? 'ready' : whyNone,
     error: query.error,
     partial: false,
-    fetching: query.isFetching,
     refetch: async () => void (await query.refetch()),
   };
 }

@@ -9,6 +9,7 @@ import { answerFrom, overlay, viewOf, type ReadRequest } from '@/offline/overlay
 import { keyOf } from '@/offline/read-cache';
 import { hasStatus } from '@/services/errors';
 import type { AnyInput, Input, Output, PagedName, ReadName } from '@/services/route-types';
+import { useLaterIfHidden } from './use-later-if-hidden';
 import { useOnline } from './use-online';
 
 export interface Read<Data> {
@@ -19,7 +20,6 @@ export interface Read<Data> {
   error: Error | null;
   /** The data was put together from what the device holds, and may lack records. */
   partial: boolean;
-  fetching: boolean;
   refetch(): Promise<void>;
 }
 
@@ -56,7 +56,12 @@ export function useRead<Name extends ReadName>(
   const unsent = useStore(outbox.state, (state) =>
     state.effects.some((effect) => effect.id === id && isCreation(effect)),
   );
-  const query = useQuery(
+  // Only these are watched, so a refetch that changes nothing renders nothing.
+  const {
+    data: heard,
+    error,
+    refetch,
+  } = useQuery(
     {
       queryKey: keyOf(request),
       enabled: input !== null && !unsent,
@@ -67,8 +72,8 @@ export function useRead<Name extends ReadName>(
   );
 
   // What this user may no longer read is not shown from the cache either.
-  const refused = hasStatus(query.error, 403, 404) && !unsent;
-  const answer = refused ? undefined : query.data;
+  const refused = hasStatus(error, 403, 404) && !unsent;
+  const answer = refused ? undefined : heard;
   const unanswered = answer === undefined;
   const borrows =
     input !== null &&
@@ -84,17 +89,16 @@ export function useRead<Name extends ReadName>(
     [request, known, answer, effects, profile],
   ) as Output<Name> | undefined;
 
-  const whyNone = !online || unsent ? 'offline' : query.error ? 'failed' : 'loading';
-  return {
+  const whyNone = !online || unsent ? 'offline' : error ? 'failed' : 'loading';
+  return useLaterIfHidden<Read<Output<Name>>>({
     data,
     status: data !== undefined ? 'ready' : restoring ? 'loading' : whyNone,
-    error: query.error,
+    error,
     partial: unanswered && data !== undefined && view?.list !== undefined,
-    fetching: query.isFetching,
     refetch: async () => {
-      if (online && input !== null) await query.refetch();
+      if (online && input !== null) await refetch();
     },
-  };
+  });
 }
 
 export interface PagedRead<Data> extends Read<Data> {

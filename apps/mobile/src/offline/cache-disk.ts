@@ -31,7 +31,7 @@ export class CacheDisk {
   private readonly unwritten = new Set<Query>();
   private readonly stored = new Map<string, Entry & { size: number }>();
   private readonly turns = new Turns();
-  private restored = Promise.resolve();
+  private restored?: Promise<void>;
   private closed = false;
   private timer?: ReturnType<typeof setTimeout>;
 
@@ -40,7 +40,7 @@ export class CacheDisk {
     private readonly vault: Vault,
   ) {}
 
-  /** Restores in the background. An answer that a screen asks for jumps the queue. */
+  /** From now on, an answer is restored as soon as a screen asks for it. */
   async open(): Promise<void> {
     for (const name of await this.vault.names('cache')) this.unread.add(name);
     this.cache.client.getQueryCache().subscribe((event) => {
@@ -53,11 +53,11 @@ export class CacheDisk {
         this.timer ??= setTimeout(() => void this.flush(), WRITE_DELAY_MS);
       }
     });
-    this.restored = this.restoreAll();
   }
 
+  /** The other answers wait for the first call of this, so that they do not delay the first screen. */
   whenRestored(): Promise<void> {
-    return this.restored;
+    return (this.restored ??= this.restoreAll());
   }
 
   /** Never rejects: an answer that cannot be stored is fetched again. */

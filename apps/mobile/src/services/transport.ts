@@ -48,6 +48,8 @@ function requestOf(route: Route, input: AnyInput, options: CallOptions): AxiosRe
     responseType: wantsBytes ? 'arraybuffer' : 'text',
     onUploadProgress: multipart && onProgress && (({ progress }) => onProgress(progress ?? 0)),
     validateStatus: null,
+    // There are no cookies, and looking for one holds up each request.
+    withXSRFToken: false,
   };
 }
 

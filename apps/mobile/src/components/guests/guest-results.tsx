@@ -12,6 +12,7 @@ import { LoadState } from '@/components/ui/load-state';
 import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
 import { useGuestSearch } from '@/hooks/use-guests';
+import { useOnline } from '@/hooks/use-online';
 
 function GuestRow({
   guest,
@@ -62,7 +63,10 @@ interface GuestResultsProps {
 }
 
 export function GuestResults({ search, onPick }: GuestResultsProps): ReactElement {
-  const query = useDeferredValue(search.trim());
+  const typed = search.trim();
+  const later = useDeferredValue(typed);
+  // The server is asked at once. Searching the device takes long enough to hold up the typing.
+  const query = useOnline() ? typed : later;
   const guests = useGuestSearch(query);
   return (
     <LoadState read={guests} empty={emptyState(query, guests.partial)}>

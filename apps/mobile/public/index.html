@@ -19,6 +19,58 @@
       #root {
         display: flex;
       }
+      /* react-native-web's base styles, for src/lib/plain-elements. Any class outweighs them. */
+      :where(.plain-view) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        position: relative;
+        z-index: 0;
+      }
+      :where(.plain-pressable:not([aria-disabled])) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      :where(.plain-text) {
+        display: inline;
+        position: relative;
+        color: black;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.plain-text .plain-text) {
+        color: inherit;
+        font: inherit;
+        text-align: inherit;
+        white-space: inherit;
+      }
+      :where(.one-line) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+        overflow-wrap: normal;
+      }
+      :where(.some-lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        max-width: 100%;
+        overflow: clip;
+        text-overflow: ellipsis;
+      }
       /* Two rings, so that keyboard focus shows on the dark header and on cards alike. */
       :root :focus-visible:not(input, textarea, [contenteditable], [tabindex='-1']) {
         outline: 2px solid CanvasText;

@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { ToastRoot } from '@/components/ui/toast';
 import { DataProvider } from '@/context/data-provider';
+import { GestureRoot } from '@/lib/gesture-root';
 import { KeyboardRoot } from '@/lib/keyboard';
 import { insecureAddress } from '@/lib/secure-context';
 import { AppNavigator } from '@/navigation/app-navigator';
@@ -12,7 +12,7 @@ import { InsecureScreen } from '@/screens/entry/insecure-screen';
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <KeyboardRoot>
           <StatusBar style="light" />
@@ -29,6 +29,6 @@ export function App(): ReactElement {
           </ErrorBoundary>
         </KeyboardRoot>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

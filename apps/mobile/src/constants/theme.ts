@@ -12,9 +12,13 @@ export const sizes = {
   sheet: 560,
   /** The day grid grows with the system's text size, up to this many times. */
   largestGridText: 2,
+  sheetHandle: 24,
   /** From this window width on, the drawer stays open. */
   wideWindow: 1000,
 } as const;
+
+/** Lets a list's last row scroll clear of a floating button and the home bar. */
+export const listPadding = { paddingHorizontal: sizes.gutter, paddingTop: 12, paddingBottom: 112 };
 
 export const shadows = { floating: `0 6px 20px ${colors.ink}40` } as const;
 
@@ -28,3 +32,6 @@ export const tones = {
   info: { color: 'info', tint: 'info-tint' },
 } as const satisfies Record<string, { color: ColorName; tint: ColorName }>;
 export type Tone = keyof typeof tones;
+
+/** The ring around something that is being waited for: how it starts, and how far it spreads. */
+export const ripple = { duration: 1_600, opacity: 0.35, scale: 1.5 } as const;

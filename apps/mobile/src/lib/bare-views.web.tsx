@@ -47,7 +47,7 @@ export function BareButton({
   );
 }
 
-/** The screen's header has an `Icon`, which loads the font. */
+/** `lib/glyph` loads the font. */
 export function BareIcon({ name, size, color }: BareIconProps): ReactElement {
   const style = { font: `${size}px/1 ${Ionicons.getFontFamily()}`, color: colors[color] };
   return (

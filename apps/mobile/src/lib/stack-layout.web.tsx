@@ -3,14 +3,22 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-// The stack would hide a covered screen with `display: none`. Its list would then measure every
-// row as zero, render them all and lose its place. Under a transparent screen it stays laid out.
+// The stack would hide a covered screen with `display: none`. It would then be laid out anew
+// on Back, and its list would lose its place. Under a transparent screen it stays laid out.
 export const stackOptions: NativeStackNavigationOptions = {
   headerShown: false,
   presentation: 'transparentModal',
 };
 
+// `invisible` restyles everything inside, so it is only for browsers that cannot skip the content.
+const COVERED =
+  'invisible [content-visibility:hidden] supports-[content-visibility:hidden]:visible';
+
 /** Keeps a covered screen from the eye and the Tab key. */
 export function StackedScreen({ children }: { children: ReactNode }): ReactElement {
-  return <View className={useIsFocused() ? 'flex-1 bg-page' : 'invisible flex-1'}>{children}</View>;
+  return (
+    <View className={`flex-1 [contain:strict] ${useIsFocused() ? 'bg-page' : COVERED}`}>
+      {children}
+    </View>
+  );
 }

@@ -1,44 +1,26 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Payment, PaymentMethod } from '@salon/core/contract/payments';
 import { Card } from '@/components/ui/card';
 import { IconCircle, type IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { colors, type Tone } from '@/constants/theme';
+import type { Tone } from '@/constants/theme';
 import { useMoney } from '@/hooks/use-money';
 import { useOnline } from '@/hooks/use-online';
 import { useReader } from '@/hooks/use-reader';
+import { Ripple } from '@/lib/ripple';
 import { NEEDS_CONNECTION, type Attempt, type PaymentState } from '@/services/payment-run';
 import { BigFigure } from './big-figure';
 import { DemoCardControl } from './demo-card-control';
 import { SettleByHand } from './settle-by-hand';
 import { methodLooks, paymentName } from './wording';
 
-const RIPPLE_MS = 1_600;
-const RING = { borderRadius: 999, backgroundColor: colors.accent };
-
 const PROMPTS: Record<PaymentMethod, string> = {
   card: 'Swipe, dip or tap the card',
   wallet: 'Hold the phone to the reader',
   cash: 'Recording the cash',
 };
-
-function Ripple(): ReactElement {
-  const spread = useSharedValue(0);
-  useEffect(() => spread.set(withRepeat(withTiming(1, { duration: RIPPLE_MS }), -1)), [spread]);
-  const style = useAnimatedStyle(() => ({
-    opacity: 0.35 * (1 - spread.get()),
-    transform: [{ scale: 1 + 0.5 * spread.get() }],
-  }));
-  return <Animated.View style={[StyleSheet.absoluteFill, RING, style]} />;
-}
 
 interface StageProps {
   icon: IconName;

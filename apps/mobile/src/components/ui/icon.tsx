@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, tones, type ColorName, type Tone } from '@/constants/theme';
+import { Glyph, type GlyphProps } from '@/lib/glyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = GlyphProps['name'];
 
 interface IconProps {
   name: IconName;
@@ -13,7 +13,7 @@ interface IconProps {
 
 /** Decoration only: the control or the text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'ink-soft' }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <Glyph name={name} size={size} color={colors[color]} />;
 }
 
 interface IconCircleProps {

@@ -1,13 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { sizes } from '@/constants/theme';
+import { listPadding } from '@/constants/theme';
 
-/** Lets the last row scroll clear of a floating button and the home bar. */
-const PADDING = { paddingHorizontal: sizes.gutter, paddingTop: 12, paddingBottom: 112 };
 const FROM_THE_TOP = { disabled: true };
 
-interface ListProps<Item> {
+export interface ListProps<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   /** Rows are recycled, so they keep no state of their own. */
@@ -49,7 +47,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={PADDING}
+      contentContainerStyle={listPadding}
     />
   );
 }

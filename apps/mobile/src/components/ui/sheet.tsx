@@ -1,21 +1,17 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/constants/theme';
 import type { Unsaved } from '@/hooks/use-form';
-import { useKeyboardHeight } from '@/lib/keyboard';
+import { GestureRoot } from '@/lib/gesture-root';
+import { SheetPanel } from '@/lib/sheet-panel';
 import { DiscardDialog } from './confirm-dialog';
 import { IconButton } from './icon-button';
 import { Layer } from './layer';
 import { Text } from './text';
 
-const TALL = ['100%'];
-const SLIDE = { duration: 180 };
 /** How much of the screen behind always stays in view. */
 const TOP_GAP = 56;
-const HANDLE_HEIGHT = 24;
 
 interface SheetProps {
   title: string;
@@ -29,17 +25,6 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function Handle(): ReactElement {
-  return (
-    <View
-      className="items-center justify-center rounded-t-header bg-page"
-      style={{ height: HANDLE_HEIGHT }}
-    >
-      <View className="h-1 w-10 rounded-full bg-outline" />
-    </View>
-  );
-}
-
 /** Open for as long as it is rendered: `{open && <Sheet … />}`. */
 export function Sheet({
   title,
@@ -49,10 +34,7 @@ export function Sheet({
   unsaved,
   children,
 }: SheetProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
-  const topInset = insets.top + TOP_GAP;
   const [asking, setAsking] = useState(false);
   const close = (): void => (unsaved ? setAsking(true) : onClose());
 
@@ -70,55 +52,29 @@ export function Sheet({
 
   return (
     <Layer label={title} onClose={close}>
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureRoot style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           className="absolute inset-0 bg-scrim"
           onPress={close}
         />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          animationConfigs={SLIDE}
-          backgroundComponent={null}
-          handleComponent={Handle}
-          containerStyle={{ marginHorizontal: Math.max(0, (width - sizes.sheet) / 2) }}
-          topInset={topInset}
-          snapPoints={tall ? TALL : undefined}
-          enableDynamicSizing={!tall}
-          // Only the handle drags, so that lists, signatures and text selection keep their gestures.
-          enableContentPanningGesture={false}
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          enablePanDownToClose={!unsaved}
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
+        <SheetPanel
+          tall={tall}
+          topInset={insets.top + TOP_GAP}
+          dismissible={!unsaved}
+          onDismiss={onClose}
         >
-          <View className="flex-1 bg-page">
-            {tall ? (
-              // The sheet has no height until it is measured, and an unbounded list renders every row.
-              <View
-                style={{ height: height - topInset - HANDLE_HEIGHT, paddingBottom: keyboardHeight }}
-              >
-                {top}
-                {children}
-              </View>
-            ) : (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                {top}
-                <View
-                  className="gap-3 px-5"
-                  style={{ paddingBottom: insets.bottom + sizes.gutter }}
-                >
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            )}
-          </View>
-        </BottomSheet>
-      </GestureHandlerRootView>
+          {top}
+          {tall ? (
+            children
+          ) : (
+            <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + sizes.gutter }}>
+              {children}
+            </View>
+          )}
+        </SheetPanel>
+      </GestureRoot>
       {asking && <DiscardDialog onDiscard={onClose} onClose={() => setAsking(false)} />}
     </Layer>
   );

@@ -15,6 +15,9 @@ const VARIANTS = {
   caption: 'text-xs font-semibold',
 } as const;
 
+/** Made once, so that a browser works out each colour's style once. */
+const INKS = Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]));
+
 export type TextVariant = keyof typeof VARIANTS;
 
 export interface TextProps extends NativeTextProps {
@@ -31,10 +34,11 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const usual = variant === 'secondary' || variant === 'caption' ? 'ink-soft' : 'ink';
+  const ink = INKS[color ?? usual];
   return (
     <NativeText
       className={classNames(VARIANTS[variant], className)}
-      style={[{ color: colors[color ?? usual] }, style]}
+      style={style ? [ink, style] : ink}
       {...rest}
     />
   );

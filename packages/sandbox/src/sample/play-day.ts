@@ -2,7 +2,7 @@ import type { Appointment } from '@salon/core/contract/appointments';
 import { newPayment } from '@salon/core/contract/payments';
 import { percentOf } from '@salon/core/money/percent';
 import { isOpen } from '@salon/core/scheduling/status';
-import { addMinutes, type Instant } from '@salon/core/time/calendar';
+import { addDays, addMinutes, type Instant } from '@salon/core/time/calendar';
 import { instantAt, wallTimeOf } from '@salon/core/time/zone';
 import { paymentSucceeded } from '@salon/server/checkout/payment-results';
 import { takePayment } from '@salon/server/checkout/take-payment';
@@ -15,6 +15,8 @@ import { providers } from './people';
 
 /** The desk at a moment of the day. */
 export type ActAt = (moment: Instant) => Act;
+
+const ADVISED_WEEKS = 4;
 
 /** However early or late the demo starts, today is shown under way, with guests in every state. */
 function reachedBy({ center, date, today }: SampleDay, now: Instant): Instant {
@@ -109,6 +111,12 @@ export async function playDay(at: ActAt, day: SampleDay, now: Instant): Promise<
     });
   }
   for (const { lead, end } of [...visits.values()].sort((a, b) => a.end.localeCompare(b.end))) {
-    if (isOpen(lead)) await playVisit(at, lead, end, reachedBy(day, now));
+    if (!isOpen(lead)) continue;
+    // Guests who drifted away came too seldom to show a rhythm, so advice is what makes them due back.
+    if (addDays(day.date, ADVISED_WEEKS * 7) < day.today) {
+      const body = { returnInWeeks: ADVISED_WEEKS };
+      await at(lead.start)('updateAppointment', { params: lead, body });
+    }
+    await playVisit(at, lead, end, reachedBy(day, now));
   }
 }

@@ -34,6 +34,8 @@ it(
       expect(statuses.length).toBeGreaterThan(10);
       expect(statuses).toEqual(expect.arrayContaining(['booked', 'in_service', 'completed']));
       expect((await bookOn(addDays(today, 21))).length).toBeGreaterThan(0);
+      const dueBack = await act('listDueBack', { params: centers[0], query: {} });
+      expect(dueBack.items.length).toBeGreaterThan(0);
       for (const daysAgo of [1, 2, 3])
         expect((await bookOn(addDays(today, -daysAgo))).filter(isOpen)).toEqual([]);
     }

@@ -32,11 +32,11 @@ test('acceptance 9: a consent form needs its signature, then shows as signed', a
   await expectAccessible(page);
 
   await page.getByRole('checkbox', { name: /I agree/ }).click();
-  await button(page, 'Submit').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Still needed' })).toContainText(
     'Still needed: “Signature”',
   );
   await sign(page);
+  await expect(page.getByText('Still needed')).toBeHidden();
   await button(page, 'Submit').click();
 
   await expect(page.getByText('Please hand this device back')).toBeVisible();

@@ -22,6 +22,10 @@ export function missingFields(
   );
 }
 
+export function stillNeeded(missing: readonly FormField[]): string {
+  return `Still needed: ${missing.map(({ label }) => `“${label}”`).join(', ')}`;
+}
+
 function checked(field: FormField, answer: GivenAnswers[string]): string | boolean {
   const isCheckbox = field.type === 'checkbox';
   const value = answer ?? (isCheckbox ? false : '');
@@ -50,8 +54,7 @@ export function lockAnswers(
     throw brokenRule('invalid_answer', WHERE_TO_SIGN, { field: `answers.${signature.key}` });
   const missing = missingFields(fields, answers, isSigned);
   if (missing.length > 0) {
-    const names = missing.map(({ label }) => `“${label}”`).join(', ');
-    throw brokenRule('required_fields', `Still needed: ${names}`, {
+    throw brokenRule('required_fields', stillNeeded(missing), {
       missing: missing.map(({ key }) => key),
       ...(signature && missing.includes(signature) && { hint: WHERE_TO_SIGN }),
     });

@@ -62,6 +62,8 @@ export function formHtml(form: FormDocument): string {
           }
           body {
             margin: 0;
+            /* A browser's picture of the page sets text a little low, and would cut the last line. */
+            padding-bottom: 16px;
             font:
               15px/1.45 system-ui,
               sans-serif;

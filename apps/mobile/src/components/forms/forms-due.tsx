@@ -56,7 +56,7 @@ export function FormsDue({ appointment }: { appointment: Appointment }): ReactEl
             template={template}
             guestId={appointment.guestId}
             appointmentId={appointment.id}
-            subtitle="Tap, then hand over"
+            subtitle="For the guest to fill in"
           />
         ))}
       </RowGroup>

@@ -57,7 +57,7 @@ export function GuestForms({ guestId }: { guestId: string }): ReactElement {
             compact
             variant="quiet"
             icon="add"
-            label="New form"
+            label="Fill in a form"
             onPress={() => setChoosing(true)}
           />
         }

@@ -44,6 +44,7 @@ export function TemplateFields({ form }: { form: Form<TemplateValues> }): ReactE
               form={form}
               name={`fields.${index}.type`}
               as={Choice}
+              fill
               hideLabel
               label={`Type of ${name}`}
               options={TYPE_OPTIONS}

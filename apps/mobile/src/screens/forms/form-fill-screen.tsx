@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Point } from '@salon/core/drawing/geometry';
-import { missingFields, type GivenAnswers } from '@salon/core/forms/answers';
+import { missingFields, stillNeeded, type GivenAnswers } from '@salon/core/forms/answers';
 import { fullName } from '@salon/core/guests/name';
 import { AnswerField } from '@/components/forms/answer-field';
 import { StaffExit } from '@/components/forms/staff-exit';
@@ -28,12 +28,14 @@ function Filling(props: Pick<FilledForm, 'template' | 'guest' | 'appointment'>):
   const { sign, storePdf } = useFormSigning();
   const signing = useTask();
   const printing = useTask();
-  const missing =
-    stage === 'tried' ? missingFields(template.fields, answers, strokes.length > 0) : [];
+  const unanswered = missingFields(template.fields, answers, strokes.length > 0);
+  const missing = stage === 'tried' ? unanswered : [];
+  const failure = missing.length > 0 ? stillNeeded(missing) : signing.failure;
   useScreenAwake();
 
   async function submit(): Promise<void> {
     setStage('tried');
+    if (unanswered.length > 0) return;
     const submission = await sign({ ...props, template, answers, strokes });
     setStage('signed');
     void printing.run(() => storePdf(submission, props.guest.name, strokes));
@@ -71,7 +73,10 @@ function Filling(props: Pick<FilledForm, 'template' | 'guest' | 'appointment'>):
       subtitle={props.guest.name}
       actions={<StaffExit compact variant="onDark" label="Staff" />}
       footer={
-        <SaveBar label="Submit" form={{ ...signing, submit: () => void signing.run(submit) }} />
+        <SaveBar
+          label="Submit"
+          form={{ ...signing, failure, submit: () => void signing.run(submit) }}
+        />
       }
     >
       {template.wording !== '' && (

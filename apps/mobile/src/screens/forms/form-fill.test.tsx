@@ -17,7 +17,7 @@ test('a guest signs a form and stays in it, and staff leave without holding a bu
   await launchAs(salon, salon.desk);
   await tap(/^Guests,/);
   await tap(/Zoë/);
-  await tap('New form');
+  await tap('Fill in a form');
   await tap('Treatment consent', 'radio');
 
   await tap(/^I agree/, 'checkbox');

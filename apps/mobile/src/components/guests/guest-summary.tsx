@@ -22,7 +22,7 @@ function Detail({
       <View className="pt-0.5">
         <Icon name={icon} color="accent-deep" />
       </View>
-      <Text selectable color={text ? 'ink' : 'ink-soft'} className="flex-1">
+      <Text selectable color={text ? 'ink' : 'ink-soft'} className="min-w-0 flex-1">
         {text || missing}
       </Text>
     </View>

@@ -18,6 +18,8 @@ export interface Option<Value> {
 interface ChipProps extends Omit<Option<unknown>, 'value'> {
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
+  /** Less padding, for a chip that is stretched anyway. */
+  tight?: boolean;
   className?: string;
   onPress: () => void;
 }
@@ -33,7 +35,8 @@ export function Chip(props: ChipProps): ReactElement {
       disabled={disabled}
       onPress={props.onPress}
       className={classNames(
-        'min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
+        'min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1',
+        props.tight ? 'px-2' : 'px-3.5',
         selected ? 'border-ink bg-ink' : 'border-outline bg-card',
         disabled && 'opacity-40',
         props.className,
@@ -62,6 +65,8 @@ interface ChoiceProps<Value> extends InputProps<Value | null, Value> {
   fill?: boolean;
 }
 
+const SEGMENTS_IN_A_ROW = 4;
+
 /** One of a few options, all in view. */
 export function Choice<Value extends string | number>(props: ChoiceProps<Value>): ReactElement {
   const { label, value, onChange, options, hideLabel, fill, error, hint } = props;
@@ -74,6 +79,7 @@ export function Choice<Value extends string | number>(props: ChoiceProps<Value>)
             {...option}
             role="radio"
             selected={own === value}
+            tight={fill && options.length <= SEGMENTS_IN_A_ROW}
             className={fill ? 'grow' : undefined}
             onPress={() => onChange(own)}
           />

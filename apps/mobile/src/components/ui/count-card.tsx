@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { classNames } from '@/lib/class-names';
+import { isTextLarge } from '@/lib/large-text';
 import { IconCircle, type IconName } from './icon';
 import { Text } from './text';
 import { Touch } from './touch';
@@ -31,7 +32,8 @@ export function CountCard({
       label={`${label}, ${value} ${unit}`}
       onPress={onPress}
       className={classNames(
-        'min-w-[140px] grow basis-[30%] rounded-card p-4',
+        'min-w-[140px] grow rounded-card p-4',
+        isTextLarge() ? 'basis-full' : 'basis-[30%]',
         urgent ? 'bg-accent-deep' : 'bg-card',
       )}
     >

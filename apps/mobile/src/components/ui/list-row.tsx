@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { isTextLarge } from '@/lib/large-text';
 import { Icon, IconCircle, type IconName } from './icon';
 import { Text } from './text';
 import { Touch } from './touch';
@@ -28,11 +29,11 @@ export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, leading, badge, value, trailing, children, onPress } = props;
   const content = (
     <>
-      {icon ? <IconCircle name={icon} /> : leading}
+      {icon ? !isTextLarge() && <IconCircle name={icon} /> : leading}
       <View className="flex-1">
         {badge ? (
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="strong" className="shrink">
+            <Text variant="strong" className="max-w-full shrink">
               {title}
             </Text>
             {badge}

@@ -8,6 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWideLayout } from '@/hooks/use-wide-layout';
+import { isTextLarge } from '@/lib/large-text';
 import { isHubScreen } from '@/navigation/hub';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -55,6 +56,10 @@ interface FramedProps extends ScreenHeaderProps {
 export function ScreenHeader(props: FramedProps): ReactElement {
   const { title, subtitle, actions, header, column, locked, saving } = props;
   const { top } = useSafeAreaInsets();
+  const stacked = isTextLarge();
+  const buttons = actions ? (
+    <View className="flex-row items-center justify-end gap-2">{actions}</View>
+  ) : null;
   return (
     <View className="rounded-b-header bg-ink pb-4" style={{ paddingTop: top + 12 }}>
       <View className="gap-3 px-5" style={column}>
@@ -70,8 +75,9 @@ export function ScreenHeader(props: FramedProps): ReactElement {
               </Text>
             ) : null}
           </View>
-          {actions ? <View className="flex-row items-center gap-2">{actions}</View> : null}
+          {!stacked && buttons}
         </View>
+        {stacked && buttons}
         {header}
       </View>
     </View>

@@ -2,7 +2,9 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { expoEnv, mobileDir } from './lib/run.mjs';
+
+/** @typedef {Record<string, string>} Attributes */
 
 const root = new URL('../', import.meta.url);
 /** Android grants these at install, without asking. */
@@ -10,12 +12,16 @@ const UNASKED = ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'INTERNET', 'VIBRA
 
 const { android, ios } = JSON.parse(
   execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    cwd: fileURLToPath(new URL('apps/mobile', root)),
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    cwd: mobileDir,
+    env: { ...process.env, ...expoEnv },
+    encoding: 'utf8',
   }),
 )._internal.modResults;
 
-/** Gradle merges each library's manifest into the app's, which Expo's own does not show. */
+/**
+ * Gradle merges each library's manifest into the app's, which Expo's own does not show.
+ * @returns {string[]}
+ */
 function permissionsOfLibraries() {
   const { packages } = JSON.parse(readFileSync(new URL('package-lock.json', root), 'utf8'));
   return Object.keys(packages)
@@ -24,13 +30,14 @@ function permissionsOfLibraries() {
     .flatMap((file) => [
       ...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*?android:name="([^"]+)"/g),
     ])
-    .map(([, name]) => name);
+    .map(([, name = '']) => name);
 }
 
 const { manifest } = android.manifest;
-const own = manifest['uses-permission'].map(({ $ }) => $);
+/** @type {Attributes[]} */
+const own = manifest['uses-permission'].map((/** @type {{ $: Attributes }} */ { $ }) => $);
 const removed = own.filter((entry) => entry['tools:node'] === 'remove');
-const nameOf = (entry) => entry['android:name'];
+const nameOf = (/** @type {Attributes} */ entry) => entry['android:name'] ?? '';
 const asked = [...new Set([...own.map(nameOf), ...permissionsOfLibraries()])]
   .filter((name) => !removed.map(nameOf).includes(name))
   .map((name) => name.replace('android.permission.', ''))

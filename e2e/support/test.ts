@@ -7,12 +7,15 @@ export { expect };
 
 export const webDir = path.resolve(import.meta.dirname, '../../dist/web');
 
+/** The server and the stand-in terminal share a process with the test, which a busy machine can stall. */
+const PATIENT = { connectMs: 30_000, queryMs: 30_000, sendWithinMs: 30_000 };
+
 /** Each worker has a real server, and each test a business of its own on it. */
 export const test = base.extend<{ salon: SmallSalon }, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const server = await startTestServer({ webDir });
+      const server = await startTestServer({ webDir, readerTimings: PATIENT });
       await use(server);
       await server.close();
     },

@@ -10,10 +10,13 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+/** OWASP's setting with the most memory. A block this large goes back to the system after use. */
+const ARGON2_COST = { memoryCost: 47_104, timeCost: 1 };
+
 // Keyboards differ in how they compose an accented letter, so passwords are normalised.
 
 export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'));
+  return hash(password.normalize('NFKC'), ARGON2_COST);
 }
 
 /** Takes as long for an unknown user as for a known one. */

@@ -2,13 +2,20 @@ import { can } from '@salon/core/access/permissions';
 import type { Appointment, Visit } from '@salon/core/contract/appointments';
 import { fullName } from '@salon/core/guests/name';
 import { notFound } from '@salon/core/refusal';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Reading } from '../db/database';
 import type { Tables } from '../db/tables';
 import { formsDueAmong } from '../forms/forms-due';
 import type { ReadScope } from '../http/handler';
 
 export type AppointmentQuery = SelectQueryBuilder<Tables, 'appointments', object>;
+
+/** Selected as blanks, because adding fields to 200 wide rows takes V8 longer than the query. */
+const filledInLater = [
+  sql<string>`null`.as('guestName'),
+  sql<boolean>`null`.as('newGuest'),
+  sql<string[]>`null`.as('formsDue'),
+] as const;
 
 /** The appointments that a query selects, as the API gives them. */
 export async function presentAppointments(
@@ -22,15 +29,15 @@ export async function presentAppointments(
     .selectAll('appointments')
     .select(['guests.firstName', 'guests.lastName', 'guests.lastVisitAt'])
     .select(['catalogItems.name as serviceName', 'employees.name as providerName'])
+    .select(filledInLater)
     .execute();
   const formsDue = await formsDueAmong(scope, rows);
-  return rows.map((row) =>
-    Object.assign(row, {
-      guestName: fullName(row),
-      newGuest: row.lastVisitAt === null,
-      formsDue: formsDue(row),
-    }),
-  );
+  for (const row of rows) {
+    row.guestName = fullName(row);
+    row.newGuest = row.lastVisitAt === null;
+    row.formsDue = formsDue(row);
+  }
+  return rows;
 }
 
 export function inStartOrder(

@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { weekOf } from './calendar';
+import { toInstant, weekOf } from './calendar';
 import { formatDate, formatDateTime, formatDuration } from './display';
 import { canonicalZone, daySpan, instantAt, localDateOf } from './zone';
 
@@ -31,6 +32,15 @@ it('reads zone names as people type them', () => {
   expect(canonicalZone(' america/new york ')).toBe('America/New_York');
   expect(canonicalZone('Asia/Kolkata')).toBe('Asia/Kolkata');
   expect(canonicalZone('Mars/Olympus')).toBeNull();
+});
+
+it('writes any whole minute as Date does', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -40_000_000, max: 130_000_000 }), (minute) => {
+      expect(toInstant(minute * 60_000)).toBe(new Date(minute * 60_000).toISOString());
+    }),
+    { seed: 1, numRuns: 2_000 },
+  );
 });
 
 it('runs a week from Monday to Sunday', () => {

@@ -1,5 +1,14 @@
 import { tzOffset } from '@date-fns/tz';
-import { addDays, DAY_MS, MINUTE_MS, toInstant, type Instant, type LocalDate } from './calendar';
+import {
+  addDays,
+  DAY_MS,
+  MINUTE_MS,
+  toInstant,
+  utcDateOf,
+  utcMinuteOf,
+  type Instant,
+  type LocalDate,
+} from './calendar';
 
 /** What a center's clock and calendar show. `minute` counts from 00:00. */
 export interface WallTime {
@@ -54,11 +63,8 @@ export function canonicalZone(name: string): string | null {
 
 export function wallTimeOf(instant: Instant, zone: string): WallTime {
   const ms = Date.parse(instant);
-  const wall = new Date(ms + offsetMs(ms, zone));
-  return {
-    date: wall.toISOString().slice(0, 10),
-    minute: wall.getUTCHours() * 60 + wall.getUTCMinutes(),
-  };
+  const wall = ms + offsetMs(ms, zone);
+  return { date: utcDateOf(wall), minute: utcMinuteOf(wall) };
 }
 
 export function localDateOf(instant: Instant, zone: string): LocalDate {

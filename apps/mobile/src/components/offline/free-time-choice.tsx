@@ -42,10 +42,20 @@ export function FreeTimeChoice({ daysOn = 0, ...props }: FreeTimeChoiceProps): R
   const day = daySpan(date, zone);
   // A booking whose time has passed was probably served, and only needs a place in that day.
   const range = { ...day, start: first.start > now ? later(day.start, now) : day.start };
-  const starts = nearestFreeStarts(rows, { grid: center, busy: busy.data.items, hours }, range, OFFERED);
+  const starts = nearestFreeStarts(
+    rows,
+    { grid: center, busy: busy.data.items, hours },
+    range,
+    OFFERED,
+  );
   if (starts.length === 0) {
     if (daysOn < DAYS_SEARCHED) return <FreeTimeChoice {...props} daysOn={daysOn + 1} />;
-    return <Text variant="secondary">{first.providerName} has no such time free in the two weeks after. Discard this and book with someone else.</Text>;
+    return (
+      <Text variant="secondary">
+        {first.providerName} has no such time free in the two weeks after. Discard this and book
+        with someone else.
+      </Text>
+    );
   }
 
   function choose(start: Instant): void {

@@ -24,7 +24,8 @@ export async function createSchedulingTables(schema: Schema): Promise<void> {
     closedAt: 'text?',
   });
   await schema.index('appointments', ['centerId', 'start']);
-  await schema.index('appointments', ['providerId', 'start']);
+  // Holds all that a conflict check or a search for free times reads.
+  await schema.index('appointments', ['providerId', 'start', 'id', 'end', 'status', 'businessId']);
   await schema.index('appointments', ['guestId', 'start']);
   await schema.index('appointments', ['visitId']);
 

@@ -45,7 +45,7 @@ function Action({ icon, label, detail, onPress }: ActionProps): ReactElement {
       <Text variant="strong" color={disabled ? 'ink-soft' : 'ink'} className="mt-1">
         {label}
       </Text>
-      <Text variant="caption" numberOfLines={1} className="max-w-full">
+      <Text variant="caption" className="max-w-full text-center">
         {detail}
       </Text>
     </Touch>

@@ -51,6 +51,7 @@ function TemplateForm({ template }: { template?: FormTemplate }): ReactElement {
           name="wording"
           as={TextField}
           multiline
+          numberOfLines={10}
           label="Wording"
           hint="Forms that are already signed keep theirs."
         />

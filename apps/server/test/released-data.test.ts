@@ -4,6 +4,7 @@ import { scratchStorage } from '@salon/sandbox/scratch-storage';
 import { signInAs } from '@salon/sandbox/small-salon';
 import { startTestServer } from '@salon/sandbox/test-server';
 import { expect, it, onTestFinished } from 'vitest';
+import { restore } from '../src/operations/backup';
 import { contentsOf } from './contents';
 
 const released = path.join(import.meta.dirname, 'released');
@@ -52,4 +53,14 @@ it.each(readdirSync(released))('opens a data folder of release %s whole', async 
     const served = await api.getFile({ params: { path: name } });
     expect(served.toString('base64')).toBe(files[path.join(manager.businessId, name)]);
   }
+});
+
+it.each(readdirSync(released))('restores a backup that release %s made', async (version) => {
+  const folder = path.join(released, version);
+  const target = await startTestServer();
+  onTestFinished(() => target.close());
+  await restore(target.services.database, target.services.config, folder, false);
+  const contents = await contentsOf(target.services);
+  expect(contents.tables.photos).toHaveLength(1);
+  expect(contents).toEqual(await contentsOf((await serverOn(folder)).services));
 });

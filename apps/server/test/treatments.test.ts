@@ -224,7 +224,9 @@ describe('marks', () => {
     const copied = await annotate(photo, { marks, base: { marks } }, { annotated: jpeg });
     expect((await sharp(await fetchFile(copied.annotatedPath)).metadata()).width).toBe(60);
     expect(await fetchFile(copied.originalPath)).toEqual(original);
-    expect(await storedFiles()).toHaveLength(3);
+    await expectRefusal(fetchFile(photo.annotatedPath), 404);
+    // The old copy stays on the disk for the backups that name it.
+    expect(await storedFiles()).toHaveLength(4);
   });
 
   it("never overwrite a colleague's unseen, by an edit or by a late copy", async () => {

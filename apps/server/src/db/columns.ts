@@ -43,6 +43,11 @@ export class Schema {
     return this.table(name, { businessId: 'businesses.id', ...columns }, primaryKey);
   }
 
+  /** Adds a column that allows null, which the rows already there then hold. */
+  async addColumn(table: string, column: string, type: keyof ColumnTypes): Promise<void> {
+    await this.db.schema.alterTable(table).addColumn(column, this.types[type]).execute();
+  }
+
   async index(table: string, columns: string[], { unique = false } = {}): Promise<void> {
     const index = this.db.schema
       .createIndex([table, ...columns].join('_'))

@@ -3,9 +3,13 @@ import { StartupError } from '../config';
 import { Schema } from './columns';
 import type { Engine } from './engine';
 import { createInitialTables } from './migrations/0001-initial/tables';
+import { addReplacedFiles } from './migrations/0002-replaced-files';
 
 /** In order. A released migration never changes: add another. */
-export const migrations: ((schema: Schema) => Promise<void>)[] = [createInitialTables];
+export const migrations: ((schema: Schema) => Promise<void>)[] = [
+  createInitialTables,
+  addReplacedFiles,
+];
 
 type VersionTable = { schemaVersions: { version: number } };
 

@@ -88,7 +88,7 @@ export class FileStore {
     return { contentType, content: handle.createReadStream() };
   }
 
-  /** For files that no row names any more. */
+  /** For files that no row has ever named. Any other goes by way of `markReplaced`. */
   async remove(businessId: string, names: readonly string[]): Promise<void> {
     await Promise.all(names.map((name) => rm(this.locate(businessId, name), { force: true })));
   }

@@ -29,8 +29,7 @@ export async function backUp(database: Database, config: Config, folder: string)
   await mkdir(path.dirname(folder), { recursive: true });
   const partial = await mkdtemp(`${folder}.partial-`);
   try {
-    // Before the database, for files that are replaced meanwhile; after it, for those added.
-    await copyStoredFiles(config.DATA_DIR, partial);
+    // The database first: each file that it names is whole by then, and stays for days at least.
     await writeSnapshot(database.engine, path.join(partial, DATABASE_FILE));
     await copyStoredFiles(config.DATA_DIR, partial);
     await copyKey(config.DATA_DIR, partial);

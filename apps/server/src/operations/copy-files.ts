@@ -34,7 +34,7 @@ export async function copyStoredFiles(from: string, to: string): Promise<void> {
     const target = path.join(to, path.relative(from, source));
     if (!entry.isFile() || sizeOf(target) >= sizeOf(source)) continue;
     await copyWhole(source, target).catch((error: unknown) => {
-      // The running server removes a file that no row names any more.
+      // The running server removes spare files, which the snapshot does not name.
       if (sizeOf(source) >= 0) throw error;
     });
   }

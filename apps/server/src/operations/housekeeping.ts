@@ -5,6 +5,7 @@ import { IDLE_LIMIT_MS } from '@salon/core/access/session';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@salon/core/time/calendar';
 import { discardBlankSales } from '../checkout/discard-blank-sales';
 import { writeSnapshot } from '../db/snapshot';
+import { removeReplacedFiles } from '../files/replaced-files';
 import type { Services } from '../services';
 import { copiesFolder } from './data-folder';
 
@@ -15,13 +16,19 @@ const ANSWERS_KEPT_MS = 90 * DAY_MS;
 
 const BLANK_SALES_KEPT_MS = 7 * DAY_MS;
 
-async function keepDailyCopy({ database, config }: Services): Promise<void> {
+/** Far longer than a backup takes. One that a daily copy may name stays as long as that copy. */
+const REPLACED_FILES_KEPT_MS = 14 * DAY_MS;
+
+/** Gives the date of the oldest copy that is kept. */
+async function keepDailyCopy({ database, config }: Services): Promise<string> {
   const folder = copiesFolder(config);
-  const todays = path.join(folder, `daily-${database.now().slice(0, 10)}.sqlite`);
-  if (existsSync(todays)) return;
-  await writeSnapshot(database.engine, todays);
-  const copies = (await readdir(folder)).filter((name) => /^daily-.*\.sqlite$/.test(name)).sort();
-  for (const name of copies.slice(0, -DAILY_COPIES_KEPT)) await rm(path.join(folder, name));
+  const copyOf = (date: string): string => path.join(folder, `daily-${date}.sqlite`);
+  const today = database.now().slice(0, 10);
+  if (!existsSync(copyOf(today))) await writeSnapshot(database.engine, copyOf(today));
+  const names = await readdir(folder);
+  const dates = names.flatMap((name) => /^daily-(.*)\.sqlite$/.exec(name)?.[1] ?? []).sort();
+  for (const date of dates.slice(0, -DAILY_COPIES_KEPT)) await rm(copyOf(date));
+  return dates.slice(-DAILY_COPIES_KEPT)[0] ?? today;
 }
 
 export async function keepHouse(services: Services): Promise<void> {
@@ -35,7 +42,9 @@ export async function keepHouse(services: Services): Promise<void> {
     await db.deleteFrom('answeredRequests').where('createdAt', '<', ago(ANSWERS_KEPT_MS)).execute();
   });
   await discardBlankSales(database, ago(BLANK_SALES_KEPT_MS));
-  if (database.engine.kind === 'sqlite') await keepDailyCopy(services);
+  const expired = ago(REPLACED_FILES_KEPT_MS);
+  const oldestCopy = database.engine.kind === 'sqlite' ? await keepDailyCopy(services) : expired;
+  await removeReplacedFiles(services, oldestCopy < expired ? oldestCopy : expired);
 }
 
 /** Keeps house a minute after the start and then every hour. Gives the way to stop. */

@@ -10,17 +10,17 @@ import { withdrawPhoto } from './withdraw-photo';
 
 /**
  * Does the image work of an upload once its sender is known to be allowed. Of the files that
- * `work` touched, those that the photo does not name (a repeat's, a replaced copy) are removed.
+ * `work` saved, those that the photo does not name (a repeat's, a late copy) are removed.
  */
 async function uploading(
   { services: { files }, actor, read }: Call,
   recordId: string,
-  work: (save: SaveFile) => Promise<{ photo: Photo; touched: (string | null)[] }>,
+  work: (save: SaveFile) => Promise<{ photo: Photo; saved: (string | null)[] }>,
 ): Promise<Photo> {
   await read((scope) => writableLead(scope, recordId));
-  const { photo, touched } = await files.saving(actor.businessId, work);
+  const { photo, saved } = await files.saving(actor.businessId, work);
   const named = [photo.originalPath, photo.thumbnailPath, photo.annotatedPath];
-  const spare = touched.flatMap((path) => (path && !named.includes(path) ? path : []));
+  const spare = saved.flatMap((path) => (path && !named.includes(path) ? path : []));
   await files.remove(actor.businessId, spare);
   return photo;
 }
@@ -40,15 +40,13 @@ export const treatmentHandlers: Handlers<typeof treatmentRoutes> = {
       const photo = await call.write((scope) =>
         addPhoto(scope, args, { ...original, annotatedPath }),
       );
-      return { photo, touched: [original.originalPath, original.thumbnailPath, annotatedPath] };
+      return { photo, saved: [original.originalPath, original.thumbnailPath, annotatedPath] };
     }),
 
   annotatePhoto: (call, args) =>
     uploading(call, args.params.id, async (save) => {
       const copyPath = await storeAnnotated(args.files.annotated, save);
-      const { photo, formerCopyPath } = await call.write((scope) =>
-        annotatePhoto(scope, args, copyPath),
-      );
-      return { photo, touched: [copyPath, formerCopyPath] };
+      const { photo } = await call.write((scope) => annotatePhoto(scope, args, copyPath));
+      return { photo, saved: [copyPath] };
     }),
 };

@@ -11,7 +11,7 @@ export async function withdraw(scope: WriteScope, photo: PhotoRow, reason: strin
   await db.change('photos', photo.id, { withdrawal: { byName: actor.name, at: now, reason } });
   await db.insert(
     'withheldFiles',
-    paths.flatMap((id) => (id ? { id } : [])),
+    paths.flatMap((id) => (id ? { id, replacedAt: null } : [])),
   );
   await putOnRecord(scope, {
     employeeId: actor.id,

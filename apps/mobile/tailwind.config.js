@@ -1,4 +1,13 @@
+const defaults = require('tailwindcss/defaultTheme');
 const colors = require('./src/constants/colors.json');
+
+// Fixed, so that a browser's larger font size grows the text and not the space around it.
+const steps = Object.fromEntries(
+  Object.entries(defaults.spacing).map(([step, size]) => [
+    step,
+    size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+  ]),
+);
 
 module.exports = {
   content: ['./src/**/*.{ts,tsx}'],
@@ -9,7 +18,7 @@ module.exports = {
       // Tailwind's reset colours placeholders with gray-400, which is too faint to read.
       colors: { ...colors, gray: { 400: colors['ink-soft'] } },
       borderRadius: { field: '12px', card: '16px', dialog: '24px', header: '28px' },
-      spacing: { target: '44px', field: '52px', button: '54px' },
+      spacing: { ...steps, target: '44px', field: '52px', button: '54px' },
     },
   },
 };

@@ -57,6 +57,10 @@
         text-align: inherit;
         white-space: inherit;
       }
+      /* As on a phone, text that may shrink breaks a long word sooner than overflow. */
+      :where(.plain-text.flex-1, .plain-text.shrink) {
+        min-width: 0;
+      }
       :where(.one-line) {
         max-width: 100%;
         overflow: hidden;

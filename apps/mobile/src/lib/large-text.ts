@@ -1,8 +1,13 @@
-import { PixelRatio } from 'react-native';
+import { growsAtMost, textScale } from './text-scale';
 
 const LARGE_FROM = 1.4;
 
-/** True when the phone's text size leaves no room for two things side by side. */
+/** True when the text size leaves no room for two things side by side. */
 export function isTextLarge(): boolean {
-  return PixelRatio.getFontScale() >= LARGE_FROM;
+  return textScale() >= LARGE_FROM;
+}
+
+/** The props of a `Text` in a header or toolbar, which must leave room for the page that scrolls. */
+export function pinnedText(): ReturnType<typeof growsAtMost> {
+  return growsAtMost(LARGE_FROM);
 }

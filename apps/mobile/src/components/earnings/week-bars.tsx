@@ -11,6 +11,7 @@ import { useWorkplace } from '@/context/workplace';
 import { useMoney } from '@/hooks/use-money';
 import { useToday } from '@/hooks/use-now';
 import { classNames } from '@/lib/class-names';
+import { growsAtMost } from '@/lib/text-scale';
 
 const BAR_HEIGHT = 72;
 const EMPTY_BAR_HEIGHT = 4;
@@ -36,7 +37,7 @@ export function WeekBars({ week, date, onChange }: WeekBarsProps): ReactElement 
       node: (
         <View className="items-center justify-end gap-1" style={{ minHeight: BAR_HEIGHT + 20 }}>
           {total !== 0 && (
-            <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+            <Text variant="caption" numberOfLines={1} {...growsAtMost(1)}>
               {briefAmount(total, currency)}
             </Text>
           )}

@@ -4,7 +4,6 @@ import { fullName } from '@salon/core/guests/name';
 import { formatDate } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
 import { WaitingMark } from '@/components/offline/waiting-mark';
-import { Avatar } from '@/components/ui/avatar';
 import { Spinner, type EmptyStateProps } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
@@ -25,7 +24,7 @@ function GuestRow({
   const name = fullName(guest);
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      person
       title={name}
       badge={<WaitingMark entity="guest" id={guest.id} />}
       subtitle={guest.phone}

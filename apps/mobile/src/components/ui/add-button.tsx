@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { shadows } from '@/constants/theme';
+import { pinnedText } from '@/lib/large-text';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touch } from './touch';
@@ -20,7 +21,7 @@ export function AddButton({
       style={{ boxShadow: shadows.floating }}
     >
       <Icon name="add" size={24} color="card" />
-      <Text variant="strong" color="card">
+      <Text variant="strong" color="card" {...pinnedText()}>
         {label}
       </Text>
     </Touch>

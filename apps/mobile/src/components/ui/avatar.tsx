@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { growsAtMost } from '@/lib/text-scale';
 import { Text } from './text';
 
 function initialsOf(name: string): string {
@@ -17,7 +18,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
       <Text
         variant={size > 48 ? 'title' : size < 36 ? 'caption' : 'label'}
         color="accent-deep"
-        allowFontScaling={false}
+        {...growsAtMost(1)}
       >
         {initialsOf(name)}
       </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors, type ColorName } from '@/constants/theme';
 import { classNames } from '@/lib/class-names';
+import { pinnedText } from '@/lib/large-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touch } from './touch';
@@ -44,7 +45,7 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={props.onPress}
       onLongPress={props.onLongPress}
       className={classNames(
-        'flex-row items-center justify-center gap-2 rounded-full py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-header py-2',
         compact ? 'min-h-target px-4' : 'min-h-button px-5',
         box,
         props.className,
@@ -52,7 +53,12 @@ export function Button(props: ButtonProps): ReactElement {
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!busy && icon && <Icon name={icon} size={compact ? 18 : 20} color={color} />}
-      <Text variant={compact ? 'label' : 'strong'} color={color} className="shrink text-center">
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        color={color}
+        className="shrink text-center"
+        {...(variant === 'onDark' && pinnedText())}
+      >
         {label}
       </Text>
     </Touch>

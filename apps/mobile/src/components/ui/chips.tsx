@@ -35,7 +35,7 @@ export function Chip(props: ChipProps): ReactElement {
       disabled={disabled}
       onPress={props.onPress}
       className={classNames(
-        'min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1',
+        'min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-header border py-1',
         props.tight ? 'px-2' : 'px-3.5',
         selected ? 'border-ink bg-ink' : 'border-outline bg-card',
         disabled && 'opacity-40',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { addDays, type LocalDate } from '@salon/core/time/calendar';
 import { formatDate } from '@salon/core/time/display';
 import { DatePicker } from '@/lib/date-picker';
+import { isTextLarge, pinnedText } from '@/lib/large-text';
 import { Button } from './button';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -39,8 +40,8 @@ export function DaySwitcher({
         onChange={onChange}
         className="min-h-target flex-1 flex-row items-center justify-center gap-2 rounded-full bg-ink-raised px-2"
       >
-        <Icon name="calendar-outline" size={18} color="accent-soft" />
-        <Text variant="label" color="card" className="shrink">
+        {!isTextLarge() && <Icon name="calendar-outline" size={18} color="accent-soft" />}
+        <Text variant="label" color="card" className="shrink text-center" {...pinnedText()}>
           {formatDate(value, thisYear ? 'short' : 'medium')}
         </Text>
       </DatePicker>

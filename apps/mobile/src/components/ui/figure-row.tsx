@@ -16,16 +16,16 @@ export function FigureRow({ label, value, total }: FigureRowProps): ReactElement
       accessible
       role="group"
       aria-label={`${label} ${value}`}
-      className="flex-row items-center justify-between gap-3"
+      className="flex-row flex-wrap items-center justify-between gap-x-3"
     >
       <Text
         variant={total ? 'heading' : 'body'}
         color={total ? 'ink' : 'ink-soft'}
-        className="shrink"
+        className="max-w-full"
       >
         {label}
       </Text>
-      <Text variant={total ? 'figure' : 'strong'} className="shrink text-right">
+      <Text variant={total ? 'figure' : 'strong'} className="max-w-full grow text-right">
         {value}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { isTextLarge } from '@/lib/large-text';
+import { Avatar } from './avatar';
 import { Icon, IconCircle, type IconName } from './icon';
 import { Text } from './text';
 import { Touch } from './touch';
@@ -9,7 +10,9 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** In place of an icon, such as an `Avatar`. */
+  /** Shows the title's initials in place of an icon. */
+  person?: boolean;
+  /** Goes before the title, or above it when text is large. */
   leading?: ReactNode;
   /** Goes beside the title, or under it when there is no room. */
   badge?: ReactNode;
@@ -26,11 +29,22 @@ const ROW = 'min-h-[60px] flex-row items-center gap-3 rounded-card bg-card px-4 
 
 /** A card of its own in a `List`, or one line of a `RowGroup`. */
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, icon, leading, badge, value, trailing, children, onPress } = props;
+  const { title, subtitle, icon, person, leading, badge, value, trailing, children, onPress } =
+    props;
+  const stacked = isTextLarge();
+  const end = (
+    <>
+      {value ? <Text variant="strong">{value}</Text> : null}
+      {trailing ? (
+        <View className={stacked ? 'mt-1 self-start' : undefined}>{trailing}</View>
+      ) : null}
+    </>
+  );
   const content = (
     <>
-      {icon ? !isTextLarge() && <IconCircle name={icon} /> : leading}
+      {!stacked && (icon ? <IconCircle name={icon} /> : person ? <Avatar name={title} /> : leading)}
       <View className="flex-1">
+        {stacked && leading}
         {badge ? (
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="strong" className="max-w-full shrink">
@@ -43,9 +57,9 @@ export function ListRow(props: ListRowProps): ReactElement {
         )}
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
+        {stacked && end}
       </View>
-      {value ? <Text variant="strong">{value}</Text> : null}
-      {trailing ? <View>{trailing}</View> : null}
+      {!stacked && end}
     </>
   );
   if (!onPress) return <View className={ROW}>{content}</View>;

@@ -8,7 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWideLayout } from '@/hooks/use-wide-layout';
-import { isTextLarge } from '@/lib/large-text';
+import { isTextLarge, pinnedText } from '@/lib/large-text';
 import { isHubScreen } from '@/navigation/hub';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -56,28 +56,30 @@ interface FramedProps extends ScreenHeaderProps {
 export function ScreenHeader(props: FramedProps): ReactElement {
   const { title, subtitle, actions, header, column, locked, saving } = props;
   const { top } = useSafeAreaInsets();
-  const stacked = isTextLarge();
-  const buttons = actions ? (
-    <View className="flex-row items-center justify-end gap-2">{actions}</View>
-  ) : null;
   return (
     <View className="rounded-b-header bg-ink pb-4" style={{ paddingTop: top + 12 }}>
       <View className="gap-3 px-5" style={column}>
-        <View className="min-h-target flex-row items-center gap-3">
+        <View className="min-h-target flex-row flex-wrap items-center justify-end gap-3">
           {!locked && <WayOut disabled={saving} />}
-          <View className="flex-1">
-            <Text role="heading" aria-level={1} variant="title" color="card" numberOfLines={2}>
+          <View className={isTextLarge() ? 'min-w-36 flex-1' : 'flex-1'}>
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="title"
+              color="card"
+              numberOfLines={2}
+              {...pinnedText()}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="secondary" color="ink-pale" numberOfLines={2}>
+              <Text variant="secondary" color="ink-pale" numberOfLines={2} {...pinnedText()}>
                 {subtitle}
               </Text>
             ) : null}
           </View>
-          {!stacked && buttons}
+          {actions ? <View className="flex-row items-center gap-2">{actions}</View> : null}
         </View>
-        {stacked && buttons}
         {header}
       </View>
     </View>

@@ -2,13 +2,14 @@ import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { BareInput, type BareInputProps } from '@/lib/text-input';
+import { growingSize } from '@/lib/text-scale';
 import { fieldBox, FieldFrame, type InputProps } from './field-frame';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
 export const inputStyles = StyleSheet.create({
-  line: { flex: 1, minWidth: 0, minHeight: 48, fontSize: 16, color: colors.ink },
+  line: { flex: 1, minWidth: 0, minHeight: 48, fontSize: growingSize(16), color: colors.ink },
   lines: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
 });
 

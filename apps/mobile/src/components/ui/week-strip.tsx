@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { weekOf, type LocalDate } from '@salon/core/time/calendar';
 import { formatDate } from '@salon/core/time/display';
 import { classNames } from '@/lib/class-names';
+import { growsAtMost } from '@/lib/text-scale';
 import { Text } from './text';
 import { Touch } from './touch';
 
@@ -49,10 +50,10 @@ export function WeekStrip({
                 selected && 'bg-accent-deep',
               )}
             >
-              <Text variant="caption" color={selected ? 'card' : soft} maxFontSizeMultiplier={1.4}>
+              <Text variant="caption" color={selected ? 'card' : soft} {...growsAtMost(1.3)}>
                 {formatDate(date, 'weekday')}
               </Text>
-              <Text variant="strong" color={selected ? 'card' : full} maxFontSizeMultiplier={1.4}>
+              <Text variant="strong" color={selected ? 'card' : full} {...growsAtMost(1.4)}>
                 {Number(date.slice(8))}
               </Text>
               <View

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { roleLabels } from '@salon/core/access/permissions';
 import { AddButton } from '@/components/ui/add-button';
-import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
@@ -37,7 +36,7 @@ export function EmployeesScreen({ navigation }: ScreenProps<'Employees'>): React
             keyOf={({ id }) => id}
             renderItem={({ id, name, role, active }) => (
               <ListRow
-                leading={<Avatar name={name} />}
+                person
                 title={name}
                 subtitle={roleLabels[role]}
                 trailing={

@@ -2,6 +2,7 @@ import type { Account } from './account';
 import type { Device } from './device';
 import { Outbox } from './outbox';
 import type { PendingChange } from './pending-change';
+import { readShelf } from './read-shelf';
 import { Sender } from './sender';
 import { shelves, Vault, vaultKeys } from './vault';
 
@@ -9,6 +10,8 @@ import { shelves, Vault, vaultKeys } from './vault';
 export interface LeftBehind {
   author: PendingChange['author'];
   count: number;
+  /** How many of them could not be read. */
+  unreadable: number;
 }
 
 export async function changesLeftBehind(device: Device): Promise<LeftBehind[]> {
@@ -18,8 +21,10 @@ export async function changesLeftBehind(device: Device): Promise<LeftBehind[]> {
   for (const userId of new Set(stored.map((key) => key.userId))) {
     const vault = new Vault(device, userId);
     const names = await vault.names('outbox');
-    const change = await vault.get<PendingChange>('outbox', names[0] ?? '');
-    if (change) found.push({ author: change.author, count: names.length });
+    const { values, unreadable } = await readShelf<PendingChange>(vault, 'outbox', names);
+    const author = Object.values(values)[0]?.author ?? { id: userId, name: 'A colleague' };
+    if (names.length > 0)
+      found.push({ author, count: names.length, unreadable: unreadable.length });
   }
   return found;
 }
@@ -62,4 +67,9 @@ export async function discardRefusedOf(device: Device, authorId: string): Promis
   const outbox = await outboxOf(device, authorId);
   for (const change of outbox.changes.filter(({ refusal }) => refusal))
     await outbox.discard(change);
+}
+
+/** For a manager, when the author is not coming back to decide about what cannot be read. */
+export async function discardUnreadableOf(device: Device, authorId: string): Promise<void> {
+  await (await outboxOf(device, authorId)).discardUnreadable();
 }

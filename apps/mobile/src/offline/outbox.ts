@@ -16,6 +16,7 @@ import {
   type NewChange,
   type PendingChange,
 } from './pending-change';
+import { readShelf } from './read-shelf';
 import { Turns } from './turns';
 import type { Vault } from './vault';
 
@@ -25,18 +26,25 @@ const SET_ASIDE = {
   message: 'Set aside, because sending it kept failing',
 };
 
+const fileIdsOf = (changes: readonly PendingChange[]): string[] =>
+  changes.flatMap(filePathsOf).map(fileIdOf);
+
 export interface OutboxState {
   changes: readonly PendingChange[];
   effects: readonly Effect[];
+  /** The places in the queue whose changes could not be read. */
+  unreadable: readonly string[];
 }
 
 /** One author's unsent changes, in order. Each step is on the disk before it shows. */
 export class Outbox {
-  readonly state = createStore<OutboxState>(() => ({ changes: [], effects: [] }));
+  readonly state = createStore<OutboxState>(() => ({ changes: [], effects: [], unreadable: [] }));
   /** Changes known never to have left the device. After a restart, none is. */
   private readonly unattempted = new Set<string>();
   private readonly rewrites = new Map<string, Rewrite>();
   private readonly turns = new Turns();
+  /** Files that no readable change names, and an unreadable one may. */
+  private spared: string[] = [];
 
   constructor(
     private readonly device: Device,
@@ -47,13 +55,26 @@ export class Outbox {
     return this.state.getState().changes;
   }
 
+  get unreadable(): readonly string[] {
+    return this.state.getState().unreadable;
+  }
+
   load(): Promise<void> {
+    return this.turns.take(async () => this.read(await this.vault.names('outbox')));
+  }
+
+  /** Each unreadable change that can be read now goes back to its place in the queue. */
+  readAgain(): Promise<void> {
+    return this.turns.take(() => this.read(this.unreadable));
+  }
+
+  /** Drops, with their files, the changes that one more try cannot read. */
+  discardUnreadable(): Promise<void> {
     return this.turns.take(async () => {
-      const names = await this.vault.names('outbox');
-      const stored = await Promise.all(
-        names.map((name) => this.vault.get<PendingChange>('outbox', name)),
-      );
-      this.show(stored.filter((change) => change !== null));
+      await this.read(this.unreadable);
+      await this.vault.remove('outbox', this.unreadable);
+      this.state.setState({ unreadable: [] });
+      this.spared = [];
       await this.sweepFiles();
     });
   }
@@ -130,6 +151,25 @@ export class Outbox {
     return this.turns.take(() => this.remove([change, ...orphansOf(change, this.changes)]));
   }
 
+  private async read(names: readonly string[]): Promise<void> {
+    const { values, unreadable } = await readShelf<PendingChange>(this.vault, 'outbox', names);
+    const changes = [
+      ...this.changes.filter(({ order }) => !names.includes(String(order))),
+      ...Object.values(values),
+    ];
+    const named = fileIdsOf(changes);
+    const stored = unreadable.length > 0 ? await this.storedFileIds() : [];
+    this.spared = stored.filter((id) => !named.includes(id));
+    this.state.setState({ unreadable });
+    this.show(changes);
+    await this.sweepFiles();
+  }
+
+  private async storedFileIds(): Promise<string[]> {
+    const names = await this.device.privateFiles.names();
+    return names.flatMap((name) => name.split(`${this.vault.userId}.`).slice(1));
+  }
+
   private pendingOf(change: NewChange, author: PendingChange['author']): PendingChange {
     const route: Route = routes[change.route];
     const { files, ...request } = change.input as AnyInput<LocalFile>;
@@ -150,7 +190,7 @@ export class Outbox {
       payload: files ? { ...request, files: Object.fromEntries(attached) } : request,
       createdAt: toInstant(this.device.now()),
       attempts: 0,
-      order: (this.changes.at(-1)?.order ?? 0) + 1,
+      order: Math.max(this.changes.at(-1)?.order ?? 0, ...this.unreadable.map(Number)) + 1,
       route: change.route,
       label: change.label,
       author,
@@ -184,7 +224,7 @@ export class Outbox {
   }
 
   private sweepFiles(): Promise<void> {
-    return this.vault.keepOnlyFiles(this.changes.flatMap(filePathsOf).map(fileIdOf));
+    return this.vault.keepOnlyFiles([...fileIdsOf(this.changes), ...this.spared]);
   }
 
   private show(changes: PendingChange[]): void {

@@ -61,7 +61,7 @@ test('a note queued 13 idle hours ago is kept, hidden from a colleague, and sent
   expect(phone.secrets.has('session')).toBe(false);
   expect(phone.keysOn('cache')).toEqual([]);
   expect(await changesLeftBehind(phone.device)).toEqual([
-    { author: { id: provider.id, name: provider.name }, count: 1 },
+    { author: { id: provider.id, name: provider.name }, count: 1, unreadable: 0 },
   ]);
 
   await phone.reconnect();

@@ -4,21 +4,31 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useSession } from '@/context/session';
 import { useAccount } from '@/context/workplace';
 import { usePendingChanges } from '@/hooks/use-outbox';
+import { useReviewCount } from '@/hooks/use-review';
+import { sendable } from '@/offline/pending-change';
+
+function whatStays(waiting: number, toReview: number): string {
+  return [
+    waiting > 0 &&
+      `${changeCount(waiting)} not sent yet. Your changes stay on this device, and are sent when you sign in here again.`,
+    toReview > 0 &&
+      `${changeCount(toReview)} in Needs review will stay on this device, unsent, until you decide.`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { signOut } = useSession();
   const { sender } = useAccount();
-  const waiting = usePendingChanges().length;
+  const waiting = sendable(usePendingChanges()).length;
+  const toReview = useReviewCount();
   // Sent while the question is read, so that the count is of what will really stay behind.
   useEffect(() => void sender.flush(), [sender]);
   return (
     <ConfirmDialog
       title="Sign out?"
-      message={
-        waiting > 0
-          ? `${changeCount(waiting)} not sent yet. Your changes stay on this device, and are sent when you sign in here again.`
-          : 'You will need your password to sign in again.'
-      }
+      message={whatStays(waiting, toReview) || 'You will need your password to sign in again.'}
       confirmLabel="Sign out"
       onConfirm={signOut}
       onClose={onClose}

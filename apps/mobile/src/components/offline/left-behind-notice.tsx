@@ -45,7 +45,7 @@ export function LeftBehindNotice(): ReactElement {
       title="Waiting on this device"
       message={
         lines.length > 0
-          ? `${lines.join('\n')}\nThey are sent when their author signs in. A manager can send them from Needs review.`
+          ? `${lines.join('\n')}\nA change is sent when its author signs in, or when a manager sends it from Needs review.`
           : null
       }
     />

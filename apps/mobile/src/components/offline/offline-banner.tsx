@@ -7,6 +7,7 @@ import { Touch } from '@/components/ui/touch';
 import { useSession } from '@/context/session';
 import { useOnline } from '@/hooks/use-online';
 import { usePendingChanges } from '@/hooks/use-outbox';
+import { useReviewCount } from '@/hooks/use-review';
 import { useAppNavigation } from '@/navigation/params';
 import { changeCount } from './change-count';
 
@@ -34,7 +35,7 @@ function ConnectionStrip(): ReactElement | null {
 function ReviewStrip(): ReactElement | null {
   const navigation = useAppNavigation();
   const { name } = useRoute();
-  const count = usePendingChanges().filter((change) => change.refusal).length;
+  const count = useReviewCount();
   if (count === 0 || name === 'NeedsReview') return null;
   return (
     <Touch

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CountBadge } from '@/components/ui/badge';
-import { usePendingChanges } from '@/hooks/use-outbox';
+import { useReviewCount } from '@/hooks/use-review';
 
 export function ReviewBadge(): ReactElement {
-  return <CountBadge count={usePendingChanges().filter((change) => change.refusal).length} />;
+  return <CountBadge count={useReviewCount()} />;
 }

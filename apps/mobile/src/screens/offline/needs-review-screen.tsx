@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { can } from '@salon/core/access/permissions';
 import { ColleaguesChanges } from '@/components/offline/colleagues-changes';
 import { ReviewCard } from '@/components/offline/review-card';
+import { UnreadableCard } from '@/components/offline/unreadable-card';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
 import { showFailure } from '@/components/ui/toast';
-import { useWorkplace } from '@/context/workplace';
+import { useLeftByColleagues } from '@/hooks/use-left-behind';
 import { usePendingChanges } from '@/hooks/use-outbox';
-import { useReview } from '@/hooks/use-review';
+import { useReview, useReviewCount } from '@/hooks/use-review';
 import { plural } from '@/lib/plural';
 import { sendable, type PendingChange } from '@/offline/pending-change';
 
@@ -41,7 +41,8 @@ function WaitingRow({ change }: { change: PendingChange }): ReactElement {
 }
 
 export function NeedsReviewScreen(): ReactElement {
-  const { employee } = useWorkplace();
+  const ownCount = useReviewCount();
+  const colleagues = useLeftByColleagues();
   const changes = usePendingChanges();
   const refused = changes.filter((change) => change.refusal);
   const waiting = sendable(changes);
@@ -51,7 +52,8 @@ export function NeedsReviewScreen(): ReactElement {
       {refused.map((change) => (
         <ReviewCard key={change.id} change={change} />
       ))}
-      {refused.length === 0 && (
+      <UnreadableCard />
+      {ownCount + colleagues.leftBehind.length === 0 && (
         <EmptyState
           icon="checkmark-done-outline"
           tone="good"
@@ -69,7 +71,7 @@ export function NeedsReviewScreen(): ReactElement {
           </RowGroup>
         </>
       )}
-      {can(employee, 'manage') && <ColleaguesChanges />}
+      <ColleaguesChanges {...colleagues} />
     </Screen>
   );
 }

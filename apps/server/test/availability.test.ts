@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { draftVisit } from '@salon/core/scheduling/booking';
+import { layOutVisit, stepFor } from '@salon/core/scheduling/layout';
 import { overlaps } from '@salon/core/scheduling/spans';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -65,6 +68,65 @@ test('first available looks across providers and days, from now on', async () =>
   ]);
 });
 
+describe('first available for a whole visit', () => {
+  async function salonOpenOnTuesdays() {
+    const salon = await salonWithBook(server);
+    const { desk, manager, provider, otherProvider, params, setHours } = salon;
+    await setHours([], manager);
+    for (const each of [provider, otherProvider]) await setHours(shiftsOn([1], 9, 13), each);
+    const free = async (first, ...further) => {
+      const query = { ...first, further: JSON.stringify(further), date: DAY };
+      return (await desk.api.listFreeTimes({ params, query })).items;
+    };
+    return { ...salon, free, haircut: { serviceId: salon.service.id } };
+  }
+
+  test('finds the provider, and the day, with room for every service', async () => {
+    const { provider, otherProvider, book, at, free, haircut } = await salonOpenOnTuesdays();
+    await book('10:30');
+    await book('10:00', { providerId: otherProvider.id });
+    expect((await free(haircut, haircut)).slice(0, 2)).toEqual([
+      { start: at('11:00'), providerId: otherProvider.id },
+      { start: at('9:00', '2027-03-02'), providerId: provider.id },
+    ]);
+    expect((await free({ ...haircut, providerId: provider.id }, haircut))[0].start).toBe(
+      at('9:00', '2027-03-02'),
+    );
+  });
+
+  test('waits for the colleague who has a later service, one beside, or the follow-on', async () => {
+    const { provider, otherProvider, book, at, free, haircut, addColour } =
+      await salonOpenOnTuesdays();
+    for (const time of ['9:00', '10:00']) await book(time, { providerId: otherProvider.id });
+    const withBen = { ...haircut, providerId: otherProvider.id };
+    const colour = { serviceId: (await addColour()).id, followOnProviderId: otherProvider.id };
+    const withAnaAt = (time) => ({ start: at(time), providerId: provider.id });
+    expect((await free(haircut, withBen))[0]).toEqual(withAnaAt('10:00'));
+    expect((await free(haircut, { ...withBen, alongsideAtMinute: 0 }))[0]).toEqual(
+      withAnaAt('11:00'),
+    );
+    expect((await free(colour))[0]).toEqual(withAnaAt('9:30'));
+  });
+
+  test('refuses a part that could not be booked', async () => {
+    const { desk, product, params, free, haircut } = await salonOpenOnTuesdays();
+    const elsewhere = await salonWithBook(server);
+    await expectRefusal(free(haircut, { serviceId: product.id }), 422, 'not_a_service');
+    await expectRefusal(
+      free(haircut, { ...haircut, providerId: desk.id }),
+      422,
+      'provider_unavailable',
+    );
+    await expectRefusal(free(haircut, { serviceId: elsewhere.service.id }), 404);
+    await expectRefusal(free({ ...haircut, followOnProviderId: elsewhere.provider.id }), 404);
+    await expectRefusal(free(haircut, ...Array(10).fill(haircut)), 400);
+    await expectRefusal(
+      desk.api.listFreeTimes({ params, query: { ...haircut, further: '[' } }),
+      400,
+    );
+  });
+});
+
 describe.each([
   ['America/New_York', '2027-03-14'],
   ['America/New_York', '2027-11-07'],
@@ -109,6 +171,47 @@ describe.each([
         expect(booked.filter((a) => booked.some((b) => a !== b && overlaps(a, b)))).toEqual([]);
       }),
       { seed: Date.parse(date) / 86_400_000 + timezone.length, numRuns: 2, endOnFailure: true },
+    ),
+  );
+
+  test('every time offered for a whole visit can be booked', { timeout: 120_000 }, () =>
+    fc.assert(
+      fc.asyncProperty(scenario, fc.boolean(), async (drawn, beside) => {
+        const { slotMinutes, minutes, gapMinutes, picks } = drawn;
+        const salon = await salonWithBook(server, { timezone });
+        const { desk, manager, provider, otherProvider, params, service, guest } = salon;
+        const center = await manager.api.updateCenter({ params, body: { slotMinutes } });
+        for (const each of [manager, provider, otherProvider]) {
+          await salon.setHours(shiftsOn([0, 1, 2, 3, 4, 5, 6], 0, 24), each);
+        }
+        const followOn = gapMinutes === null ? {} : { followOnServiceId: service.id, gapMinutes };
+        const treatment = await salon.addService('Treatment', minutes, followOn);
+        const alongsideAtMinute = beside ? 0 : undefined;
+        const further = JSON.stringify([
+          { serviceId: treatment.id, providerId: otherProvider.id, alongsideAtMinute },
+          { serviceId: service.id },
+        ]);
+        for (const pick of picks) {
+          const query = { serviceId: treatment.id, further, date };
+          const { items } = await desk.api.listFreeTimes({ params, query });
+          const { start, providerId } = items[pick % items.length];
+          const steps = [
+            stepFor(treatment, providerId, [service]),
+            { ...stepFor(treatment, otherProvider.id, [service]), alongsideAtMinute },
+            stepFor(service, providerId, []),
+          ];
+          const details = { centerId: center.id, guestId: guest.id };
+          const appointments = draftVisit(
+            layOutVisit(steps, start, center),
+            details,
+            NOW,
+            randomUUID,
+          );
+          const visit = await desk.api.createVisit({ body: { ...details, appointments } });
+          expect(visit.appointments).toHaveLength(gapMinutes === null ? 3 : 5);
+        }
+      }),
+      { seed: Date.parse(date) / 86_400_000, numRuns: 2, endOnFailure: true },
     ),
   );
 });

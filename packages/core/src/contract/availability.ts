@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id, instant, line, localDate, wholeNumber } from './fields';
+import { limits } from '../limits';
+import { id, instant, jsonField, line, localDate, wholeNumber } from './fields';
 import type { RouteTable } from './route';
 import { byId, done, onDate, pageOf } from './shapes';
 
@@ -39,6 +40,26 @@ export type BusyTime = z.infer<typeof busyTimeSchema>;
 
 export const freeStartSchema = z.object({ start: z.string(), providerId: z.string() });
 export type FreeStart = z.infer<typeof freeStartSchema>;
+
+/** Each service may bring a follow-on. */
+export const MOST_VISIT_SERVICES = limits.visitAppointments / 2;
+
+/** A service of a visit that is looking for a time. */
+const wantedService = z.object({
+  serviceId: id,
+  /** Left out, the first service is with anyone, and a further one with whoever has the first. */
+  providerId: id.optional(),
+  followOnProviderId: id.optional(),
+  /** Starts this long into the visit, instead of after the service before. */
+  alongsideAtMinute: minuteOfDay.optional(),
+});
+export type WantedService = z.infer<typeof wantedService>;
+
+const furtherServices = z
+  .string()
+  .describe('A JSON list of { serviceId, providerId?, followOnProviderId?, alongsideAtMinute? }')
+  .transform((text): unknown => text)
+  .pipe(jsonField(z.array(wantedService).max(MOST_VISIT_SERVICES - 1)));
 
 export const availabilityRoutes = {
   listHours: {
@@ -98,11 +119,13 @@ export const availabilityRoutes = {
   listFreeTimes: {
     method: 'GET',
     path: '/centers/{id}/free-times',
-    summary: 'The first free starts for a service, across providers and days',
+    summary: 'The first free starts for a service or a whole visit, across providers and days',
     access: 'staff',
     entities: ['appointment', 'workingHours'],
     params: byId,
-    query: z.object({ serviceId: id, providerId: id.optional(), date: localDate.optional() }),
+    query: wantedService
+      .omit({ alongsideAtMinute: true })
+      .extend({ further: furtherServices.optional(), date: localDate.optional() }),
     response: pageOf(freeStartSchema),
   },
 } as const satisfies RouteTable;

@@ -16,9 +16,9 @@ import { INCOMPLETE, useBookingForm, type BookingStart } from '@/hooks/use-booki
 import { useNow } from '@/hooks/use-now';
 import { BookingSummary } from './booking-summary';
 import { DayChoice, onDate } from './day-choice';
+import { FirstAvailable } from './first-available';
 import { RebookWeeks } from './rebook-weeks';
 import { ServiceFields } from './service-fields';
-import { FirstAvailable } from './suggested-times';
 import { TimeChoice } from './time-choice';
 import { TwoPanes } from './two-panes';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Person } from '@salon/core/access/permissions';
 import type { Appointment } from '@salon/core/contract/appointments';
+import type { WantedService } from '@salon/core/contract/availability';
 import { usualBooking } from '@salon/core/scheduling/habits';
 import { stepFor, type VisitStep } from '@salon/core/scheduling/layout';
 import type { CenterOffer } from '@/hooks/use-offer';
@@ -18,6 +19,15 @@ export function choiceOf(step: VisitStep): ServiceChoice {
   const { serviceId, providerId, followOn, alongsideAtMinute } = step;
   const followOnProviderId = followOn?.providerId === providerId ? undefined : followOn?.providerId;
   return { serviceId, providerId, followOnProviderId, alongsideAtMinute };
+}
+
+/** A visit with its first provider left open, so that another can take over all of their parts. */
+export function wantedOf(steps: readonly VisitStep[]): WantedService[] {
+  return steps.map((step) => ({
+    ...choiceOf(step),
+    serviceId: step.serviceId,
+    providerId: step.providerId === steps[0]?.providerId ? undefined : step.providerId,
+  }));
 }
 
 /** Each center has its own catalog, so a service had at another one is matched by its name. */

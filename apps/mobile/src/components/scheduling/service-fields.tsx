@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
-import { limits } from '@salon/core/limits';
+import { MOST_VISIT_SERVICES } from '@salon/core/contract/availability';
 import { formatDuration } from '@salon/core/time/display';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -15,8 +15,6 @@ import type { ServiceChoice } from './service-choices';
 
 /** A menu this short is also offered as chips, one tap each. */
 const SHORT_MENU = 6;
-/** Each service may bring a follow-on. */
-const MOST_SERVICES = limits.visitAppointments / 2;
 
 /** The services of a center, with the guest's usual one first. */
 export function useServiceOptions(offer: CenterOffer, usualId?: string): Option<string>[] {
@@ -153,7 +151,7 @@ export function ServiceFields({ value, onChange, ...shared }: ServiceFieldsProps
           variant="tinted"
           icon="add"
           label="Add another service"
-          disabled={value.length >= MOST_SERVICES}
+          disabled={value.length >= MOST_VISIT_SERVICES}
           onPress={() => onChange([...value, { serviceId: null, providerId: null }])}
         />
         {total > priceOf(value[0]?.serviceId) && <Text variant="label">{money(total)} in all</Text>}

@@ -1,16 +1,15 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FreeStart } from '@salon/core/contract/availability';
 import { formatDate, formatTime } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
-import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chips';
 import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
 import type { Booking } from '@/hooks/use-booking-form';
 import { useToday } from '@/hooks/use-now';
 import { nameIn, type CenterOffer } from '@/hooks/use-offer';
-import { useRead, type Read } from '@/hooks/use-read';
+import type { Read } from '@/hooks/use-read';
 
 const SHOWN = 4;
 
@@ -67,50 +66,5 @@ export function SuggestedTimes(props: SuggestedTimesProps): ReactElement {
         })}
       </View>
     </View>
-  );
-}
-
-/** The first free starts from the day in view onward, with anyone or with the chosen provider. */
-export function FirstAvailable({
-  booking,
-  offer,
-}: {
-  booking: Booking;
-  offer: CenterOffer;
-}): ReactElement | null {
-  const [withAnyone, setWithAnyone] = useState(true);
-  const [step, ...further] = booking.steps;
-  const query = step &&
-    further.length === 0 && {
-      serviceId: step.serviceId,
-      providerId: withAnyone ? undefined : step.providerId,
-      date: booking.date,
-    };
-  const input = query ? { params: { id: offer.center.id }, query } : null;
-  const read = useRead('listFreeTimes', input, { keepPrevious: true });
-  if (!query) return null;
-
-  return (
-    <SuggestedTimes
-      title="First available"
-      read={{ ...read, data: read.data?.items }}
-      booking={booking}
-      providers={offer.providers}
-      action={
-        offer.providers.length > 1 && (
-          <Button
-            compact
-            variant="quiet"
-            className="-mr-4 shrink"
-            label={withAnyone ? `Only ${nameIn(offer.providers, step.providerId)}` : 'Any provider'}
-            onPress={() => setWithAnyone(!withAnyone)}
-          />
-        )
-      }
-      onPick={({ start, providerId }) => {
-        booking.setServices([{ serviceId: step.serviceId, providerId }]);
-        booking.setStart(start);
-      }}
-    />
   );
 }

@@ -2,7 +2,7 @@ import type { FreeStart, ProviderHours } from '../contract/availability';
 import { addMinutes, minutesBetween, type Instant } from '../time/calendar';
 import { wallTimeOf, type Span } from '../time/zone';
 import { findConflict, holdsSlot, type Held } from './conflict';
-import { nextSlot, snapUp, type Grid } from './grid';
+import { nextSlot, snapDown, snapUp, type Grid } from './grid';
 import { openSpansAround } from './hours';
 import { layOutVisit, providersOf, type Placement, type VisitStep } from './layout';
 import { byStart, covers, later, overlaps, subtractSpans } from './spans';
@@ -71,6 +71,21 @@ function uselessGapsOf(
   return placements.length > 1 && findConflict(placements, []) ? null : count;
 }
 
+/** How much later a visit must start for each part to have room. Infinite if one never has. */
+function minutesUntilRoom(
+  placements: readonly Placement[],
+  free: ReadonlyMap<string, Span[]>,
+): number {
+  const waits = placements.map(({ providerId, start, end }) => {
+    const length = minutesBetween(start, end);
+    const room = free
+      .get(providerId)
+      ?.find((span) => span.end >= end && minutesBetween(span.start, span.end) >= length);
+    return room ? minutesBetween(start, room.start) : Infinity;
+  });
+  return Math.max(0, ...waits);
+}
+
 /** The starts within `range`, in order, at which a whole visit is free and within hours. */
 export function openingsIn(
   diary: Diary,
@@ -85,20 +100,38 @@ export function openingsIn(
   const free = new Map(providersOf(steps).map((id) => [id, freeSpans(diary, id, around)]));
   const hasHours = diary.hours.some((own) => own.providerId === first.providerId && own.shifts);
   const openings: Opening[] = [];
+  let start = range.start;
   for (const room of free.get(first.providerId) ?? []) {
     if (!overlaps(room, range)) continue;
     const lastStart = addMinutes(room.end, -first.minutes);
-    let start = snapUp(later(room.start, range.start), grid);
+    if (start > lastStart) continue;
+    start = snapUp(later(room.start, start), grid);
     for (; start <= lastStart && start < range.end; start = nextSlot(start, grid)) {
       const atNight = !hasHours && isNight(wallTimeOf(start, grid.timezone).minute);
       if (atNight && daytimeOnly) continue;
-      const uselessGaps = uselessGapsOf(layOutVisit(steps, start, grid), free, grid);
-      if (uselessGaps !== null)
+      const placements = layOutVisit(steps, start, grid);
+      const uselessGaps = uselessGapsOf(placements, free, grid);
+      if (uselessGaps !== null) {
         openings.push({ start, providerId: first.providerId, uselessGaps, atNight });
-      if (openings.length >= limit) return openings;
+        if (openings.length >= limit) return openings;
+        continue;
+      }
+      // The jump falls short by the loop's own step, and by the slot that a clock change can add.
+      const jump = minutesUntilRoom(placements, free) - 2 * grid.slotMinutes;
+      if (jump === Infinity) return openings;
+      if (jump > 0) start = snapDown(addMinutes(start, jump), grid);
     }
   }
   return openings;
+}
+
+/** The part of a visit whose provider would be in two places at once, whenever it started. */
+export function clashWithin(
+  steps: readonly VisitStep[],
+  from: Instant,
+  grid: Grid,
+): Held | undefined {
+  return findConflict(layOutVisit(steps, snapUp(from, grid), grid), []);
 }
 
 /** "First available": the earliest starts not at night, each with the first of `plans` that is free then. */
@@ -110,6 +143,7 @@ export function firstFreeStarts(
 ): FreeStart[] {
   let best: Opening[] = [];
   for (const steps of plans) {
+    if (clashWithin(steps, range.start, diary.grid)) continue;
     // Once the list is full, only an earlier start can get onto it.
     const end: Instant = best[limit - 1]?.start ?? range.end;
     const listed = new Set(best.map(({ start }) => start));

@@ -182,6 +182,17 @@ describe('free times', { timeout: 120_000 }, () => {
     );
   });
 
+  test('are none for a visit that needs its provider in two places at once', () => {
+    const step = { serviceId: 's', providerId: 'ana', minutes: 60 };
+    const plans = ['ana', 'ben'].map((providerId) => [
+      { ...step, providerId },
+      { ...step, alongsideAtMinute: 0 },
+    ]);
+    expect(
+      firstFreeStarts({ grid, busy: [], hours: [] }, plans, { start: at(9), end: at(20) }, 1),
+    ).toEqual([{ start: at(9), providerId: 'ben' }]);
+  });
+
   test('rebooking offers three different free times, none in the past', () => {
     fc.assert(
       fc.property(

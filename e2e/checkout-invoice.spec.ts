@@ -1,4 +1,4 @@
-import { emptySalon } from '@salon/sandbox/small-salon';
+import { emptySalon, smallSalon } from '@salon/sandbox/small-salon';
 import { cutOffServer } from './support/offline';
 import { button, choose, expectAccessible, field, title } from './support/screens';
 import { expect } from './support/test';
@@ -12,6 +12,7 @@ test('acceptance 5: a 50.00 service, 10% tax and a 5.00 tip total 60.00', async 
   await visit(page, salon.desk, `invoices/${invoice.id}`);
   await page.getByRole('radio', { name: 'Custom' }).click();
   await field(page, 'Tip amount').fill('5,00');
+  await expectAccessible(page);
   await button(page, 'Set tip').click();
 
   await expect(figure(page, 'Total $60.00')).toBeVisible();
@@ -28,6 +29,7 @@ test('acceptance 8: an upgrade takes three taps, is flagged, and is not offered 
   await visit(page, salon.provider, `appointments/${id}`);
   await button(page, 'Add upgrade').click();
   await button(page, /^Argan oil/).click();
+  await expectAccessible(page);
   await button(page, 'Add to invoice · $20.00').click();
 
   await button(page, 'Checkout').click();
@@ -100,6 +102,7 @@ test('a line takes a price, a discount and a provider, and a free visit is close
     shown(page, 'The discount cannot be more than the amount of its line'),
   ).toBeVisible();
 
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Percent' }).click();
   await field(page, 'Discount').fill('100');
   await choose(page, 'Provider', 'Ben Okafor');
@@ -123,7 +126,9 @@ test('a walk-in pays cash, and the change is shown', async ({ page, salon }) => 
   await button(page, /^Argan oil, /).click();
   await button(page, 'Clear').click();
   await button(page, /^Haircut, /).click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Ben Okafor' }).click();
+  await expectAccessible(page);
   await button(page, 'Done · $99.00').click();
 
   await button(page, 'Take payment · $99.00').click();
@@ -149,6 +154,7 @@ test('an empty catalog blocks invoicing, and a manager discards the sale', async
   await expect(button(page, 'Take payment')).toBeDisabled();
 
   await button(page, 'Discard invoice').click();
+  await expectAccessible(page);
   await button(page, 'Discard').click();
   await expect(shown(page, 'Nobody is waiting to pay')).toBeVisible();
 });
@@ -168,4 +174,48 @@ test('the guest chooses a tip on a screen with no way into the rest', async ({ p
   await expect(button(page, /^(Back|Menu)$/)).toBeHidden();
   await button(page, 'Continue to payment').click();
   await expect(figure(page, 'Amount due $65.00')).toBeVisible();
+});
+
+/** The words on the top screen or sheet that are split over two lines, or stick out of their button. */
+function squeezedWords(page) {
+  return page.evaluate(() => {
+    const top = [...document.querySelectorAll('[role=main], main, [role=dialog]')].at(-1);
+    const texts = document.createTreeWalker(top, NodeFilter.SHOW_TEXT);
+    const squeezed = [];
+    for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+      const frame = (
+        text.parentElement.closest('[role=button], [role=radio]') ?? top
+      ).getBoundingClientRect();
+      for (const { 0: word, index } of text.textContent.matchAll(/[^\s-]{2,}/g)) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        const [first, second] = range.getClientRects();
+        if (second || first.right > frame.right + 1) squeezed.push(word);
+      }
+    }
+    return squeezed;
+  });
+}
+
+test('at 200% text, a bill in yen splits no word and clips no amount', async ({ page, server }) => {
+  const salon = await smallSalon(server, { currency: 'JPY' });
+  const { id } = await openBill(salon);
+  const body = {
+    catalogItemId: salon.service.id,
+    providerId: salon.provider.id,
+    unitPrice: 185_500,
+  };
+  await salon.desk.api.addLine({ params: { id }, body });
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await visit(page, salon.desk, 'checkout');
+  await expect(shown(page, 'Zoë D’Ávila')).toHaveCSS('font-size', '32px');
+
+  for (const next of [/Zoë/, /^20%/, /^Take payment/, /^Cash,/, /Exact$/, /Same time$/]) {
+    const control = button(page, next).or(page.getByRole('radio', { name: next }));
+    await expect(control).toBeVisible();
+    expect(await squeezedWords(page)).toEqual([]);
+    await control.click();
+  }
 });

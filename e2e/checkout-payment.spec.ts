@@ -99,15 +99,18 @@ test('a decline gives its reason, and a retry pays', async ({ page, salon, termi
   expect(charges(terminal)).toEqual([5500]);
   await button(page, 'Timeline').click();
   await expect(page.getByRole('listitem').filter({ hasText: 'Not enough balance' })).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a split mixes cash, a short approval and a wallet', async ({ page, salon, terminal }) => {
   terminal.payments.push({ does: 'approve', amount: 1000 }, { does: 'approve', by: 'wallet' });
   const invoice = await atPayment(page, salon);
   await method(page, 'Split').click();
+  await expectAccessible(page);
   await button(page, /^3 ways/).click();
   await expect(figure(page, 'Part 1 of 3 $18.34')).toBeVisible();
   await method(page, 'Cash').click();
+  await expectAccessible(page);
   await button(page, /^\$20\.00/).dblclick();
   await expect(figure(page, 'Change due $1.66')).toBeVisible();
 
@@ -134,6 +137,7 @@ test('a part by amount is at most the balance, and a double tap charges it once'
   await field(page, 'Amount of this part').fill('55.01');
   await button(page, 'Continue').click();
   await expect(shown(page, 'A payment cannot be more than the balance')).toBeVisible();
+  await expectAccessible(page);
   await field(page, 'Amount of this part').fill('12,5');
   await button(page, 'Continue').click();
 
@@ -263,6 +267,7 @@ test('a manager settles by hand a payment that the reader never answers', async 
   server.travelTo(addMinutes(new Date().toISOString(), 3));
   await button(page, 'It was charged').click();
   await button(page, 'Shown on the reader’s slip').click();
+  await expectAccessible(page);
   await button(page, 'Settle by hand').click();
   await expect(title(page)).toHaveText('Receipt');
   expect((await stored(salon, invoice)).payments).toMatchObject([
@@ -284,6 +289,7 @@ test.describe('on the desk', () => {
       for (let tabs = 0; tabs < 40 && !(await isFocused()); tabs++)
         await page.keyboard.press('Tab');
       await expect(control).toBeFocused();
+      await expect(control).toHaveCSS('outline-style', 'solid');
       await page.keyboard.press('Enter');
     }
 

@@ -76,6 +76,15 @@ test('if the guest leaves first, the invoice stays paid and says so', async ({
   expect(terminal.ledger).toHaveLength(1);
 });
 
+test('the change for cash shows before the guest signs', async ({ page, salon }) => {
+  await salon.manager.api.updateCenter({ params: salon.center, body: { requireSignature: true } });
+  await visit(page, salon.desk, `invoices/${(await openBill(salon)).id}/payment`);
+  await method(page, 'Cash').click();
+  await button(page, /^\$60\.00/).click();
+  await expect(title(page)).toHaveText('Please sign');
+  await expect(shown(page, 'Change due $5.00')).toBeVisible();
+});
+
 test('a receipt says "sent" only once the mail server has it', async ({ page, salon }) => {
   const mail = await startMailServer();
   await salon.manager.api.setMailServer({ body: mail.settings });
@@ -120,6 +129,7 @@ test('a void shows whose earnings change, needs a reason and reopens the invoice
   await expect(figure(page, 'Ana Reyes -$30.00')).toBeVisible();
   await button(page, 'Void payment').click();
   await expect(shown(page, 'Give a reason')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Wrong method').click();
   await button(page, 'Void payment').click();
 
@@ -146,6 +156,7 @@ test('a refused reversal can be recorded as refunded outside the app', async ({
 
   await button(page, 'Refunded outside the app').click();
   await field(page, 'Reason').fill('Bank transfer');
+  await expectAccessible(page);
   await button(page, 'Record refund').click();
   await expect(button(page, 'Open invoice')).toBeVisible();
   expect((await stored(salon, invoice)).payments).toMatchObject([
@@ -172,14 +183,22 @@ test('a manager adds a second reader, and the device charges the one it picks', 
   });
   await page.getByLabel('Key passphrase').fill(passphrase);
   await page.getByRole('radio', { name: 'Test' }).click();
+  await expectAccessible(page);
   await button(page, 'Save reader').click();
   await expect(shown(page, /^Ready$/)).toHaveCount(2);
 
   await page.goto(`/app/invoices/${(await openBill(salon)).id}/payment`);
   await button(page, /Paired card reader.*Choose/s).click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: /^Spa desk/ }).click();
   await method(page, 'Card').click();
   await expect(title(page)).toHaveText('Receipt');
   expect([terminal.ledger.length, second.ledger.length]).toEqual([0, 1]);
+
+  await page.goto('/app/readers');
+  await button(page, 'Remove Spa desk').click();
+  await expectAccessible(page);
+  await button(page, 'Remove').click();
+  await expect(shown(page, /^Ready$/)).toHaveCount(1);
   await second.close();
 });

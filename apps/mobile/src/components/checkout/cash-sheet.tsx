@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { likelyTenders } from '@salon/core/checkout/cash-notes';
 import { changeDue, tenderFor, type Tender } from '@salon/core/checkout/tender';
@@ -13,7 +12,7 @@ import { useWorkplace } from '@/context/workplace';
 import { useForm } from '@/hooks/use-form';
 import { useMoney } from '@/hooks/use-money';
 import { typedAmount } from '@/lib/typed-fields';
-import { AmountTile } from './amount-tile';
+import { AmountTiles } from './amount-tiles';
 import { DoubleTapGuard } from './double-tap-guard';
 
 interface CashSheetProps {
@@ -43,20 +42,18 @@ export function CashSheet({ due, onTake, onClose }: CashSheetProps): ReactElemen
   return (
     <Sheet title={`Cash · ${money(due)}`} onClose={onClose}>
       <DoubleTapGuard className="gap-2">
-        <View className="flex-row">
-          <AmountTile large label={money(exact)} detail="Exact" onPress={() => take(exact)} />
-        </View>
-        <View className="flex-row flex-wrap gap-2">
-          {notes.map((tendered) => (
-            <AmountTile
-              key={tendered}
-              large
-              label={money(tendered)}
-              detail={`Change ${money(changeDue(due, tendered))}`}
-              onPress={() => take(tendered)}
-            />
-          ))}
-        </View>
+        <AmountTiles
+          large
+          amounts={[{ label: money(exact), detail: 'Exact', onPress: () => take(exact) }]}
+        />
+        <AmountTiles
+          large
+          amounts={notes.map((tendered) => ({
+            label: money(tendered),
+            detail: `Change ${money(changeDue(due, tendered))}`,
+            onPress: () => take(tendered),
+          }))}
+        />
       </DoubleTapGuard>
       <FormField
         form={form}

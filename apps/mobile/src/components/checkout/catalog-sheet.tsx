@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EMPTY_CATALOG_MESSAGE } from '@salon/core/checkout/lines';
 import type { CatalogItem, CatalogKind } from '@salon/core/contract/catalog';
 import { nameMatches } from '@salon/core/text/fold';
@@ -19,7 +18,10 @@ import type { Read } from '@/hooks/use-read';
 import type { Sellable } from '@/hooks/use-sellable-items';
 import { useWideLayout } from '@/hooks/use-wide-layout';
 import { classNames } from '@/lib/class-names';
+import { isTextLarge } from '@/lib/large-text';
 import { kindLooks } from './catalog-kinds';
+import { NameAndAmount } from './name-and-amount';
+import { SheetFooter } from './sheet-footer';
 
 interface CatalogSheetProps {
   title: string;
@@ -54,12 +56,13 @@ function ItemRow({ item, count, onPress }: ItemRowProps): ReactElement {
         count > 0 ? 'border-accent' : 'border-card',
       )}
     >
-      <IconCircle name={kindLooks[item.kind].icon} tone={item.pick ? 'accent' : 'neutral'} />
+      {!isTextLarge() && (
+        <IconCircle name={kindLooks[item.kind].icon} tone={item.pick ? 'accent' : 'neutral'} />
+      )}
       <View className="flex-1">
-        <Text variant="strong">{item.name}</Text>
+        <NameAndAmount name={item.name} amount={price} />
         {detail ? <Text variant="secondary">{detail}</Text> : null}
       </View>
-      <Text variant="strong">{price}</Text>
       {count > 0 ? (
         <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-accent-deep px-1">
           <Text variant="caption" color="card">
@@ -78,7 +81,6 @@ export function CatalogSheet(props: CatalogSheetProps): ReactElement {
   const { title, items, kinds, countOf, onPick, onClose, footer, children } = props;
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<CatalogKind | null>(null);
-  const { bottom } = useSafeAreaInsets();
   const hasKeyboard = useWideLayout();
   const matches = (items.data ?? []).filter(
     (item) =>
@@ -142,9 +144,7 @@ export function CatalogSheet(props: CatalogSheetProps): ReactElement {
           )}
         </LoadState>
       </View>
-      <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
-        <View className="gap-2 px-5 py-3">{footer}</View>
-      </View>
+      <SheetFooter>{footer}</SheetFooter>
       {children}
     </Sheet>
   );

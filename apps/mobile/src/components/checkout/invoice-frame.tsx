@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Invoice } from '@salon/core/contract/invoices';
-import { LoadState } from '@/components/ui/load-state';
-import { Screen } from '@/components/ui/screen';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { useInvoice } from '@/hooks/use-invoice';
 
 interface InvoiceFrameProps {
@@ -13,10 +12,5 @@ interface InvoiceFrameProps {
 
 export function InvoiceFrame({ title, invoiceId, children }: InvoiceFrameProps): ReactElement {
   const read = useInvoice(invoiceId);
-  if (read.data) return children(read.data);
-  return (
-    <Screen title={title}>
-      <LoadState read={read} />
-    </Screen>
-  );
+  return read.data ? children(read.data) : <PendingScreen title={title} read={read} />;
 }

@@ -15,8 +15,11 @@ import { useInvoiceEdits } from '@/hooks/use-invoice';
 import { useMoney } from '@/hooks/use-money';
 import { useTeam } from '@/hooks/use-team';
 import { useWaitingUpgrades } from '@/hooks/use-upgrades';
+import { classNames } from '@/lib/class-names';
+import { isTextLarge } from '@/lib/large-text';
 import { kindLooks } from './catalog-kinds';
 import { LineSheet } from './line-sheet';
+import { NameAndAmount } from './name-and-amount';
 import { WaitingBadge } from './visit-upgrades';
 
 const ROW = 'min-h-[68px] flex-row items-center gap-3 px-4 py-3';
@@ -30,23 +33,20 @@ function LineFace({ line, waiting }: { line: InvoiceItem; waiting: boolean }): R
   ].filter(Boolean);
   return (
     <>
-      <IconCircle name={kindLooks[line.kind].icon} />
+      {!isTextLarge() && <IconCircle name={kindLooks[line.kind].icon} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong">{line.name}</Text>
+        <NameAndAmount name={line.name} amount={money(lineAmount(line))} />
         {detail.length > 0 && <Text variant="secondary">{detail.join(' · ')}</Text>}
         <View className="flex-row flex-wrap gap-1">
           {line.addedAsUpgrade && <Badge tone="accent" icon="sparkles" label="Upgrade" />}
-          {line.discount > 0 && <Badge tone="good" label={`${money(line.discount)} off`} />}
+          {line.discount > 0 && (
+            <Badge
+              tone="good"
+              label={`${money(line.discount)} off ${money(amountBeforeDiscount(line))}`}
+            />
+          )}
           {waiting && <WaitingBadge refused={false} />}
         </View>
-      </View>
-      <View className="items-end">
-        <Text variant="strong">{money(lineAmount(line))}</Text>
-        {line.discount > 0 && (
-          <Text aria-hidden variant="secondary" className="line-through">
-            {money(amountBeforeDiscount(line))}
-          </Text>
-        )}
       </View>
     </>
   );
@@ -78,7 +78,12 @@ export function InvoiceLines({ invoice, editable }: InvoiceLinesProps): ReactEle
           <Icon name="chevron-forward" size={18} color="outline" />
         </Touch>
         {line.kind === 'product' && (
-          <View className="-mt-1 flex-row items-center justify-between pb-3 pl-[68px] pr-2">
+          <View
+            className={classNames(
+              '-mt-1 flex-row items-center justify-between pb-3 pr-2',
+              isTextLarge() ? 'pl-4' : 'pl-[68px]',
+            )}
+          >
             <Stepper
               label={`quantity of ${line.name}`}
               value={line.qty}

@@ -7,15 +7,16 @@ import { lineAmount, type PricedLine } from '@salon/core/checkout/totals';
 import type { Invoice, InvoiceItem } from '@salon/core/contract/invoices';
 import { limits } from '@salon/core/limits';
 import { plainAmount } from '@salon/core/money/currency';
+import { FieldPair } from '@/components/scheduling/field-pair';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/chips';
+import { FieldFrame } from '@/components/ui/field-frame';
 import { FormField } from '@/components/ui/form-field';
 import { MoneyField, PercentField } from '@/components/ui/number-fields';
 import { SaveBar } from '@/components/ui/save-bar';
 import { Select } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
-import { Text } from '@/components/ui/text';
 import { reportingFailure } from '@/components/ui/toast';
 import { useWorkplace } from '@/context/workplace';
 import { useForm } from '@/hooks/use-form';
@@ -97,6 +98,7 @@ export function LineSheet({ invoice, line, onClose }: LineSheetProps): ReactElem
     line.providerId,
   ]);
   const field = { form, onSubmitEditing: form.submit };
+  const discount = { ...field, name: 'discount', label: 'Discount' } as const;
 
   function remove(): void {
     onClose();
@@ -105,59 +107,36 @@ export function LineSheet({ invoice, line, onClose }: LineSheetProps): ReactElem
 
   return (
     <Sheet title={line.name} unsaved={form.unsaved} onClose={onClose}>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <FormField
-            {...field}
-            name="unitPrice"
-            as={MoneyField}
-            label="Price"
-            currency={currency}
-          />
-        </View>
-        <View className="flex-1 items-center gap-2.5">
-          <Text variant="label">Quantity</Text>
-          <FormField
-            form={form}
-            name="qty"
-            as={Stepper}
-            label="quantity"
-            min={1}
-            max={limits.lineQuantity}
-          />
-        </View>
-      </View>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          {typed.discountBy === 'percent' ? (
+      <FieldPair>
+        <FormField {...field} name="unitPrice" as={MoneyField} label="Price" currency={currency} />
+        <FieldFrame label="Quantity">
+          <View className="min-h-field justify-center">
             <FormField
-              {...field}
-              name="discount"
-              as={PercentField}
-              label="Discount"
-              placeholder="0"
+              form={form}
+              name="qty"
+              as={Stepper}
+              label="quantity"
+              min={1}
+              max={limits.lineQuantity}
             />
-          ) : (
-            <FormField
-              {...field}
-              name="discount"
-              as={MoneyField}
-              label="Discount"
-              currency={currency}
-            />
-          )}
-        </View>
-        <View className="flex-1 pt-1">
-          <FormField
-            form={form}
-            name="discountBy"
-            as={Choice}
-            fill
-            label="Discount by"
-            options={DISCOUNT_KINDS}
-          />
-        </View>
-      </View>
+          </View>
+        </FieldFrame>
+      </FieldPair>
+      <FieldPair>
+        {typed.discountBy === 'percent' ? (
+          <FormField {...discount} as={PercentField} placeholder="0" />
+        ) : (
+          <FormField {...discount} as={MoneyField} currency={currency} />
+        )}
+        <FormField
+          form={form}
+          name="discountBy"
+          as={Choice}
+          fill
+          label="Discount by"
+          options={DISCOUNT_KINDS}
+        />
+      </FieldPair>
       <FormField
         form={form}
         name="providerId"

@@ -5,6 +5,7 @@ import { IconCircle, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { classNames } from '@/lib/class-names';
+import { isTextLarge } from '@/lib/large-text';
 import { methodLooks } from './wording';
 
 interface TileProps {
@@ -25,17 +26,22 @@ function Tile({ label, detail, icon, filled, disabled, onPress }: TileProps): Re
       disabled={disabled}
       onPress={onPress}
       className={classNames(
-        'min-h-[128px] grow basis-[40%] rounded-card p-4',
+        'grow gap-3 rounded-card p-4',
+        isTextLarge() ? 'basis-full' : 'min-h-[128px] basis-[40%]',
         disabled ? 'bg-line' : ground,
       )}
     >
-      <IconCircle name={icon} size={44} tone={disabled ? 'neutral' : 'accent'} />
-      <Text variant="title" color={disabled ? 'ink-soft' : color} className="mt-3">
-        {label}
-      </Text>
-      <Text variant="secondary" color={color}>
-        {detail}
-      </Text>
+      {!isTextLarge() && (
+        <IconCircle name={icon} size={44} tone={disabled ? 'neutral' : 'accent'} />
+      )}
+      <View>
+        <Text variant="title" color={disabled ? 'ink-soft' : color}>
+          {label}
+        </Text>
+        <Text variant="secondary" color={color}>
+          {detail}
+        </Text>
+      </View>
     </Touch>
   );
 }

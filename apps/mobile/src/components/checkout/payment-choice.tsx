@@ -4,7 +4,6 @@ import type { Part } from '@salon/core/checkout/split';
 import type { Invoice } from '@salon/core/contract/invoices';
 import type { Payment, PaymentMethod } from '@salon/core/contract/payments';
 import { READER_NOT_CONNECTED } from '@salon/core/contract/readers';
-import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { editsSaved } from '@/hooks/use-invoice';
 import { useOnline } from '@/hooks/use-online';
@@ -14,6 +13,7 @@ import { newId } from '@/lib/ids';
 import type { Attempt } from '@/services/payment-run';
 import { CashSheet } from './cash-sheet';
 import { MethodTiles } from './method-tiles';
+import { NoticeButton } from './notice-button';
 import { PaymentList } from './payment-list';
 import { ReaderChoice } from './reader-choice';
 
@@ -59,10 +59,7 @@ export function PaymentChoice(props: PaymentChoiceProps): ReactElement {
           title={declined.failureReason ?? 'The payment failed'}
           message="Nothing was charged. Try again, or choose another way to pay."
         >
-          <Button
-            compact
-            variant="outline"
-            className="mt-1 self-start"
+          <NoticeButton
             label="Try again"
             disabled={disabled || !readerReady}
             onPress={() => choose(declined.method)}

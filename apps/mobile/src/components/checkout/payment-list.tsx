@@ -12,6 +12,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { useWorkplace } from '@/context/workplace';
 import { useMoney } from '@/hooks/use-money';
 import { useAppNavigation } from '@/navigation/params';
+import { NoticeButton } from './notice-button';
 import { SettleByHand } from './settle-by-hand';
 import { VoidDialog } from './void-dialog';
 import { entryLabels, methodLooks, paymentName } from './wording';
@@ -121,10 +122,7 @@ export function MissingSignature({ invoice }: { invoice: Invoice }): ReactElemen
       title="Signature missing"
       message="The payment stands. The guest can still sign."
     >
-      <Button
-        compact
-        variant="outline"
-        className="mt-1 self-start"
+      <NoticeButton
         label="Collect signature"
         onPress={() =>
           navigation.navigate('Signature', { invoiceId: invoice.id, paymentId: unsigned.id })

@@ -13,7 +13,9 @@ import { Touch } from '@/components/ui/touch';
 import { useRead } from '@/hooks/use-read';
 import { useTask } from '@/hooks/use-task';
 import { useWrite } from '@/hooks/use-write';
+import { classNames } from '@/lib/class-names';
 import { newId } from '@/lib/ids';
+import { isTextLarge } from '@/lib/large-text';
 import { printHtml } from '@/lib/print';
 import { composeText } from '@/lib/text-composer';
 import { useAppNavigation } from '@/navigation/params';
@@ -39,9 +41,12 @@ function Action({ icon, label, detail, onPress }: ActionProps): ReactElement {
       label={`${label}, ${detail}`}
       disabled={disabled}
       onPress={onPress}
-      className="flex-1 items-center rounded-card bg-card px-2 py-3"
+      className={classNames(
+        'items-center rounded-card bg-card px-2 py-3',
+        isTextLarge() ? 'w-full' : 'flex-1',
+      )}
     >
-      <IconCircle name={icon} tone={disabled ? 'neutral' : 'accent'} />
+      {!isTextLarge() && <IconCircle name={icon} tone={disabled ? 'neutral' : 'accent'} />}
       <Text variant="strong" color={disabled ? 'ink-soft' : 'ink'} className="mt-1">
         {label}
       </Text>
@@ -88,7 +93,7 @@ function Actions({ invoice, receipt }: { invoice: Invoice; receipt: Receipt }): 
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Action
           icon="mail-outline"
           label="E-mail"

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Split } from '@salon/core/checkout/split';
 import { evenSplit, tenderFor } from '@salon/core/checkout/tender';
 import { Button } from '@/components/ui/button';
@@ -7,7 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useMoney } from '@/hooks/use-money';
 import { AmountDialog } from './amount-dialog';
-import { AmountTile } from './amount-tile';
+import { AmountTiles } from './amount-tiles';
 
 const WAYS = [2, 3, 4, 5, 6, 7];
 
@@ -49,17 +48,14 @@ export function SplitSheet(props: SplitSheetProps): ReactElement {
   return (
     <Sheet title={`Split ${money(balance)}`} onClose={onClose}>
       <Text color="ink-soft">Each part can be paid by card, wallet or cash.</Text>
-      <View className="flex-row flex-wrap gap-2">
-        {WAYS.map((ways) => (
-          <AmountTile
-            key={ways}
-            large
-            label={`${ways} ways`}
-            detail={`${money(evenSplit(balance, ways).at(-1) ?? balance)} each`}
-            onPress={() => choose({ paidBefore, ways })}
-          />
-        ))}
-      </View>
+      <AmountTiles
+        large
+        amounts={WAYS.map((ways) => ({
+          label: `${ways} ways`,
+          detail: `${money(evenSplit(balance, ways).at(-1) ?? balance)} each`,
+          onPress: () => choose({ paidBefore, ways }),
+        }))}
+      />
       <Button variant="outline" label="By amount" onPress={() => setTyping(true)} />
       {isSplit && (
         <Button compact variant="quiet" label="Pay the rest in one" onPress={() => choose(null)} />

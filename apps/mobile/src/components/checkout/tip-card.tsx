@@ -13,10 +13,7 @@ import { useMoney } from '@/hooks/use-money';
 import { useTeam } from '@/hooks/use-team';
 import { useAppNavigation } from '@/navigation/params';
 import { AmountDialog } from './amount-dialog';
-import { AmountTile } from './amount-tile';
-
-/** The most characters that fit four to a row on a small phone. */
-const SHORT_AMOUNT = 7;
+import { AmountTiles } from './amount-tiles';
 
 interface TipChoicesProps {
   invoice: Invoice;
@@ -36,19 +33,15 @@ export function TipChoices({ invoice, large, onChoose }: TipChoicesProps): React
 
   return (
     <View role={large ? 'group' : 'radiogroup'} aria-label="Tip" className="gap-2">
-      <View className="flex-row flex-wrap gap-2">
-        {presets.map((preset) => (
-          <AmountTile
-            key={preset.percent}
-            large={large}
-            wide={large || presets.some(({ amount }) => money(amount).length > SHORT_AMOUNT)}
-            label={`${preset.percent}%`}
-            detail={money(preset.amount)}
-            selected={large ? undefined : preset === chosen}
-            onPress={() => choose(preset.amount)}
-          />
-        ))}
-      </View>
+      <AmountTiles
+        large={large}
+        amounts={presets.map((preset) => ({
+          label: `${preset.percent}%`,
+          detail: money(preset.amount),
+          selected: large ? undefined : preset === chosen,
+          onPress: () => choose(preset.amount),
+        }))}
+      />
       <View className="flex-row flex-wrap gap-2">
         <Chip
           {...other}

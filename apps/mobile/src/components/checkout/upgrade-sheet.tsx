@@ -15,6 +15,7 @@ import { useOnline } from '@/hooks/use-online';
 import { useSellableItems } from '@/hooks/use-sellable-items';
 import { useTask } from '@/hooks/use-task';
 import { useAddUpgrade } from '@/hooks/use-upgrades';
+import { pinnedText } from '@/lib/large-text';
 import { CatalogSheet } from './catalog-sheet';
 
 interface UpgradeSheetProps {
@@ -43,7 +44,7 @@ export function UpgradeSheet({ appointment, onClose }: UpgradeSheetProps): React
     <>
       <Notice tone="bad" message={failure} />
       <View className="flex-row items-center gap-3">
-        <Text variant="strong" className="flex-1">
+        <Text variant="strong" className="flex-1" numberOfLines={2} {...pinnedText()}>
           {chosen.item.name}
         </Text>
         <Stepper

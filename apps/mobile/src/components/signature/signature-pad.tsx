@@ -8,6 +8,7 @@ import { limits } from '@salon/core/limits';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { classNames } from '@/lib/class-names';
+import { pinnedText } from '@/lib/large-text';
 import { ownTouches } from '@/lib/own-touches';
 import { signaturePng } from '@/lib/signature-png';
 
@@ -84,7 +85,7 @@ export function SignaturePad(props: SignaturePadProps): ReactElement {
     >
       <View aria-hidden className="absolute inset-x-6 top-[68%] gap-1">
         <View className="h-px bg-outline" />
-        <Text variant="secondary" selectable={false}>
+        <Text variant="secondary" selectable={false} {...pinnedText()}>
           Sign above the line
         </Text>
       </View>

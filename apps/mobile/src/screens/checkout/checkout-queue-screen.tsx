@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { QueueEntry } from '@salon/core/contract/invoices';
 import { sum } from '@salon/core/money/shares';
-import { statusRules } from '@salon/core/scheduling/status';
 import { formatDate, formatTime } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
-import { buyerName, methodLooks } from '@/components/checkout/wording';
+import { NameAndAmount } from '@/components/checkout/name-and-amount';
+import { NoticeButton } from '@/components/checkout/notice-button';
+import { buyerName, givenName, methodLooks } from '@/components/checkout/wording';
 import { statusLooks } from '@/components/scheduling/status-badge';
 import { AddButton } from '@/components/ui/add-button';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge, type BadgeProps } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { IconCircle } from '@/components/ui/icon';
 import { List } from '@/components/ui/list';
 import { LoadState } from '@/components/ui/load-state';
@@ -26,11 +26,12 @@ import { useOpenCheckout } from '@/hooks/use-open-checkout';
 import { useInvoicesWithAttempts, useKeptAttempt } from '@/hooks/use-payment-run';
 import { useRead } from '@/hooks/use-read';
 import { useTeam } from '@/hooks/use-team';
+import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
 
 const STAGES: Record<QueueEntry['stage'], BadgeProps> = {
-  checked_in: { ...statusLooks.checked_in, label: statusRules.checked_in.label },
-  in_service: { ...statusLooks.in_service, label: statusRules.in_service.label },
+  checked_in: statusLooks.checked_in,
+  in_service: statusLooks.in_service,
   open: { label: 'Open', tone: 'neutral', icon: 'receipt' },
   part_paid: { label: 'Part paid', tone: 'good', icon: 'pie-chart' },
   paying: { label: 'On the reader', tone: 'info', icon: 'card' },
@@ -42,28 +43,26 @@ function QueueRow({ entry, onPress }: { entry: QueueEntry; onPress: () => void }
   const money = useMoney();
   const date = localDateOf(entry.since, timezone);
   const since = date === useToday() ? formatTime(entry.since, timezone) : formatDate(date, 'short');
-  const providers = entry.providerIds.map((id) => nameOf(id).split(' ')[0]).join(', ');
+  const providers = entry.providerIds.map((id) => givenName(nameOf(id))).join(', ');
+  const face = entry.guestName ? (
+    <Avatar name={entry.guestName} size={44} />
+  ) : (
+    <IconCircle name="walk-outline" size={44} />
+  );
 
   return (
     <Touch label={null} onPress={onPress} className="flex-row gap-3 rounded-card bg-card p-4">
-      {entry.guestName ? (
-        <Avatar name={entry.guestName} size={44} />
-      ) : (
-        <IconCircle name="walk-outline" size={44} />
-      )}
+      {!isTextLarge() && face}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row gap-3">
-          <Text variant="strong" className="min-w-0 flex-1">
-            {buyerName(entry)}
-          </Text>
-          <Text variant="heading">{money(entry.balance)}</Text>
-        </View>
+        <NameAndAmount name={buyerName(entry)} amount={money(entry.balance)} />
         <Text variant="secondary" numberOfLines={2}>
           {entry.itemNames.join(', ') || 'No items yet'}
         </Text>
         <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-2">
           <Badge {...STAGES[entry.stage]} />
-          <Text variant="caption">{[providers, since].filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption" className="max-w-full">
+            {[providers, since].filter(Boolean).join(' · ')}
+          </Text>
         </View>
       </View>
     </Touch>
@@ -88,10 +87,7 @@ function UnheardPayment({ invoiceId }: { invoiceId: string }): ReactElement | nu
       title="Check this payment before charging again"
       message={facts.filter(Boolean).join(' · ')}
     >
-      <Button
-        compact
-        variant="outline"
-        className="mt-1 self-start"
+      <NoticeButton
         label="Check payment"
         onPress={() => navigation.navigate('Payment', { invoiceId })}
       />

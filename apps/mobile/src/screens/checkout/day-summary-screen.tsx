@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import type { DaySummary } from '@salon/core/contract/earnings';
 import { localDate } from '@salon/core/contract/fields';
 import { paymentMethods } from '@salon/core/contract/payments';
+import { NoticeButton } from '@/components/checkout/notice-button';
 import { Columns } from '@/components/checkout/till-layout';
 import { buyerName, methodLooks } from '@/components/checkout/wording';
-import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { Card, Divider, RowGroup } from '@/components/ui/card';
 import { DaySwitcher } from '@/components/ui/day-switcher';
 import { FigureRow } from '@/components/ui/figure-row';
@@ -57,10 +56,7 @@ function Figures({ day }: { day: DaySummary }): ReactElement {
     <>
       {day.disagreements.map(({ invoiceId, paymentId, text }) => (
         <Notice key={paymentId} tone="bad" title="The reader disagrees" message={text}>
-          <Button
-            compact
-            variant="outline"
-            className="mt-1 self-start"
+          <NoticeButton
             label="Open invoice"
             onPress={() => navigation.navigate('Invoice', { invoiceId })}
           />
@@ -97,7 +93,6 @@ function Figures({ day }: { day: DaySummary }): ReactElement {
         {day.providers.map(({ employeeId, name, commission, tips, total }) => (
           <ListRow
             key={employeeId}
-            leading={<Avatar name={name} />}
             title={name}
             subtitle={`${money(commission)} commission\n${money(tips)} tips`}
             value={money(total)}

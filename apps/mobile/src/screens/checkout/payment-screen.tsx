@@ -27,11 +27,14 @@ import { usePaymentRun } from '@/hooks/use-payment-run';
 import { useTillExit } from '@/hooks/use-till-exit';
 import { useVisitUnstarted } from '@/hooks/use-visit-unstarted';
 import { useScreenAwake } from '@/lib/keep-awake';
+import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
 import type { PaymentStep } from '@/services/payment-run';
 
-const ENDS_THE_VISIT =
-  'This visit has not started. Paying ends it, and anything added later is a new sale.';
+const ENDS_THE_VISIT = {
+  full: 'This visit has not started. Paying ends it, and anything added later is a new sale.',
+  brief: 'Visit not started. Paying ends it.',
+};
 
 type Finished = Extract<PaymentStep, { name: 'finished' }>;
 
@@ -128,7 +131,8 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
       />
     );
     // Pinned, so that it is always in view and never moves a tile under a finger.
-    const footer = unstarted && <Notice tone="warn" message={ENDS_THE_VISIT} />;
+    const warning = isTextLarge() ? ENDS_THE_VISIT.brief : ENDS_THE_VISIT.full;
+    const footer = unstarted && <Notice tone="warn" message={warning} />;
     return { amount: part.amount, body, footer };
   }
 

@@ -60,21 +60,28 @@ function Signing({ invoice, paymentId }: { invoice: Invoice; paymentId: string }
         />
       }
       header={
-        payment && <BigFigure onDark label={paymentName(payment)} value={money(payment.amount)} />
+        payment && (
+          <BigFigure
+            onDark
+            label={paymentName(payment)}
+            value={money(payment.amount)}
+            note={payment.change ? `Change due ${money(payment.change)}` : undefined}
+          />
+        )
       }
       footer={
         <>
           <Notice tone="bad" message={failure} />
           <View className="flex-row gap-3">
             <Button
-              className="flex-1"
+              className="grow"
               variant="outline"
               label="Clear"
               disabled={isBlank || busy}
               onPress={() => setStrokes([])}
             />
             <Button
-              className="flex-[2]"
+              className="grow-[3]"
               label="Accept"
               busy={busy}
               disabled={isBlank}

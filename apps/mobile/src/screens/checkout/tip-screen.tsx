@@ -4,6 +4,7 @@ import type { Invoice } from '@salon/core/contract/invoices';
 import { BigFigure } from '@/components/checkout/big-figure';
 import { InvoiceFrame } from '@/components/checkout/invoice-frame';
 import { TipChoices } from '@/components/checkout/tip-card';
+import { givenName } from '@/components/checkout/wording';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -12,6 +13,7 @@ import { useInvoiceEdits } from '@/hooks/use-invoice';
 import { useMoney } from '@/hooks/use-money';
 import { useTeam } from '@/hooks/use-team';
 import { useScreenAwake } from '@/lib/keep-awake';
+import { pinnedText } from '@/lib/large-text';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
 
 function GuestTip({ invoice }: { invoice: Invoice }): ReactElement {
@@ -22,7 +24,7 @@ function GuestTip({ invoice }: { invoice: Invoice }): ReactElement {
   const money = useMoney();
   const [chosen, setChosen] = useState(false);
   useScreenAwake();
-  const names = serviceProviders(invoice.items).map((id) => nameOf(id).split(' ')[0]);
+  const names = serviceProviders(invoice.items).map((id) => givenName(nameOf(id)));
 
   function choose(tip: number): void {
     setTip(tip);
@@ -46,7 +48,13 @@ function GuestTip({ invoice }: { invoice: Invoice }): ReactElement {
 
   return (
     <Screen guestFacing title={business.name} header={total} footer={footer}>
-      <Text role="heading" aria-level={2} variant="figure" className="mt-6 text-center">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="figure"
+        className="mt-6 text-center"
+        {...pinnedText()}
+      >
         {chosen ? 'Thank you' : 'Would you like to add a tip?'}
       </Text>
       <Text color="ink-soft" className="mb-4 text-center">

@@ -2,6 +2,7 @@ import { addDays } from '@salon/core/time/calendar';
 import { formatDateTime } from '@salon/core/time/display';
 import { instantAt, localDateOf } from '@salon/core/time/zone';
 import { banner, fetchedAhead, openFromMenu } from './support/offline';
+import { button, choose, expectAccessible } from './support/screens';
 import { expect, signIn, test } from './support/test';
 
 /** The salon's book, with days counted from today at the center. */
@@ -92,7 +93,7 @@ test('rebooking from Receipt takes 2 taps, for the whole visit without its upgra
   await page.goto(receipt);
 
   await expect(timesOn(page)).toHaveCount(3);
-  await expect(timesOn(page).first()).toHaveAccessibleName(`${when(at(28))}, same time`);
+  await expect(timesOn(page).first()).toHaveAccessibleName(`${when(at(28))}, Same time`);
   await expect(page.getByRole('button', { name: 'Pick a time to book' })).toBeInViewport({
     ratio: 1,
   });
@@ -124,7 +125,7 @@ test("the desk sees a future booking, the provider's advice and the guest's rhyt
 
   const card = cardOn(page);
   const expectTarget = (days) =>
-    expect(timesOn(page).first()).toHaveAccessibleName(`${when(at(days))}, same time`);
+    expect(timesOn(page).first()).toHaveAccessibleName(`${when(at(days))}, Same time`);
   await expect(card.getByRole('status')).toContainText(`Already booked${when(at(10, 15))}`);
   await expect(card).toContainText('Their provider advises 3 weeks. Usually every 5 weeks.');
   await expectTarget(21);
@@ -164,6 +165,7 @@ test('a standing booking previews each clash with another time', async ({ page, 
     .getByRole('radio', { name: when(at(84, 11)) })
     .tap();
   await turn(112).getByRole('checkbox', { name: 'Skip this visit' }).tap();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Book 3 visits' }).tap();
 
   await expect(cardOn(page)).toContainText('and 2 more after that');
@@ -191,6 +193,8 @@ test('Due back is one tap from rebooking, with a stand-in for a provider who lef
   await expect(cardOn(page)).toContainText(
     'Ana Reyes no longer takes bookings here. These times are with Ben Okafor.',
   );
+  await expect(button(page, 'Call Zoë D’Ávila')).toBeVisible();
+  await expectAccessible(page);
   await timesOn(page).last().tap();
   await cardOn(page)
     .getByRole('button', { name: /^Book .*M$/ })
@@ -239,11 +243,30 @@ test("Other times keeps the chosen weeks, from a colleague's visit too", async (
   await expect.poll(booked).toMatchObject([{ start: at(35), rebookedFromId: appointment.id }]);
 });
 
-test('a past visit offers its rebooking on its own screen', async ({ page, salon }) => {
+test('Other times keeps the chosen stand-in', async ({ page, salon }) => {
+  const { visited } = bookOf(salon);
+  const { receipt } = await visited(0);
+  await salon.manager.api.updateEmployee({
+    params: { id: salon.provider.id },
+    body: { active: false },
+  });
+  await signIn(page, salon.desk);
+  await page.goto(receipt);
+  await choose(page, 'Book with', 'Mara Quinn');
+  await button(page, 'Other times').tap();
+  await expect(button(page, 'Provider: Mara Quinn')).toBeVisible();
+});
+
+test('a past visit offers its rebooking on its own screen, and then the new booking', async ({
+  page,
+  salon,
+}) => {
   const { at, visited, booked } = bookOf(salon);
   const { appointment } = await visited(-7);
   await signIn(page, salon.provider);
   await page.goto(`/app/appointments/${appointment.id}`);
   await bookFirstTime(page);
   await expect.poll(booked).toMatchObject([{ start: at(21) }]);
+  await button(page, 'Open booking').tap();
+  await expect(button(page, 'Check in')).toBeVisible();
 });

@@ -20,6 +20,14 @@ async function pickGuest(page, search, name) {
   await button(page.getByRole('dialog'), name).tap();
 }
 
+async function addToVisit(page, service) {
+  await button(page, 'Add another service').tap();
+  await page.getByRole('radio', { name: service }).tap();
+}
+
+const firstAvailable = (page, name?) =>
+  page.getByRole('radiogroup', { name: 'First available' }).getByRole('radio', { name });
+
 test('acceptance 3: with 20-minute slots the starts are :00, :20 and :40', async ({
   page,
   salon,
@@ -45,6 +53,7 @@ test('acceptance 4: booking over a busy provider is blocked', async ({ page, sal
   await book(salon, '10:00');
   await openSchedule(page, salon);
   await tapSlot(page, 'Ana Reyes', '12:00');
+  await expectAccessible(page);
   await pickGuest(page, 'nora', /Nora Lind/);
   await field(page, 'Notes').fill('Fringe only');
   await startTime(page, '10:30 AM, busy').tap();
@@ -109,10 +118,10 @@ test('a new guest gets a visit of two providers, with a gap that another guest t
   await tapSlot(page, 'Ana Reyes', '09:00');
   await button(page, 'New guest').tap();
   await fillIn(page, { 'First name': 'Nora', 'Last name': 'Lind', Phone: '212 555 0177' });
+  await expectAccessible(page);
   await button(page, 'Save guest').tap();
   await button(page, 'Colour').tap();
-  await button(page, 'Add another service').tap();
-  await button(page, 'Manicure').tap();
+  await addToVisit(page, 'Manicure');
   await choose(page, 'Provider 2', 'Ben Okafor');
   await expect(page.getByText('9:00–11:15 AM · Ana Reyes, Ben Okafor')).toBeVisible();
   await button(page, 'Save').tap();
@@ -152,10 +161,65 @@ test('first available looks across providers and days', async ({ page, salon }) 
   await button(page, 'Book').tap();
   await button(page, /^Guest:/).tap();
   await pickGuest(page, 'zoe', /Zoë/);
-  await button(page.getByRole('group', { name: 'First available' }), /2:00 PM, Ben Okafor/).tap();
+  await firstAvailable(page, '2:00 PM, Ben Okafor').tap();
   await button(page, 'Save').tap();
   await expect(card(page, /2:00–3:00 PM with Ben Okafor/)).toBeInViewport();
   expect(await storedDay(salon, addDays(day, 2))).toMatchObject([{ start: opening }]);
+});
+
+test('first available fits a whole visit, and hands all of one provider’s parts to another', async ({
+  page,
+  salon,
+}) => {
+  const { manager, provider, otherProvider, center } = salon;
+  const finish = await addService(salon, 'Finish');
+  await addService(salon, 'Colour', { followOnServiceId: finish.id, gapMinutes: 30 });
+  await addService(salon, 'Manicure');
+  await manager.api.updateCenter({ params: center, body: { defaultProviderId: provider.id } });
+  for (const [{ id }, until] of [
+    [provider, '23:00'],
+    [otherProvider, '14:00'],
+  ]) {
+    const body = { start: at(salon, '00:00'), end: at(salon, until) };
+    await manager.api.addTimeOff({ params: { id }, body });
+  }
+  await openSchedule(page, salon);
+  await button(page, 'Book').tap();
+  await button(page, /^Guest:/).tap();
+  await pickGuest(page, 'zoe', /Zoë/);
+  await button(page, 'Colour').tap();
+  await addToVisit(page, 'Manicure');
+
+  const beside = page.getByRole('switch', { name: 'At the same time' });
+  await beside.tap();
+  await expect(page.getByText('Ana Reyes cannot do two services at the same time')).toBeVisible();
+  await expect(page.getByText('No free time fits this visit')).toBeVisible();
+  await beside.tap();
+
+  await choose(page, 'Provider 2', 'Ben Okafor');
+  await addToVisit(page, 'Haircut');
+  await expect(firstAvailable(page).first()).toHaveAccessibleName(/12:30 PM, Mara Quinn$/);
+  await firstAvailable(page).first().tap();
+  await expect(firstAvailable(page).first()).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Save').tap();
+  await expect
+    .poll(() => storedDay(salon))
+    .toMatchObject([
+      { serviceName: 'Colour', providerName: 'Mara Quinn', start: at(salon, '12:30') },
+      { serviceName: 'Finish', providerName: 'Mara Quinn', start: at(salon, '13:30') },
+      { serviceName: 'Manicure', providerName: 'Ben Okafor', start: at(salon, '14:00') },
+      { serviceName: 'Haircut', providerName: 'Mara Quinn', start: at(salon, '14:30') },
+    ]);
+});
+
+test('on a day under way the start times begin at the current hour', async ({ page, salon }) => {
+  await page.clock.setSystemTime(at(salon, '14:20'));
+  await openSchedule(page, salon);
+  await button(page, 'Book').tap();
+  await expect(startTime(page, /M/).first()).toHaveAccessibleName('2:00 PM, past');
+  await button(page, 'Earlier times').tap();
+  await expect(startTime(page, '9:00 AM, past')).toBeVisible();
 });
 
 test('Rebook is prefilled 4 weeks on, and takes any other number', async ({ page, salon }) => {

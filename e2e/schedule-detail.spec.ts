@@ -12,7 +12,8 @@ import {
   storedDay,
 } from './support/book';
 import { button, choose, expectAccessible, field, title } from './support/screens';
-import { expect, test } from './support/test';
+import { expect, signIn, test } from './support/test';
+import { guestInChair } from './support/till';
 
 const dialog = (page) => page.getByRole('dialog');
 const step = (page, name) =>
@@ -50,6 +51,13 @@ test('check in, undo it, check in again, start and advise a return', async ({ pa
     .toMatchObject([{ status: 'in_service', returnInWeeks: 6 }]);
 });
 
+test('Home shows a provider the guest in their chair', async ({ page, salon }) => {
+  await guestInChair(salon);
+  await signIn(page, salon.provider);
+  await button(page, /Zoë.*In service/).tap();
+  await expect(button(page, 'Add upgrade')).toBeVisible();
+});
+
 test('cancelling needs a reason, and can take the whole visit', async ({ page, salon }) => {
   const nails = await addService(salon, 'Manicure');
   await salon.desk.api.createVisit({
@@ -61,12 +69,18 @@ test('cancelling needs a reason, and can take the whole visit', async ({ page, s
   await button(page, 'Cancel').tap();
   await button(page, 'Cancel appointment').tap();
   await expect(dialog(page).getByRole('alert')).toContainText('Give a reason');
+  await expectAccessible(page);
   await button(page, 'Guest is ill').tap();
   await page.getByRole('switch', { name: 'Cancel the whole visit' }).tap();
   await button(page, 'Cancel the visit').tap();
   await expect(step(page, /^Cancelled.*Guest is ill/)).toBeVisible();
   const cancelled = { status: 'cancelled', cancelReason: 'Guest is ill' };
   await expect.poll(() => storedDay(salon)).toMatchObject([cancelled, cancelled]);
+
+  await button(page, 'Back').tap();
+  await button(page, /cancelled/i).tap();
+  await expect(button(dialog(page), /Guest is ill/)).toHaveCount(2);
+  await expectAccessible(page);
 });
 
 for (const { frees, confirm, stored } of [
@@ -82,6 +96,7 @@ for (const { frees, confirm, stored } of [
     await openDetail(page, salon);
     await button(page, 'No-show').tap();
     if (frees) await page.getByRole('switch', { name: 'Free the slot' }).tap();
+    else await expectAccessible(page);
     await button(page, confirm).tap();
     await expect(dialog(page)).toBeHidden();
     await button(page, 'Back').tap();
@@ -99,6 +114,7 @@ test('time is added only where the provider is free', async ({ page, salon }) =>
   await page.getByRole('radio', { name: '30 min, Busy' }).tap();
   await button(page, 'Add 30 min').tap();
   await expect(dialog(page).getByRole('alert')).toContainText('Provider busy at this time');
+  await expectAccessible(page);
   await page.getByRole('radio', { name: '15 min, to 11:15 AM' }).tap();
   await button(page, 'Add 15 min').tap();
   await expect(button(page, /^Extra time \(15 min\)/)).toBeVisible();
@@ -112,9 +128,11 @@ test('the service and the notes can be changed', async ({ page, salon }) => {
   await book(salon, '10:00');
   await openDetail(page, salon);
   await button(page, 'Change service').tap();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: /^Fringe trim/ }).tap();
   await expect(page.getByText('10:00–10:30 AM · 30 min')).toBeVisible();
   await button(page, 'Add notes').tap();
+  await expectAccessible(page);
   await field(page, 'Notes').fill('Leaves by 10:40');
   await button(page, 'Save').tap();
   await expect(button(page, 'Edit notes')).toBeVisible();
@@ -130,6 +148,7 @@ test('hours, a break and time off shade the grid and warn, but do not block', as
   await book(salon, '12:00');
   await openSchedule(page, salon, salon.provider);
   await button(page, /^Ana Reyes:/).tap();
+  await expectAccessible(page);
   await button(page, /^Working hours/).tap();
   await button(page, 'Set weekly hours').tap();
   await choose(page, 'From', '8:00 AM');
@@ -145,6 +164,7 @@ test('hours, a break and time off shade the grid and warn, but do not block', as
   await expect(dialog(page).getByText('1 appointment to move or cancel')).toBeVisible();
   await page.getByRole('switch', { name: 'All day' }).tap();
   await choose(page, 'From', '9:00 AM');
+  await expectAccessible(page);
   await choose(page, 'To', '10:00 AM');
   await button(page, 'Save').tap();
   await expect(page.getByText(/, 9:00–10:00 AM/)).toBeVisible();
@@ -160,4 +180,29 @@ test('hours, a break and time off shade the grid and warn, but do not block', as
   await expect(page.getByText('Ana Reyes has time off then')).toBeVisible();
   await button(page, 'Save').tap();
   await expect(card(page, /9:00–10:00 AM/)).toBeVisible();
+});
+
+test('a manager removes time off and clears the hours', async ({ page, salon }) => {
+  const { manager, provider, center } = salon;
+  const shifts = [{ weekday: 0, fromMinute: 540, toMinute: 1020 }];
+  await manager.api.setHours({
+    params: { id: center.id, providerId: provider.id },
+    body: { shifts },
+  });
+  await manager.api.addTimeOff({
+    params: { id: provider.id },
+    body: { start: at(salon, '09:00'), end: at(salon, '10:00'), label: 'Dentist' },
+  });
+  await signIn(page, manager);
+  await page.goto(`/app/working-hours/${provider.id}`);
+  for (const [action, confirm] of [
+    ['Remove Dentist', 'Remove'],
+    ['Clear hours', 'Clear'],
+  ]) {
+    await button(page, action).tap();
+    await expectAccessible(page);
+    await button(dialog(page), confirm).tap();
+  }
+  await expect(page.getByText('No time off is planned.')).toBeVisible();
+  await expect(page.getByText('Open all day, every day')).toBeVisible();
 });

@@ -21,9 +21,13 @@ export function useVisit(appointment: Appointment | undefined): Read<Appointment
 }
 
 /** A guest's latest appointments, past and future: enough to tell their habits. */
+export function useHistoryRead(guestId: string | null | undefined): Read<Page<Appointment>> {
+  return useRead('listGuestAppointments', guestId ? { params: { id: guestId }, query: {} } : null);
+}
+
+/** Empty until it has loaded. */
 export function useGuestHistory(guestId: string | null): Appointment[] {
-  const input = guestId ? { params: { id: guestId }, query: {} } : null;
-  return useRead('listGuestAppointments', input).data?.items ?? NONE;
+  return useHistoryRead(guestId).data?.items ?? NONE;
 }
 
 export interface DayDiary extends Diary {

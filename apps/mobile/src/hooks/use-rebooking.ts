@@ -1,5 +1,4 @@
 import type { Appointment } from '@salon/core/contract/appointments';
-import type { Page } from '@salon/core/contract/shapes';
 import {
   advisedWeeks,
   rhythmWeeks,
@@ -11,7 +10,7 @@ import { planRebooking, type RebookPlan } from '@salon/core/scheduling/rebook-pl
 import type { Instant } from '@salon/core/time/calendar';
 import { useWorkplace } from '@/context/workplace';
 import { useAppointmentEdits } from './use-appointment-edits';
-import { useVisit } from './use-appointments';
+import { useHistoryRead, useVisit } from './use-appointments';
 import { useNow } from './use-now';
 import { useOffer, type CenterOffer } from './use-offer';
 import { useRead, type Read } from './use-read';
@@ -33,13 +32,9 @@ export interface RebookingSource {
   guestId?: string | null;
 }
 
-function useHistory(guestId: string | null | undefined): Read<Page<Appointment>> {
-  return useRead('listGuestAppointments', guestId ? { params: { id: guestId }, query: {} } : null);
-}
-
 /** An appointment to rebook from. A provider sees a colleague's only in the guest's history. */
 function usePastAppointment(id?: string, guestId?: string | null): Read<Appointment> {
-  const history = useHistory(id && guestId);
+  const history = useHistoryRead(id && guestId);
   const listed = history.data?.items.find((row) => row.id === id);
   const waits = !id || listed || (guestId && history.status === 'loading');
   const single = useRead('getAppointment', waits ? null : { params: { id } });
@@ -53,7 +48,7 @@ export function useRebooking(source: RebookingSource, standInId?: string): Read<
   const offer = useOffer();
   const past = usePastAppointment(source.appointmentId, source.guestId);
   const appointment = past.data;
-  const history = useHistory(appointment?.guestId);
+  const history = useHistoryRead(appointment?.guestId);
   const visit = useVisit(appointment);
   if (!appointment) return { ...past, data: undefined };
   // Without the history a future booking would go unnoticed, so the card waits for it.

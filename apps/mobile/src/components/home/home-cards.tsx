@@ -7,6 +7,7 @@ import { useWorkplace } from '@/context/workplace';
 import { useMoney } from '@/hooks/use-money';
 import { useToday } from '@/hooks/use-now';
 import { useRead } from '@/hooks/use-read';
+import { classNames } from '@/lib/class-names';
 import { plural } from '@/lib/plural';
 import { hubIcons, type HubScreen } from '@/navigation/hub';
 import { useAppNavigation } from '@/navigation/params';
@@ -47,40 +48,49 @@ export function HomeCards({
   const earnings = useRead('getEarnings', { params: { id: employee.id }, query: { date } }).data;
   const employees = useRead('listEmployees', manages ? {} : null).data?.items;
   const guestIds = appointments && new Set(appointments.map(({ guestId }) => guestId));
+  // On a desk four cards make one row, and a manager's five make two.
+  const group = classNames(
+    'max-w-full grow flex-row flex-wrap gap-3',
+    manages ? 'basis-full' : 'basis-[300px]',
+  );
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      <HomeCard
-        screen="Schedule"
-        label="Schedule"
-        value={appointments?.length}
-        unit={`${plural(appointments?.length ?? 0, 'appointment')} today`}
-      />
-      <HomeCard
-        screen="CheckoutQueue"
-        label="Checkout queue"
-        value={queue?.length}
-        unit="still to pay"
-        urgent={Boolean(queue?.length)}
-      />
-      <HomeCard screen="Guests" label="Guests" value={guestIds?.size} unit="booked today" />
-      <HomeCard
-        screen="Earnings"
-        label="My earnings"
-        value={earnings && money(earnings.total)}
-        unit="today"
-      />
-      {manages && (
+      <View className={group}>
         <HomeCard
-          screen="Employees"
-          label="Employees"
-          value={
-            employees?.filter(({ active, centerIds }) => active && centerIds.includes(center.id))
-              .length
-          }
-          unit="at this center"
+          screen="Schedule"
+          label="Schedule"
+          value={appointments?.length}
+          unit={`${plural(appointments?.length ?? 0, 'appointment')} today`}
         />
-      )}
+        <HomeCard
+          screen="CheckoutQueue"
+          label="Checkout queue"
+          value={queue?.length}
+          unit="still to pay"
+          urgent={Boolean(queue?.length)}
+        />
+      </View>
+      <View className={group}>
+        <HomeCard screen="Guests" label="Guests" value={guestIds?.size} unit="booked today" />
+        <HomeCard
+          screen="Earnings"
+          label="My earnings"
+          value={earnings && money(earnings.total)}
+          unit="today"
+        />
+        {manages && (
+          <HomeCard
+            screen="Employees"
+            label="Employees"
+            value={
+              employees?.filter(({ active, centerIds }) => active && centerIds.includes(center.id))
+                .length
+            }
+            unit="at this center"
+          />
+        )}
+      </View>
     </View>
   );
 }

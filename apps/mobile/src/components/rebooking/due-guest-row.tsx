@@ -5,7 +5,7 @@ import { formatEvery, formatWeeks } from '@salon/core/scheduling/habits';
 import { daysBetween } from '@salon/core/time/calendar';
 import { formatDate } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
-import { GuestLink } from '@/components/guests/guest-link';
+import { GuestHead } from '@/components/scheduling/guest-card';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -27,15 +27,14 @@ export function DueGuestRow({ guest, onRebook }: DueGuestRowProps): ReactElement
     basis === 'advice' ? `Advised back in ${formatWeeks(weeks)}` : `Usually ${formatEvery(weeks)}`;
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <GuestLink guestId={guestId} guestName={guestName} phone={phone} />
+      <GuestHead guestId={guestId} guestName={guestName} phone={phone}>
         <Button
           compact
           label="Rebook"
           spokenLabel={`Rebook ${guestName}`}
           onPress={() => onRebook(guest)}
         />
-      </View>
+      </GuestHead>
       <View className="gap-1.5">
         <Text variant="secondary">{`${serviceName} with ${providerName} on ${lastVisit}`}</Text>
         <View className="flex-row flex-wrap gap-2">

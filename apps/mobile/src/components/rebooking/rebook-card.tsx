@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { can } from '@salon/core/access/permissions';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { openingWeeks } from '@salon/core/scheduling/habits';
 import { providersOf } from '@salon/core/scheduling/layout';
@@ -17,10 +18,13 @@ import { useWorkplace } from '@/context/workplace';
 import { useNow } from '@/hooks/use-now';
 import { nameIn } from '@/hooks/use-offer';
 import { useRebooking, type Rebooking, type RebookingSource } from '@/hooks/use-rebooking';
+import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation, type ScreenParams } from '@/navigation/params';
 import { BookedNotice, Substitutions } from './rebook-notices';
 import { RebookTimes } from './rebook-times';
 import { StandingSheet } from './standing-sheet';
+
+const SIDE_BY_SIDE = { compact: true, variant: 'tinted', className: 'grow' } as const;
 
 function summaryOf({ plan, offer }: Rebooking): string {
   const services = plan.steps.map(({ serviceId }) => nameIn(offer.catalog, serviceId));
@@ -31,7 +35,7 @@ function summaryOf({ plan, offer }: Rebooking): string {
 function Heading({ summary }: { summary?: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
-      <IconCircle name="repeat" />
+      {!isTextLarge() && <IconCircle name="repeat" />}
       <View className="flex-1">
         <Text role="heading" aria-level={2} variant="heading">
           Next visit
@@ -50,7 +54,7 @@ interface RebookFormProps {
 }
 
 function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps): ReactElement {
-  const { appointment, plan, upcoming, advised, rhythm } = rebooking;
+  const { appointment, plan, standInId, upcoming, advised, rhythm } = rebooking;
   const navigation = useAppNavigation();
   const { center } = useWorkplace();
   const now = useNow();
@@ -100,19 +104,18 @@ function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps
       />
       <View className="flex-row flex-wrap gap-2">
         <Button
-          compact
-          variant="tinted"
-          className="grow"
+          {...SIDE_BY_SIDE}
           label="Other times"
-          onPress={() => bookByHand({ guestId, rebookFromId: id, weeks: String(weeks) })}
+          onPress={() =>
+            bookByHand({
+              guestId,
+              rebookFromId: id,
+              weeks: String(weeks),
+              ...(standInId && { providerId: standInId }),
+            })
+          }
         />
-        <Button
-          compact
-          variant="tinted"
-          className="grow"
-          label="Standing booking"
-          onPress={() => setRepeating(true)}
-        />
+        <Button {...SIDE_BY_SIDE} label="Standing booking" onPress={() => setRepeating(true)} />
       </View>
       {repeating && (
         <StandingSheet
@@ -137,7 +140,15 @@ export function RebookCard({ onLeave, ...source }: RebookCardProps): ReactElemen
   const [standInId, setStandInId] = useState<string>();
   const [booked, setBooked] = useState<Appointment[]>([]);
   const read = useRebooking(source, standInId);
+  const { employee } = useWorkplace();
+  const navigation = useAppNavigation();
   const [first] = booked;
+
+  function open({ id }: Appointment): void {
+    onLeave?.();
+    navigation.push('AppointmentDetail', { appointmentId: id });
+  }
+
   return (
     <Card role="region" aria-label="Next visit">
       {first ? (
@@ -145,7 +156,12 @@ export function RebookCard({ onLeave, ...source }: RebookCardProps): ReactElemen
           <Heading />
           <BookedNotice tone="good" title="Booked" visits={booked} />
           <WaitingMark entity="appointment" id={first.id} />
-          <Button compact variant="quiet" label="Book another" onPress={() => setBooked([])} />
+          <View className="flex-row flex-wrap gap-2">
+            {can(employee, 'appointments', [first.providerId]) && (
+              <Button {...SIDE_BY_SIDE} label="Open booking" onPress={() => open(first)} />
+            )}
+            <Button {...SIDE_BY_SIDE} label="Book another" onPress={() => setBooked([])} />
+          </View>
         </>
       ) : (
         <>

@@ -16,7 +16,7 @@ import { useRebookOptions } from '@/hooks/use-rebook-options';
 import type { Rebooking } from '@/hooks/use-rebooking';
 import { useTask } from '@/hooks/use-task';
 import { UncheckedNotice } from './rebook-notices';
-import { TimeTiles } from './time-tiles';
+import { sameTimeAs, TimeTiles } from './time-tiles';
 
 interface RebookTimesProps {
   rebooking: Rebooking;
@@ -26,14 +26,15 @@ interface RebookTimesProps {
 
 function captionOf({ advised, rhythm }: Intervals, weeks: number, hasPassed: boolean): string {
   const interval = formatWeeks(weeks);
-  if (hasPassed) return `First free times, as ${interval} on has passed`;
+  if (hasPassed) return `Soonest times: it has been over ${interval}`;
   if (weeks === advised) return `${interval} on, as their provider advises`;
   return weeks === rhythm ? `${interval} on, as usual` : `${interval} on`;
 }
 
 /** The best free times: one tap picks, and a second books. */
 export function RebookTimes({ rebooking, weeks, onBooked }: RebookTimesProps): ReactElement {
-  const { timezone } = useWorkplace().center;
+  const { center } = useWorkplace();
+  const { timezone } = center;
   const now = useNow();
   const options = useRebookOptions(rebooking, weeks);
   const [picked, setPicked] = useState<Instant | null>(null);
@@ -63,9 +64,9 @@ export function RebookTimes({ rebooking, weeks, onBooked }: RebookTimesProps): R
             <TimeTiles
               label="Free times"
               options={items}
-              target={target}
+              noteOf={sameTimeAs(target, center)}
               value={chosen}
-              onChange={setPicked}
+              onChange={({ start }) => setPicked(start)}
             />
           )}
         </LoadState>

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { limits } from '@salon/core/limits';
 import { formatWeeks } from '@salon/core/scheduling/habits';
 import { DEFAULT_STANDING_VISITS, previewTurn } from '@salon/core/scheduling/standing';
 import type { Instant } from '@salon/core/time/calendar';
+import { SheetFooter } from '@/components/checkout/sheet-footer';
 import { Button } from '@/components/ui/button';
 import { Card, RowGroup } from '@/components/ui/card';
 import { LoadState } from '@/components/ui/load-state';
@@ -44,7 +44,6 @@ interface StandingSheetProps {
 export function StandingSheet(props: StandingSheetProps): ReactElement {
   const { rebooking, summary, initialWeeks, onBooked, onClose } = props;
   const { center } = useWorkplace();
-  const insets = useSafeAreaInsets();
   const [weeks, setWeeks] = useState(initialWeeks);
   const [count, setCount] = useState(DEFAULT_STANDING_VISITS);
   const [picks, setPicks] = useState<Record<Instant, Instant | null>>({});
@@ -64,13 +63,9 @@ export function StandingSheet(props: StandingSheetProps): ReactElement {
   }
 
   return (
-    <Sheet
-      tall
-      title="Standing booking"
-      header={<Text variant="secondary">{summary}</Text>}
-      onClose={onClose}
-    >
+    <Sheet tall title="Standing booking" onClose={onClose}>
       <ScrollView contentContainerClassName="gap-3 px-5 pb-3">
+        <Text variant="secondary">{summary}</Text>
         <Card>
           <Setting label="Every">
             <Stepper
@@ -110,10 +105,7 @@ export function StandingSheet(props: StandingSheetProps): ReactElement {
           )}
         </LoadState>
       </ScrollView>
-      <View
-        className="gap-2 border-t border-line bg-card px-5 pt-3"
-        style={{ paddingBottom: insets.bottom + 12 }}
-      >
+      <SheetFooter>
         <Notice
           tone="bad"
           title={task.failure ?? undefined}
@@ -127,7 +119,7 @@ export function StandingSheet(props: StandingSheetProps): ReactElement {
           busy={task.busy}
           onPress={() => void task.run(bookAll)}
         />
-      </View>
+      </SheetFooter>
     </Sheet>
   );
 }

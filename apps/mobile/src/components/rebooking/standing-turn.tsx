@@ -7,7 +7,7 @@ import { Badge, type BadgeProps } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { Checkbox } from '@/components/ui/toggles';
 import { useWorkplace } from '@/context/workplace';
-import { TimeTiles } from './time-tiles';
+import { sameTimeAs, TimeTiles } from './time-tiles';
 
 const BADGES: Record<PreviewedTurn['state'], BadgeProps> = {
   free: { label: 'Free', tone: 'good', icon: 'checkmark' },
@@ -23,9 +23,9 @@ interface StandingTurnProps {
 
 export function StandingTurnRow({ turn, onPick }: StandingTurnProps): ReactElement {
   const { target, state, options, start, bookedAt } = turn;
-  const { timezone } = useWorkplace().center;
+  const { center } = useWorkplace();
   const shown = bookedAt ?? (state === 'free' && start ? start : target);
-  const when = formatDateTime(shown, timezone, 'short');
+  const when = formatDateTime(shown, center.timezone, 'short');
   const [best] = options;
   return (
     <View role="group" aria-label={when} className="gap-2 px-4 py-3">
@@ -41,9 +41,9 @@ export function StandingTurnRow({ turn, onPick }: StandingTurnProps): ReactEleme
           <TimeTiles
             label={`Instead of ${when}`}
             options={options}
-            target={target}
+            noteOf={sameTimeAs(target, center)}
             value={start}
-            onChange={onPick}
+            onChange={(option) => onPick(option.start)}
           />
           <Checkbox
             label="Skip this visit"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FreeStart } from '@salon/core/contract/availability';
-import { snapNearest } from '@salon/core/scheduling/grid';
+import { snapNearest, type Grid } from '@salon/core/scheduling/grid';
 import type { Instant } from '@salon/core/time/calendar';
 import { formatDate, formatDateTime, formatTime } from '@salon/core/time/display';
 import { localDateOf } from '@salon/core/time/zone';
@@ -9,40 +9,51 @@ import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { useWorkplace } from '@/context/workplace';
 import { classNames } from '@/lib/class-names';
+import { isTextLarge } from '@/lib/large-text';
 
-interface TimeTilesProps {
+type NoteOf = (option: FreeStart) => string | undefined;
+
+/** Marks the option that keeps the guest's weekday and hour. */
+export function sameTimeAs(target: Instant, grid: Grid): NoteOf {
+  const same = snapNearest(target, grid);
+  return ({ start }) => (start === same ? 'Same time' : undefined);
+}
+
+export interface TimeTilesProps {
   label: string;
   options: readonly FreeStart[];
-  /** The option at this time is marked as the same time as before. */
-  target: Instant;
+  /** A third line, under the day and the time. */
+  noteOf: NoteOf;
   value: Instant | null;
-  onChange: (start: Instant) => void;
+  onChange: (option: FreeStart) => void;
 }
 
 /** A few free starts, side by side. */
 export function TimeTiles({
   label,
   options,
-  target,
+  noteOf,
   value,
   onChange,
 }: TimeTilesProps): ReactElement {
-  const { center } = useWorkplace();
-  const zone = center.timezone;
+  const zone = useWorkplace().center.timezone;
+  const inPairs = isTextLarge() || options.length === 4;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-      {options.map(({ start }) => {
+      {options.map((option) => {
+        const { start } = option;
         const selected = start === value;
-        const isSame = start === snapNearest(target, center);
+        const note = noteOf(option);
         return (
           <Touch
             key={start}
             role="radio"
             aria-checked={selected}
-            label={`${formatDateTime(start, zone, 'short')}${isSame ? ', same time' : ''}`}
-            onPress={() => onChange(start)}
+            label={[formatDateTime(start, zone, 'short'), note].filter(Boolean).join(', ')}
+            onPress={() => onChange(option)}
             className={classNames(
-              'min-h-[72px] grow basis-[88px] items-center justify-center rounded-field border px-1 py-2',
+              'min-h-[72px] grow items-center justify-center rounded-field border px-1 py-2',
+              inPairs ? 'basis-[45%]' : 'basis-[88px]',
               selected ? 'border-ink bg-ink' : 'border-outline bg-card',
             )}
           >
@@ -52,11 +63,15 @@ export function TimeTiles({
             <Text variant="heading" color={selected ? 'card' : 'ink'}>
               {formatTime(start, zone)}
             </Text>
-            {isSame && (
-              <Text variant="caption" color={selected ? 'accent-soft' : 'accent-deep'}>
-                Same time
+            {note ? (
+              <Text
+                variant="caption"
+                color={selected ? 'accent-soft' : 'accent-deep'}
+                className="max-w-full text-center"
+              >
+                {note}
               </Text>
-            )}
+            ) : null}
           </Touch>
         );
       })}

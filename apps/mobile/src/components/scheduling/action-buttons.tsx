@@ -5,6 +5,8 @@ import { Button } from '@/components/ui/button';
 import { IconCircle, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
+import { classNames } from '@/lib/class-names';
+import { isTextLarge } from '@/lib/large-text';
 
 export const actionIcons: Record<AppointmentAction, IconName> = {
   checkIn: 'enter-outline',
@@ -38,7 +40,10 @@ export function ActionTiles({ actions, onPress }: ActionsProps): ReactElement | 
         <Touch
           key={action}
           label={appointmentActions[action].label}
-          className="min-h-field grow basis-[45%] flex-row items-center gap-2 rounded-card bg-card px-3 py-2"
+          className={classNames(
+            'min-h-field grow flex-row items-center gap-2 rounded-card bg-card px-3 py-2',
+            isTextLarge() ? 'basis-full' : 'basis-[45%]',
+          )}
           onPress={() => onPress(action)}
         >
           <IconCircle name={actionIcons[action]} size={32} />

@@ -8,7 +8,6 @@ import { followersOf, NO_SHOW_REASON, type StatusStep } from '@salon/core/schedu
 import { formatDuration, formatTime } from '@salon/core/time/display';
 import { localDateOf, type Span } from '@salon/core/time/zone';
 import { UpgradeSheet } from '@/components/checkout/upgrade-sheet';
-import { Choice } from '@/components/ui/chips';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
 import { SwitchRow } from '@/components/ui/toggles';
@@ -17,6 +16,7 @@ import type { Prompt } from '@/hooks/use-appointment-actions';
 import { useAppointmentEdits } from '@/hooks/use-appointment-edits';
 import { useDiary } from '@/hooks/use-appointments';
 import { useCenterZone } from '@/hooks/use-center-zone';
+import { ChipGrid } from './chip-grid';
 
 const EXTRA_MINUTES = [5, 10, 15, 30, 45, 60];
 const CANCEL_REASONS = ['Guest cancelled', 'Guest is ill', 'Provider away', 'Booked by mistake'];
@@ -48,9 +48,7 @@ function AddTimeDialog({ appointment, visit: current, onClose }: PromptProps): R
         return addTime(visit, chosen, minutes);
       }}
     >
-      <Choice
-        fill
-        hideLabel
+      <ChipGrid
         label="Extra time"
         value={minutes}
         onChange={setMinutes}
@@ -109,9 +107,8 @@ function CancelDialog({ appointment, visit, onClose }: PromptProps): ReactElemen
     const gone = followersOf(visit, appointment, step).map(({ id }) => id);
     const left = visit.filter(({ id }) => !gone.includes(id));
     if (gone.length > 0) await changeStatus(visit, appointment, step);
-    for (const row of left.filter(
-      ({ id }) => wholeVisit && others.some((other) => other.id === id),
-    )) {
+    if (!wholeVisit) return;
+    for (const row of left.filter(({ id }) => others.some((other) => other.id === id))) {
       await changeStatus(left, row, step);
     }
   }

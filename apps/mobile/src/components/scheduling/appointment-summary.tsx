@@ -11,7 +11,6 @@ import { Card, Divider } from '@/components/ui/card';
 import { FormField } from '@/components/ui/form-field';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SaveBar } from '@/components/ui/save-bar';
-import { OptionSheet } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -21,7 +20,7 @@ import { useCenterZone } from '@/hooks/use-center-zone';
 import { useForm } from '@/hooks/use-form';
 import { useOffer, type CenterOffer } from '@/hooks/use-offer';
 import { AppointmentBadges } from './appointment-row';
-import { useServiceOptions } from './service-fields';
+import { ServiceSheet } from './service-fields';
 
 const notesSchema = z.object({ notes });
 
@@ -46,22 +45,17 @@ function NotesSheet({ appointment, onClose }: EditorProps): ReactElement {
   );
 }
 
-function ServiceSheet({
+function ChangeService({
   appointment,
-  offer,
-  onClose,
+  ...sheet
 }: EditorProps & { offer: CenterOffer }): ReactElement {
   const { changeService } = useAppointmentEdits();
   return (
-    <OptionSheet
+    <ServiceSheet
+      {...sheet}
       title="Change service"
-      options={useServiceOptions(offer)}
       value={appointment.serviceId}
-      onClose={onClose}
-      onChange={(serviceId) => {
-        const service = offer.services.find(({ id }) => id === serviceId);
-        if (service) changeService(appointment, service).catch(showFailure);
-      }}
+      onPick={(service) => void changeService(appointment, service).catch(showFailure)}
     />
   );
 }
@@ -122,7 +116,7 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
         </View>
       </View>
       {editing === 'notes' && <NotesSheet {...editor} />}
-      {editing === 'service' && offer && <ServiceSheet {...editor} offer={offer} />}
+      {editing === 'service' && offer && <ChangeService {...editor} offer={offer} />}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
+import { clashWithin } from '@salon/core/scheduling/free-times';
 import { upcomingVisits } from '@salon/core/scheduling/habits';
 import { layOutVisit, type Placement } from '@salon/core/scheduling/layout';
 import type { Instant } from '@salon/core/time/calendar';
@@ -14,6 +15,7 @@ import { useWorkplace } from '@/context/workplace';
 import { useAttempt } from '@/hooks/use-attempt';
 import { INCOMPLETE, useBookingForm, type BookingStart } from '@/hooks/use-booking-form';
 import { useNow } from '@/hooks/use-now';
+import { nameIn } from '@/hooks/use-offer';
 import { BookingSummary } from './booking-summary';
 import { DayChoice, onDate } from './day-choice';
 import { FirstAvailable } from './first-available';
@@ -37,6 +39,7 @@ export function BookingForm(props: BookingStart): ReactElement {
     now,
     rebooking?.appointment.visitId,
   );
+  const clash = steps.length > 1 ? clashWithin(steps, start ?? now, center) : undefined;
   const saving = useAttempt(form, [start, steps]);
   const failure = saving.failure ?? (errors.guestId || errors.start ? INCOMPLETE : null);
 
@@ -63,6 +66,12 @@ export function BookingForm(props: BookingStart): ReactElement {
         demanded={isSubmitted}
         onChange={booking.setServices}
       />
+      {clash && (
+        <Notice
+          tone="warn"
+          message={`${nameIn(offer.employees, clash.providerId)} cannot do two services at the same time. Give one to another provider.`}
+        />
+      )}
     </>
   );
 

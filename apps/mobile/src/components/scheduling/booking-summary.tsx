@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-now';
 import { nameIn } from '@/hooks/use-offer';
+import { pinnedText } from '@/lib/large-text';
 import { hoursWarningFor } from './hours-warning';
 
 interface BookingSummaryProps {
@@ -38,7 +39,7 @@ export function BookingSummary(props: BookingSummaryProps): ReactElement {
 
   return (
     <View role="status" className="gap-0.5">
-      <Text variant="label">
+      <Text variant="label" {...pinnedText()}>
         {[formatDate(localDateOf(whole.start, zone), 'short'), time, [...names].join(', ')].join(
           ' · ',
         )}
@@ -46,7 +47,7 @@ export function BookingSummary(props: BookingSummaryProps): ReactElement {
       {warning && !quiet ? (
         <View className="flex-row items-center gap-1">
           <Icon name="warning" size={14} color={color} />
-          <Text variant="secondary" color={color} className="flex-1">
+          <Text variant="secondary" color={color} className="flex-1" {...pinnedText()}>
             {warning}
           </Text>
         </View>

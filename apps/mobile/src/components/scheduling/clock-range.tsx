@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatClock } from '@salon/core/time/display';
 import type { Option } from '@/components/ui/chips';
 import { Select } from '@/components/ui/select';
+import { FieldPair } from './field-pair';
 import type { Stretch } from './shift-plan';
 
 export const DAY_MINUTES = 24 * 60;
@@ -43,26 +44,26 @@ export function ClockRange({
   return (
     <View className="flex-row items-end gap-2">
       <View className="flex-1">
-        <Select
-          label={labels[0]}
-          options={optionsOf(starts, fromMinute)}
-          value={fromMinute}
-          onChange={(from) =>
-            onChange({
-              fromMinute: from,
-              toMinute:
-                overnight || from < toMinute ? toMinute : Math.min(DAY_MINUTES, from + length),
-            })
-          }
-        />
-      </View>
-      <View className="flex-1">
-        <Select
-          label={labels[1]}
-          options={optionsOf(ends, toMinute)}
-          value={toMinute}
-          onChange={(to) => onChange({ fromMinute, toMinute: to })}
-        />
+        <FieldPair>
+          <Select
+            label={labels[0]}
+            options={optionsOf(starts, fromMinute)}
+            value={fromMinute}
+            onChange={(from) =>
+              onChange({
+                fromMinute: from,
+                toMinute:
+                  overnight || from < toMinute ? toMinute : Math.min(DAY_MINUTES, from + length),
+              })
+            }
+          />
+          <Select
+            label={labels[1]}
+            options={optionsOf(ends, toMinute)}
+            value={toMinute}
+            onChange={(to) => onChange({ fromMinute, toMinute: to })}
+          />
+        </FieldPair>
       </View>
       {children}
     </View>

@@ -27,25 +27,28 @@ export function FirstAvailable({ booking, offer }: FirstAvailableProps): ReactEl
   const input = query ? { params: { id: offer.center.id }, query } : null;
   const read = useRead('listFreeTimes', input, { keepPrevious: true });
   if (!leadId) return null;
+  const isPicked = read.data?.items.some(
+    ({ start, providerId }) => start === booking.start && providerId === leadId,
+  );
 
   return (
     <SuggestedTimes
-      title="First available"
+      label="First available"
       read={{ ...read, data: read.data?.items }}
-      booking={booking}
-      providers={offer.providers}
+      noteOf={({ providerId }) => nameIn(offer.providers, providerId)}
+      value={isPicked ? booking.start : null}
       action={
         offer.providers.length > 1 && (
           <Button
             compact
             variant="quiet"
-            className="-mr-4 shrink"
+            className="-mx-4"
             label={withAnyone ? `Only ${nameIn(offer.providers, leadId)}` : 'Any provider'}
             onPress={() => setWithAnyone(!withAnyone)}
           />
         )
       }
-      onPick={({ start, providerId }) => {
+      onChange={({ start, providerId }) => {
         booking.setServices(
           wanted.map((part) => ({ ...part, providerId: part.providerId ?? providerId })),
         );

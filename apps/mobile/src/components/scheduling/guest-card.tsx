@@ -1,45 +1,40 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { GuestLink } from '@/components/guests/guest-link';
 import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
-import { showFailure } from '@/components/ui/toast';
-import { contactBy } from '@/lib/contact';
+import { isTextLarge } from '@/lib/large-text';
+import { ContactButtons } from './contact-buttons';
 
-interface GuestCardProps {
-  appointment: Appointment;
+interface GuestProps extends Pick<Appointment, 'guestId' | 'guestName'> {
   phone: string | undefined;
 }
 
-/** Who is coming, and how to reach them. */
-export function GuestCard({ appointment, phone }: GuestCardProps): ReactElement {
-  const { guestId, guestName } = appointment;
+/** A guest with buttons beside them, or under them when text is large. */
+export function GuestHead({
+  children,
+  ...guest
+}: GuestProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className={isTextLarge() ? 'w-full flex-row' : 'flex-1 flex-row'}>
+        <GuestLink {...guest} />
+      </View>
+      {children}
+    </View>
+  );
+}
 
+/** Who is coming, and how to reach them. */
+export function GuestCard(guest: GuestProps): ReactElement {
   return (
     <>
       <SectionTitle title="Guest" />
       <Card>
-        <View className="flex-row items-center gap-2">
-          <GuestLink guestId={guestId} guestName={guestName} phone={phone} />
-          {phone ? (
-            <>
-              <IconButton
-                icon="call-outline"
-                variant="tinted"
-                label={`Call ${guestName}`}
-                onPress={() => void contactBy('tel', phone).catch(showFailure)}
-              />
-              <IconButton
-                icon="chatbubble-outline"
-                variant="tinted"
-                label={`Text ${guestName}`}
-                onPress={() => void contactBy('sms', phone).catch(showFailure)}
-              />
-            </>
-          ) : null}
-        </View>
+        <GuestHead {...guest}>
+          {guest.phone ? <ContactButtons name={guest.guestName} phone={guest.phone} /> : null}
+        </GuestHead>
       </Card>
     </>
   );

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import type { VisitStep } from '@salon/core/scheduling/layout';
+import { weeksLater } from '@salon/core/scheduling/rebook-options';
+import { sameTimeAs } from '@/components/rebooking/time-tiles';
 import type { Booking } from '@/hooks/use-booking-form';
 import { useRebookOptions } from '@/hooks/use-rebook-options';
 import type { Rebooking } from '@/hooks/use-rebooking';
@@ -7,7 +9,14 @@ import { SuggestedTimes } from './suggested-times';
 import { WeeksChoice } from './weeks-choice';
 
 const workOf = (steps: readonly VisitStep[]): string =>
-  steps.map((step) => [step.serviceId, step.providerId, step.followOn?.providerId]).join();
+  steps
+    .map((step) => [
+      step.serviceId,
+      step.providerId,
+      step.followOn?.providerId,
+      step.alongsideAtMinute,
+    ])
+    .join();
 
 interface RebookWeeksProps {
   booking: Booking;
@@ -18,6 +27,7 @@ interface RebookWeeksProps {
 export function RebookWeeks({ booking, rebooking }: RebookWeeksProps): ReactElement {
   const { weeks, steps, setWeeks, setStart } = booking;
   const { advised, rhythm, plan } = rebooking;
+  const { grid } = booking.diary;
   const options = useRebookOptions(rebooking, weeks);
   return (
     <>
@@ -30,10 +40,11 @@ export function RebookWeeks({ booking, rebooking }: RebookWeeksProps): ReactElem
       />
       {steps.length > 0 && workOf(steps) === workOf(plan.steps) && (
         <SuggestedTimes
-          title="Best free times"
+          label="Best free times"
           read={options}
-          booking={booking}
-          onPick={({ start }) => setStart(start)}
+          noteOf={sameTimeAs(weeksLater(plan.start, weeks, grid.timezone), grid)}
+          value={booking.start}
+          onChange={({ start }) => setStart(start)}
         />
       )}
     </>

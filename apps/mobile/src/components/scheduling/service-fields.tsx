@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { MOST_VISIT_SERVICES } from '@salon/core/contract/availability';
+import type { CatalogItem } from '@salon/core/contract/catalog';
+import { sum } from '@salon/core/money/shares';
 import { formatDuration } from '@salon/core/time/display';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip, type Option } from '@/components/ui/chips';
-import { Select } from '@/components/ui/select';
+import { OptionSheet, Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
 import { SwitchRow } from '@/components/ui/toggles';
 import { useMoney } from '@/hooks/use-money';
@@ -17,7 +19,7 @@ import type { ServiceChoice } from './service-choices';
 const SHORT_MENU = 6;
 
 /** The services of a center, with the guest's usual one first. */
-export function useServiceOptions(offer: CenterOffer, usualId?: string): Option<string>[] {
+function useServiceOptions(offer: CenterOffer, usualId?: string): Option<string>[] {
   const money = useMoney();
   return [...offer.services]
     .sort((a, b) => Number(b.id === usualId) - Number(a.id === usualId))
@@ -28,6 +30,27 @@ export function useServiceOptions(offer: CenterOffer, usualId?: string): Option<
         .filter(Boolean)
         .join(' · '),
     }));
+}
+
+interface ServiceSheetProps {
+  title: string;
+  offer: CenterOffer;
+  value?: string;
+  onPick: (service: CatalogItem) => void;
+  onClose: () => void;
+}
+
+export function ServiceSheet({ offer, onPick, ...sheet }: ServiceSheetProps): ReactElement {
+  return (
+    <OptionSheet
+      {...sheet}
+      options={useServiceOptions(offer)}
+      onChange={(serviceId) => {
+        const service = offer.services.find(({ id }) => id === serviceId);
+        if (service) onPick(service);
+      }}
+    />
+  );
 }
 
 interface ServiceFieldsProps {
@@ -101,7 +124,7 @@ function ServiceCard(props: ServiceCardProps): ReactElement {
       {index > 0 && (
         <SwitchRow
           label="At the same time"
-          hint="Beside the first service, not after the last"
+          hint="Starts with the first service, by another provider"
           value={choice.alongsideAtMinute !== undefined}
           onChange={(on) => onChange({ ...choice, alongsideAtMinute: on ? 0 : undefined })}
         />
@@ -123,13 +146,12 @@ function ServiceCard(props: ServiceCardProps): ReactElement {
 /** The services of a visit, each with its provider. */
 export function ServiceFields({ value, onChange, ...shared }: ServiceFieldsProps): ReactElement {
   const money = useMoney();
-  const priceOf = (id: string | null | undefined): number =>
-    shared.offer.services.find((service) => service.id === id)?.price ?? 0;
-  const total = shared.offer.services
-    .flatMap((service) =>
-      value.filter(({ serviceId }) => serviceId === service.id).map(() => service),
-    )
-    .reduce((sum, { price, followOnServiceId }) => sum + price + priceOf(followOnServiceId), 0);
+  const [adding, setAdding] = useState(false);
+  const withId = (id: string | null): CatalogItem[] =>
+    shared.offer.services.filter((service) => service.id === id);
+  const sold = value
+    .flatMap(({ serviceId }) => withId(serviceId))
+    .flatMap((service) => [service, ...withId(service.followOnServiceId)]);
 
   return (
     <>
@@ -152,10 +174,20 @@ export function ServiceFields({ value, onChange, ...shared }: ServiceFieldsProps
           icon="add"
           label="Add another service"
           disabled={value.length >= MOST_VISIT_SERVICES}
-          onPress={() => onChange([...value, { serviceId: null, providerId: null }])}
+          onPress={() => setAdding(true)}
         />
-        {total > priceOf(value[0]?.serviceId) && <Text variant="label">{money(total)} in all</Text>}
+        {sold.length > 1 && (
+          <Text variant="label">{money(sum(sold.map(({ price }) => price)))} in all</Text>
+        )}
       </View>
+      {adding && (
+        <ServiceSheet
+          title="Add another service"
+          offer={shared.offer}
+          onPick={({ id }) => onChange([...value, { serviceId: id, providerId: null }])}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </>
   );
 }

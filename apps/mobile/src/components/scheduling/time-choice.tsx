@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { findConflict, type Held } from '@salon/core/scheduling/conflict';
 import { slotsOn, snapDown } from '@salon/core/scheduling/grid';
 import { openSpansAround } from '@salon/core/scheduling/hours';
-import { covers } from '@salon/core/scheduling/spans';
+import { covers, later } from '@salon/core/scheduling/spans';
 import type { Instant, LocalDate } from '@salon/core/time/calendar';
 import { formatTime } from '@salon/core/time/display';
 import { daySpan, wallTimeOf } from '@salon/core/time/zone';
@@ -14,6 +14,7 @@ import { Touch } from '@/components/ui/touch';
 import type { DayDiary } from '@/hooks/use-appointments';
 import { useNow } from '@/hooks/use-now';
 import { classNames } from '@/lib/class-names';
+import { isTextLarge } from '@/lib/large-text';
 import { workingDay } from './day-layout';
 
 const LOOKS = {
@@ -53,13 +54,14 @@ const Slot = memo(function Slot({
       label={word ? `${time}, ${word.toLowerCase()}` : time}
       onPress={() => onPress(start)}
       className={classNames(
-        'min-h-target flex-1 items-center justify-center rounded-field border',
+        'min-h-target items-center justify-center rounded-field border',
+        isTextLarge() ? 'grow basis-[45%]' : 'flex-1',
         selected ? 'border-ink bg-ink' : box,
       )}
     >
       <Text
         variant="label"
-        color={selected ? 'card' : state === 'free' ? 'ink' : 'ink-soft'}
+        color={selected ? 'card' : state === 'free' || state === 'unknown' ? 'ink' : 'ink-soft'}
         className="text-center"
       >
         {time}
@@ -106,8 +108,10 @@ export function TimeChoice(props: TimeChoiceProps): ReactElement {
   const working = workingDay(diary, [providerId], date);
   const day = daySpan(date, grid.timezone);
   const rows = inRows(slotsOn(date, grid), grid);
+  // On a day under way, the hours that have gone would push the free ones out of view.
+  const firstShown = currentSlot < working.end ? later(working.start, currentSlot) : working.start;
   const isEarlier = (row: Instant[]): boolean =>
-    !unfolded.earlier && row.every((slot) => slot < working.start && (!value || slot < value));
+    !unfolded.earlier && row.every((slot) => slot < firstShown && (!value || slot < value));
   const isLater = (row: Instant[]): boolean =>
     !unfolded.later && row.every((slot) => slot >= working.end && (!value || slot > value));
 
@@ -145,7 +149,7 @@ export function TimeChoice(props: TimeChoiceProps): ReactElement {
         {rows
           .filter((row) => !isEarlier(row) && !isLater(row))
           .map((row) => (
-            <View key={rows.indexOf(row)} className="flex-row gap-1.5">
+            <View key={rows.indexOf(row)} className="flex-row flex-wrap gap-1.5">
               {row.map((start, column) => (
                 <Slot
                   key={column}

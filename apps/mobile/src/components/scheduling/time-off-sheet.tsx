@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { availabilityRoutes } from '@salon/core/contract/availability';
 import { localDate } from '@salon/core/contract/fields';
@@ -24,6 +23,7 @@ import { useWrite } from '@/hooks/use-write';
 import { newId } from '@/lib/ids';
 import { plural } from '@/lib/plural';
 import { ClockRange, DAY_MINUTES } from './clock-range';
+import { FieldPair } from './field-pair';
 
 const BOOKINGS_NAMED = 3;
 
@@ -83,6 +83,7 @@ export function TimeOffSheet({ providerId, onClose }: TimeOffSheetProps): ReactE
   const named = booked
     .slice(0, BOOKINGS_NAMED)
     .map((row) => `${row.guestName}, ${formatDateTime(row.start, timezone, 'short')}`);
+  const unnamed = booked.length - named.length;
 
   return (
     <Sheet title="Add time off" unsaved={form.unsaved} onClose={onClose}>
@@ -93,19 +94,15 @@ export function TimeOffSheet({ providerId, onClose }: TimeOffSheetProps): ReactE
         label="Reason (optional)"
         placeholder="Holiday, training, doctor"
       />
-      <View className="flex-row gap-2">
-        <View className="flex-1">
-          <FormField form={form} name="from" as={DateField} label="First day" />
-        </View>
-        <View className="flex-1">
-          <DateField
-            label="Last day"
-            min={from}
-            value={to}
-            onChange={(date) => form.setValue('to', date, { shouldDirty: true })}
-          />
-        </View>
-      </View>
+      <FieldPair>
+        <FormField form={form} name="from" as={DateField} label="First day" />
+        <DateField
+          label="Last day"
+          min={from}
+          value={to}
+          onChange={(date) => form.setValue('to', date, { shouldDirty: true })}
+        />
+      </FieldPair>
       <FormField form={form} name="allDay" as={SwitchRow} label="All day" />
       {!allDay && (
         <FormField
@@ -120,7 +117,7 @@ export function TimeOffSheet({ providerId, onClose }: TimeOffSheetProps): ReactE
         <Notice
           tone="warn"
           title={`${booked.length} ${plural(booked.length, 'appointment')} to move or cancel`}
-          message={[...named, ...(booked.length > BOOKINGS_NAMED ? ['…'] : [])].join('\n')}
+          message={[...named, ...(unnamed > 0 ? [`and ${unnamed} more`] : [])].join('\n')}
         />
       )}
       <SaveBar form={form} />

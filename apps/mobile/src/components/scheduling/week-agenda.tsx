@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import type { ProviderHours } from '@salon/core/contract/availability';
@@ -126,7 +126,8 @@ export function WeekAgenda({
             compact
             variant="tinted"
             icon="time-outline"
-            label="Working hours"
+            label={providers.length > 1 ? 'Hours' : 'Working hours'}
+            spokenLabel="Working hours"
             className="mb-1"
             onPress={() => navigation.navigate('WorkingHours', { providerId })}
           />

@@ -3,9 +3,11 @@ import { wholeNumber } from '@salon/core/contract/fields';
 import { limits } from '@salon/core/limits';
 import { formatEvery, formatWeeks } from '@salon/core/scheduling/habits';
 import { REBOOK_WEEK_CHOICES } from '@salon/core/scheduling/rebook-options';
-import { Choice, type Option } from '@/components/ui/chips';
+import type { Option } from '@/components/ui/chips';
+import { FieldFrame } from '@/components/ui/field-frame';
 import { TextField } from '@/components/ui/text-field';
 import { typedCount } from '@/lib/typed-fields';
+import { ChipGrid } from './chip-grid';
 
 const typedWeeks = typedCount.pipe(wholeNumber(1, limits.rebookWeeks).nullable());
 
@@ -28,7 +30,7 @@ export function WeeksChoice(props: WeeksChoiceProps): ReactElement {
     .map((weeks): Option<number> => ({
       value: weeks,
       label: formatWeeks(weeks),
-      icon: weeks === advised ? 'chatbubble-ellipses' : weeks === rhythm ? 'repeat' : undefined,
+      detail: weeks === advised ? 'Advised' : weeks === rhythm ? 'Usual' : undefined,
     }));
   const hint = [
     advised && `Their provider advises ${formatWeeks(advised)}.`,
@@ -37,17 +39,17 @@ export function WeeksChoice(props: WeeksChoiceProps): ReactElement {
 
   return (
     <>
-      <Choice<number | 'other'>
-        fill
-        label={label}
-        hint={hint.filter(Boolean).join(' ')}
-        options={[...chips, { value: 'other', label: 'Other' }]}
-        value={typed === null ? value : 'other'}
-        onChange={(choice) => {
-          setTyped(choice === 'other' ? '' : null);
-          if (choice !== 'other') onChange(choice);
-        }}
-      />
+      <FieldFrame label={label} hint={hint.filter(Boolean).join(' ')}>
+        <ChipGrid<number | 'other'>
+          label={label}
+          options={[...chips, { value: 'other', label: 'Other' }]}
+          value={typed === null ? value : 'other'}
+          onChange={(choice) => {
+            setTyped(choice === 'other' ? '' : null);
+            if (choice !== 'other') onChange(choice);
+          }}
+        />
+      </FieldFrame>
       {typed !== null && (
         <TextField
           autoFocus

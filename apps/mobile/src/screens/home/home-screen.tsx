@@ -14,27 +14,27 @@ import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
+import { useDayAppointments } from '@/hooks/use-appointments';
 import { useNow, useToday } from '@/hooks/use-now';
-import { useRead } from '@/hooks/use-read';
+import { pinnedText } from '@/lib/large-text';
 import type { ScreenProps } from '@/navigation/params';
 
 const NEXT_SHOWN = 5;
 
-/** Guests who are waiting or still to come. */
-function nextUp(appointments: Appointment[], now: Instant): Appointment[] {
-  return appointments
-    .filter(
-      ({ kind, status, end }) =>
-        kind === 'service' && (status === 'checked_in' || (status === 'booked' && end > now)),
-    )
-    .slice(0, NEXT_SHOWN);
+/** Guests who are waiting or still to come. A provider also gets the one in their chair. */
+function nextUp(appointments: Appointment[], now: Instant, employeeId: string): Appointment[] {
+  const isAhead = ({ status, end, providerId }: Appointment): boolean =>
+    status === 'checked_in' ||
+    (status === 'booked' && end > now) ||
+    (status === 'in_service' && providerId === employeeId);
+  return appointments.filter((row) => row.kind === 'service' && isAhead(row)).slice(0, NEXT_SHOWN);
 }
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { employee, center } = useWorkplace();
   const date = useToday();
   const now = useNow();
-  const day = useRead('listDayAppointments', { params: { id: center.id }, query: { date } });
+  const day = useDayAppointments(date);
   const appointments = day.data?.items.filter(
     ({ status, kind }) => status !== 'cancelled' && kind !== 'extra_time',
   );
@@ -44,7 +44,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       title="Home"
       subtitle={center.name}
       header={
-        <Text variant="figure" color="card">
+        <Text variant="figure" color="card" {...pinnedText()}>
           {formatDate(date, 'long')}
         </Text>
       }
@@ -64,7 +64,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         }
       />
       <LoadState
-        read={{ ...day, data: appointments && nextUp(appointments, now) }}
+        read={{ ...day, data: appointments && nextUp(appointments, now, employee.id) }}
         empty={{
           icon: 'calendar-outline',
           message: appointments?.length ? 'Nobody else is due today' : 'No appointments today',

@@ -36,6 +36,7 @@ export function DueBackScreen(): ReactElement {
           appointmentId={chosen.appointmentId}
           guestId={chosen.guestId}
           guestName={chosen.guestName}
+          phone={chosen.phone}
           onClose={() => setChosen(null)}
         />
       )}

@@ -23,7 +23,7 @@ test('the desk rebooks a paid visit from the guest’s profile, four weeks on', 
   await tap(/^Guests,/);
   await tap(/Zoë/);
   await tap('Rebook');
-  await tap(/, same time$/, 'radio');
+  await tap(/, Same time$/, 'radio');
   await tap(/^Book (?!appointment)/);
   await screen.findByRole('button', { name: 'Book another' });
 

@@ -71,7 +71,11 @@ function Detail({ appointment }: { appointment: Appointment }): ReactElement {
         }
         second={
           <>
-            <GuestCard appointment={appointment} phone={guest.data?.phone} />
+            <GuestCard
+              guestId={appointment.guestId}
+              guestName={appointment.guestName}
+              phone={guest.data?.phone}
+            />
             <LastTreatmentNote appointment={appointment} maxLines={NOTE_LINES} />
             <StatusTimeline appointment={appointment} />
             <StatusActions actions={others} onPress={perform} />

@@ -12,8 +12,10 @@ import type { ScreenProps } from '@/navigation/params';
 
 const TITLE = 'New appointment';
 
+/** Here `providerId` names the stand-in for a provider who has left. */
 function Rebook({ fromId, ...start }: BookingStart & { fromId: string }): ReactElement {
-  const read = useRebooking({ appointmentId: fromId, guestId: start.params.guestId });
+  const { guestId, providerId } = start.params;
+  const read = useRebooking({ appointmentId: fromId, guestId }, providerId);
   if (!read.data) return <PendingScreen title={TITLE} read={read} />;
   return <BookingForm {...start} rebooking={read.data} />;
 }

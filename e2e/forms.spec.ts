@@ -4,17 +4,20 @@ import { handBack, sign } from './support/forms';
 import { button, expectAccessible, field, title } from './support/screens';
 import { expect, signIn, test } from './support/test';
 
-async function openBooking(page, salon) {
-  const { center, guest, provider, service, desk } = salon;
+function bookAt({ center, guest, provider, service, desk }, start) {
   const body = {
     centerId: center.id,
     guestId: guest.id,
     providerId: provider.id,
     serviceId: service.id,
-    start: '2030-01-01T15:00:00Z',
+    start,
   };
-  const appointment = await desk.api.createAppointment({ body });
-  await signIn(page, desk);
+  return desk.api.createAppointment({ body });
+}
+
+async function openBooking(page, salon) {
+  const appointment = await bookAt(salon, '2030-01-01T15:00:00Z');
+  await signIn(page, salon.desk);
   await page.goto(`/app/appointments/${appointment.id}`);
 }
 
@@ -51,8 +54,35 @@ test('acceptance 9: a consent form needs its signature, then shows as signed', a
   await expect(button(page, /Guest intake.*Pending/)).toBeVisible();
   await button(page, /Treatment consent.*Signed/).click();
   await expect(page.getByText('A signed form cannot be changed')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'The guest’s signature' })).toBeVisible();
   await expectAccessible(page);
 });
+
+for (const role of ['desk', 'otherProvider']) {
+  test(`a consent chosen on the profile counts for the coming appointment: ${role}`, async ({
+    page,
+    salon,
+  }) => {
+    await bookAt(salon, '2020-01-01T15:00:00Z');
+    const params = await bookAt(salon, '2030-01-01T15:00:00Z');
+    await signIn(page, salon[role]);
+    await page.goto(`/app/guests/${salon.guest.id}`);
+    await expect(button(page, /Treatment consent.*Pending/)).toBeVisible();
+    await button(page, 'Fill in a form').click();
+    await expectAccessible(page);
+    await page.getByRole('radio', { name: 'Treatment consent' }).click();
+    await page.getByRole('checkbox', { name: /I agree/ }).click();
+    await sign(page);
+    await button(page, 'Submit').click();
+
+    for (let press = 0; press < 3; press++) await button(page, 'Staff: hold to continue').click();
+    await expectAccessible(page);
+    await button(page, 'I am staff').click();
+    await expect(button(page, /Treatment consent/)).toHaveText([/Signed/]);
+    const due = async () => (await salon.desk.api.getAppointment({ params })).formsDue;
+    await expect.poll(due).toHaveLength(params.formsDue.length - 1);
+  });
+}
 
 /** How much ink each band of a page holds, which tells where its lines are and how long. */
 const inkOf = (picture) =>

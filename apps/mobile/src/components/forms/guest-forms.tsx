@@ -2,14 +2,15 @@ import { useState, type ReactElement } from 'react';
 import type { FormSubmission } from '@salon/core/contract/forms';
 import { isOpen } from '@salon/core/scheduling/status';
 import { formatDateTime } from '@salon/core/time/display';
+import { daySpan } from '@salon/core/time/zone';
 import { WaitingMark } from '@/components/offline/waiting-mark';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { RowSection } from '@/components/ui/row-section';
 import { OptionSheet } from '@/components/ui/select';
 import { useWorkplace } from '@/context/workplace';
+import { useToday } from '@/hooks/use-now';
 import { usePagedRead, useRead } from '@/hooks/use-read';
 import { useAppNavigation } from '@/navigation/params';
 import { PendingFormRow } from './forms-due';
@@ -36,7 +37,11 @@ export function GuestForms({ guestId }: { guestId: string }): ReactElement {
   const { timezone } = useWorkplace().center;
   const ofGuest = { params: { id: guestId }, query: {} };
   const signed = usePagedRead('listGuestForms', ofGuest);
-  const next = usePagedRead('listGuestAppointments', ofGuest).data?.items.findLast(isOpen);
+  const dayStart = daySpan(useToday(), timezone).start;
+  // A booking that nobody closed stays open, however long ago it was.
+  const next = usePagedRead('listGuestAppointments', ofGuest).data?.items.findLast(
+    (appointment) => isOpen(appointment) && appointment.end > dayStart,
+  );
   const templates =
     useRead('listFormTemplates', {}).data?.items.filter(({ active }) => active) ?? [];
   const [choosing, setChoosing] = useState(false);
@@ -48,6 +53,11 @@ export function GuestForms({ guestId }: { guestId: string }): ReactElement {
       : next?.formsDue.includes(id),
   );
 
+  function fillIn(templateId: string): void {
+    const dueFor = next?.formsDue.includes(templateId) && { appointmentId: next.id };
+    navigation.navigate('FormFill', { templateId, guestId, ...dueFor });
+  }
+
   return (
     <>
       <RowSection
@@ -58,15 +68,14 @@ export function GuestForms({ guestId }: { guestId: string }): ReactElement {
             variant="quiet"
             icon="add"
             label="Fill in a form"
+            className="-my-2.5 -mr-3"
             onPress={() => setChoosing(true)}
           />
         }
         read={signed}
         empty="No signed forms"
         renderRow={(form) => <SignedFormRow key={form.id} form={form} />}
-      />
-      <RowGroup>
-        {pending.map((template) => (
+        pinnedRows={pending.map((template) => (
           <PendingFormRow
             key={template.id}
             template={template}
@@ -79,12 +88,12 @@ export function GuestForms({ guestId }: { guestId: string }): ReactElement {
             }
           />
         ))}
-      </RowGroup>
+      />
       {choosing && (
         <OptionSheet
           title="Which form?"
           options={templates.map(({ id, title }) => ({ value: id, label: title }))}
-          onChange={(templateId) => navigation.navigate('FormFill', { templateId, guestId })}
+          onChange={fillIn}
           onClose={() => setChoosing(false)}
         />
       )}

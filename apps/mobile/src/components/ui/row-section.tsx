@@ -17,6 +17,8 @@ interface RowSectionProps<Item> {
   /** One quiet line, since a page holds several sections. */
   empty: string;
   renderRow: (item: Item) => ReactElement;
+  /** Rows that head the list, and always show. */
+  pinnedRows?: ReactElement[];
 }
 
 /** A titled part of a page that shows the first rows of a list, and more on request. */
@@ -26,6 +28,7 @@ export function RowSection<Item>({
   read,
   empty,
   renderRow,
+  pinnedRows = [],
 }: RowSectionProps<Item>): ReactElement {
   const [shown, setShown] = useState(FIRST_ROWS);
   const { items = [], nextCursor } = read.data ?? {};
@@ -38,12 +41,15 @@ export function RowSection<Item>({
   return (
     <>
       <SectionTitle title={title} action={action} />
+      {pinnedRows.length > 0 && <RowGroup>{pinnedRows}</RowGroup>}
       <LoadState read={read}>
         {() =>
           items.length === 0 ? (
-            <Card>
-              <Text variant="secondary">{read.partial ? 'None on this device' : empty}</Text>
-            </Card>
+            (read.partial || pinnedRows.length === 0) && (
+              <Card>
+                <Text variant="secondary">{read.partial ? 'None on this device' : empty}</Text>
+              </Card>
+            )
           ) : (
             <RowGroup>
               {items.slice(0, shown).map(renderRow)}

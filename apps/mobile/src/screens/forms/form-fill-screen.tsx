@@ -13,11 +13,12 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useFormSigning } from '@/hooks/use-form-signing';
 import { useGuest } from '@/hooks/use-guests';
-import { useRead } from '@/hooks/use-read';
+import { usePagedRead, useRead } from '@/hooks/use-read';
 import { useTask } from '@/hooks/use-task';
 import { useScreenAwake } from '@/lib/keep-awake';
 import type { ScreenProps } from '@/navigation/params';
 import type { FilledForm } from '@/offline/form-changes';
+import { hasStatus } from '@/services/errors';
 
 function Filling(props: Pick<FilledForm, 'template' | 'guest' | 'appointment'>): ReactElement {
   // The guest signs the wording that they began to read, even if a manager changes it meanwhile.
@@ -105,20 +106,28 @@ export function FormFillScreen({ route }: ScreenProps<'FormFill'>): ReactElement
   const { templateId, guestId, appointmentId } = route.params;
   const templates = useRead('listFormTemplates', {});
   const guest = useGuest(guestId);
-  const appointment = useRead(
+  const direct = useRead(
     'getAppointment',
     appointmentId ? { params: { id: appointmentId } } : null,
   );
+  // A provider cannot open a colleague's appointment, but finds it in the guest's history.
+  const isColleagues = hasStatus(direct.error, 403);
+  const history = usePagedRead(
+    'listGuestAppointments',
+    isColleagues ? { params: { id: guestId }, query: {} } : null,
+  );
+  const appointment = direct.data ?? history.data?.items.find(({ id }) => id === appointmentId);
   const template = templates.data?.items.find(({ id }) => id === templateId);
 
   if (!template) return <PendingScreen title="Form" read={templates} />;
   if (!guest.data) return <PendingScreen title="Form" read={guest} />;
-  if (appointmentId && !appointment.data) return <PendingScreen title="Form" read={appointment} />;
+  if (appointmentId && !appointment)
+    return <PendingScreen title="Form" read={isColleagues ? history : direct} />;
   return (
     <Filling
       template={template}
       guest={{ id: guestId, name: fullName(guest.data) }}
-      appointment={appointment.data}
+      appointment={appointment}
     />
   );
 }

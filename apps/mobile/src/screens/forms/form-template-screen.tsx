@@ -53,7 +53,7 @@ function TemplateForm({ template }: { template?: FormTemplate }): ReactElement {
           multiline
           numberOfLines={10}
           label="Wording"
-          hint="Forms that are already signed keep theirs."
+          hint="The guest reads this first. Signed forms keep the wording they had."
         />
         {template && <FormField form={form} name="active" as={SwitchRow} label="In use" />}
       </Card>

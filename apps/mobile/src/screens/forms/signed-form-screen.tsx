@@ -4,6 +4,7 @@ import type { FormSubmission } from '@salon/core/contract/forms';
 import { answerText } from '@salon/core/forms/answers';
 import { fullName } from '@salon/core/guests/name';
 import { formatDateTime } from '@salon/core/time/display';
+import { StoredSignature } from '@/components/forms/stored-signature';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
@@ -87,6 +88,9 @@ function SignedForm({ form }: { form: FormSubmission }): ReactElement {
           <View key={field.key}>
             <Text variant="secondary">{field.label}</Text>
             <Text variant="strong">{answerText(field, form)}</Text>
+            {field.type === 'signature' && form.signatureId ? (
+              <StoredSignature id={form.signatureId} />
+            ) : null}
           </View>
         ))}
       </Card>

@@ -147,6 +147,7 @@ test('a manager changes the center and the tax rate, then adds a center', async 
   await page.getByRole('switch', { name: 'Signature required' }).click();
 
   await button(page, /^Center details/).click();
+  await expectAccessible(page);
   await button(page, /^Time zone:/).click();
   await page.getByRole('searchbox').fill('denver');
   await expect(page.getByRole('radio', { name: 'America/Denver' })).toBeVisible();
@@ -155,6 +156,7 @@ test('a manager changes the center and the tax rate, then adds a center', async 
   await button(page, 'Save').click();
 
   await button(page, /^Business and tax/).click();
+  await expectAccessible(page);
   await field(page, 'Tax rate').fill('4.35');
   await button(page, 'Save').click();
   await expect(page.getByText('Tax rate 4.35% · USD')).toBeVisible();
@@ -168,6 +170,7 @@ test('a manager changes the center and the tax rate, then adds a center', async 
   ]);
 
   await button(page, 'Add a center').click();
+  await expectAccessible(page);
   await field(page, 'Center name').fill('Harbor');
   await button(page, 'Save').click();
   await choose(page, 'Active center', 'Harbor');
@@ -182,7 +185,9 @@ test('anyone can change their own password', async ({ page, salon, server }) => 
   await fillIn(page, { 'Current password': 'a wrong guess', 'New password': 'battery staple' });
   await button(page, 'Save').click();
   await expect(field(page, 'Current password')).toHaveAttribute('aria-invalid', 'true');
+  await expectAccessible(page);
   await page.keyboard.press('Escape');
+  await expectAccessible(page);
   await button(page, 'Keep editing').click();
 
   await field(page, 'Current password').fill(TEST_PASSWORD);

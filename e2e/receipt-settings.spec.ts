@@ -1,4 +1,5 @@
 import { startMailServer } from '@salon/sandbox/mail-server';
+import { button, expectAccessible } from './support/screens';
 import { expect, signIn, test } from './support/test';
 
 test('a manager sets up the mail server, and a wrong password is caught', async ({
@@ -22,10 +23,16 @@ test('a manager sets up the mail server, and a wrong password is caught', async 
     };
     await save('wrong');
     await expect(page.getByText('The mail server refused the username or password')).toBeVisible();
+    await expectAccessible(page);
     await save(password);
     await page.getByText(`Sends from ${from}`).click();
     await page.getByRole('button', { name: 'Remove mail server' }).click();
+    await expectAccessible(page);
+    await button(page, 'Remove').click();
     await expect(page.getByText('Not set up', { exact: true })).toBeVisible();
+
+    await button(page, /^Text gateway/).click();
+    await expectAccessible(page);
   } finally {
     await mail.close();
   }

@@ -2,12 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { businessFields } from '@salon/core/contract/business';
 import { editBetween } from '@salon/core/edits/edit';
-import { NeedsConnection } from '@/components/offline/needs-connection';
 import { FormField } from '@/components/ui/form-field';
 import { PercentField } from '@/components/ui/number-fields';
-import { SaveBar } from '@/components/ui/save-bar';
 import { Select } from '@/components/ui/select';
-import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useWorkplace } from '@/context/workplace';
@@ -15,6 +12,7 @@ import { useForm } from '@/hooks/use-form';
 import { useWrite } from '@/hooks/use-write';
 import { currencyOptions } from '@/lib/regions';
 import { typedPercent } from '@/lib/typed-fields';
+import { SettingsSheet } from './settings-sheet';
 
 const schema = z.object({ ...businessFields, taxRate: typedPercent });
 
@@ -36,8 +34,7 @@ export function BusinessSheet({ onClose }: { onClose: () => void }): ReactElemen
     },
   });
   return (
-    <Sheet title="Business and tax" unsaved={form.unsaved} onClose={onClose}>
-      <NeedsConnection />
+    <SettingsSheet title="Business and tax" form={form} onClose={onClose}>
       <FormField form={form} name="name" as={TextField} kind="name" label="Business name" />
       <FormField
         form={form}
@@ -54,7 +51,6 @@ export function BusinessSheet({ onClose }: { onClose: () => void }): ReactElemen
         hint="Fixed once there is an invoice."
         options={currencyOptions(original.currency)}
       />
-      <SaveBar form={form} />
-    </Sheet>
+    </SettingsSheet>
   );
 }

@@ -2,11 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { centerFields, type Center } from '@salon/core/contract/business';
 import { editBetween } from '@salon/core/edits/edit';
-import { NeedsConnection } from '@/components/offline/needs-connection';
 import { FormField } from '@/components/ui/form-field';
-import { SaveBar } from '@/components/ui/save-bar';
 import { Select } from '@/components/ui/select';
-import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useWorkplace } from '@/context/workplace';
@@ -14,6 +11,7 @@ import { useForm } from '@/hooks/use-form';
 import { useWrite } from '@/hooks/use-write';
 import { newId } from '@/lib/ids';
 import { zoneOptions } from '@/lib/regions';
+import { SettingsSheet } from './settings-sheet';
 
 const schema = z.object(centerFields).pick({ name: true, address: true, timezone: true });
 
@@ -44,12 +42,7 @@ export function CenterSheet({
     },
   });
   return (
-    <Sheet
-      title={original ? 'Center details' : 'New center'}
-      unsaved={form.unsaved}
-      onClose={onClose}
-    >
-      <NeedsConnection />
+    <SettingsSheet title={original ? 'Center details' : 'New center'} form={form} onClose={onClose}>
       <FormField form={form} name="name" as={TextField} kind="name" label="Center name" />
       <FormField
         form={form}
@@ -67,7 +60,6 @@ export function CenterSheet({
         hint={original && 'Changing it shifts the clock time of every booking.'}
         options={zoneOptions(timezone)}
       />
-      <SaveBar form={form} />
-    </Sheet>
+    </SettingsSheet>
   );
 }

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { passwordChange } from '@salon/core/contract/auth';
 import { limits } from '@salon/core/limits';
-import { NeedsConnection } from '@/components/offline/needs-connection';
 import { FormField } from '@/components/ui/form-field';
-import { SaveBar } from '@/components/ui/save-bar';
-import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/hooks/use-form';
 import { useWrite } from '@/hooks/use-write';
+import { SettingsSheet } from './settings-sheet';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { write } = useWrite();
@@ -23,8 +21,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   });
   const field = { form, as: TextField, kind: 'password', onSubmitEditing: form.submit } as const;
   return (
-    <Sheet title="Change password" unsaved={form.unsaved} onClose={onClose}>
-      <NeedsConnection />
+    <SettingsSheet title="Change password" form={form} onClose={onClose}>
       <FormField
         {...field}
         name="currentPassword"
@@ -38,7 +35,6 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
         hint={`${limits.passwordMinLength} characters or more. Your other devices are signed out.`}
         autoComplete="new-password"
       />
-      <SaveBar form={form} />
-    </Sheet>
+    </SettingsSheet>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { FieldPath } from 'react-hook-form';
 import { z } from 'zod';
 import {
   mailServerFields,
@@ -6,21 +7,32 @@ import {
   type ReceiptChannel,
   type ReceiptSettings,
 } from '@salon/core/contract/receipts';
-import { NeedsConnection } from '@/components/offline/needs-connection';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/chips';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
-import { Notice } from '@/components/ui/notice';
-import { SaveBar } from '@/components/ui/save-bar';
-import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useForm, type Form } from '@/hooks/use-form';
-import { useTask } from '@/hooks/use-task';
 import { useWrite } from '@/hooks/use-write';
 import { typedCount } from '@/lib/typed-fields';
+import { SettingsSheet } from './settings-sheet';
 
-const TITLES = { email: 'Mail server', text: 'Text gateway' };
+const CHANNELS = {
+  email: {
+    title: 'Mail server',
+    purpose:
+      'Receipts go out from the salon’s own mailbox. Its provider lists these settings under SMTP, or outgoing mail.',
+    without: 'Receipts are no longer e-mailed through it, and its password is forgotten.',
+  },
+  text: {
+    title: 'Text gateway',
+    purpose:
+      'Receipts are texted by an Android phone in the salon, which runs the app SMS Gateway for Android.',
+    without: 'Texts will open in the phone’s own app, and the gateway’s password is forgotten.',
+  },
+};
 const PASSWORD_AGAIN = 'The saved one is never shown. Enter it again to save a change.';
 const SECURITIES = [
   { value: 'starttls', label: 'STARTTLS' },
@@ -38,43 +50,68 @@ interface SheetProps<Channel extends ReceiptChannel> {
   onClose: () => void;
 }
 
-interface ChannelSheetProps extends SheetProps<ReceiptChannel> {
+interface Login {
+  username?: string;
+  password?: string;
+}
+
+interface ChannelSheetProps<Values extends Login> extends SheetProps<ReceiptChannel> {
   channel: ReceiptChannel;
-  form: Pick<Form<never>, 'submit' | 'busy' | 'failure' | 'unsaved'>;
+  form: Form<Values>;
+  /** The fields that go before the username and password. */
   children: ReactNode;
 }
 
-function ChannelSheet({
-  channel,
-  form,
-  saved,
-  onClose,
-  children,
-}: ChannelSheetProps): ReactElement {
+function ChannelSheet<Values extends Login>(props: ChannelSheetProps<Values>): ReactElement {
+  const { channel, form, saved, onClose, children } = props;
+  const { title, purpose, without } = CHANNELS[channel];
   const { write } = useWrite();
-  const removal = useTask();
+  const [removing, setRemoving] = useState(false);
+  const field = { form, as: TextField } as const;
 
   async function remove(): Promise<void> {
     await write('removeReceiptChannel', { params: { channel } });
-    showToast(`${TITLES[channel]} removed`);
+    showToast(`${title} removed`);
     onClose();
   }
 
   return (
-    <Sheet title={TITLES[channel]} unsaved={form.unsaved} onClose={onClose}>
-      <NeedsConnection />
+    <SettingsSheet
+      title={title}
+      form={form}
+      saveLabel="Check and save"
+      footer={
+        saved && (
+          <Button
+            label={`Remove ${title.toLowerCase()}`}
+            variant="quiet"
+            onPress={() => setRemoving(true)}
+          />
+        )
+      }
+      onClose={onClose}
+    >
+      <Text variant="secondary">{purpose}</Text>
       {children}
-      <SaveBar form={form} label="Check and save" />
-      <Notice tone="bad" message={removal.failure} />
-      {saved && (
-        <Button
-          label={`Remove ${TITLES[channel].toLowerCase()}`}
-          variant="quiet"
-          busy={removal.busy}
-          onPress={() => void removal.run(remove)}
+      <FormField {...field} name={'username' as FieldPath<Values>} kind="code" label="Username" />
+      <FormField
+        {...field}
+        name={'password' as FieldPath<Values>}
+        kind="password"
+        label="Password"
+        hint={saved ? PASSWORD_AGAIN : undefined}
+      />
+      {removing && (
+        <ConfirmDialog
+          danger
+          title={`Remove the ${title.toLowerCase()}?`}
+          message={without}
+          confirmLabel="Remove"
+          onConfirm={remove}
+          onClose={() => setRemoving(false)}
         />
       )}
-    </Sheet>
+    </SettingsSheet>
   );
 }
 
@@ -99,8 +136,20 @@ export function MailServerSheet({ saved, onClose }: SheetProps<'email'>): ReactE
   const field = { form, as: TextField } as const;
   return (
     <ChannelSheet channel="email" form={form} saved={saved} onClose={onClose}>
-      <FormField {...field} name="from" kind="email" label="Send from" />
-      <FormField {...field} name="host" kind="url" label="SMTP host" />
+      <FormField
+        {...field}
+        name="from"
+        kind="email"
+        label="Send from"
+        placeholder="hello@example.com"
+      />
+      <FormField
+        {...field}
+        name="host"
+        kind="url"
+        label="SMTP host"
+        placeholder="smtp.example.com"
+      />
       <FormField
         {...field}
         name="port"
@@ -115,14 +164,6 @@ export function MailServerSheet({ saved, onClose }: SheetProps<'email'>): ReactE
         fill
         label="Encryption"
         options={SECURITIES}
-      />
-      <FormField {...field} name="username" kind="code" label="Username" />
-      <FormField
-        {...field}
-        name="password"
-        kind="password"
-        label="Password"
-        hint={saved ? PASSWORD_AGAIN : undefined}
       />
     </ChannelSheet>
   );
@@ -139,23 +180,15 @@ export function TextGatewaySheet({ saved, onClose }: SheetProps<'text'>): ReactE
       onClose();
     },
   });
-  const field = { form, as: TextField } as const;
   return (
     <ChannelSheet channel="text" form={form} saved={saved} onClose={onClose}>
       <FormField
-        {...field}
+        form={form}
+        as={TextField}
         name="url"
         kind="url"
         label="Local address"
-        hint="As SMS Gateway for Android shows it on the salon's phone, with the port."
-      />
-      <FormField {...field} name="username" kind="code" label="Username" />
-      <FormField
-        {...field}
-        name="password"
-        kind="password"
-        label="Password"
-        hint={saved ? PASSWORD_AGAIN : undefined}
+        hint="As that app shows it, with the port."
       />
     </ChannelSheet>
   );

@@ -1,12 +1,6 @@
+import { button, expectAccessible } from './support/screens';
 import { expect, signIn, test } from './support/test';
-import {
-  bookVisit,
-  button,
-  drawOnPhoto,
-  noteOf,
-  stageOf,
-  waitingFiles,
-} from './support/treatments';
+import { bookVisit, drawOnPhoto, noteOf, stageOf, waitingFiles } from './support/treatments';
 
 test.use({ permissions: ['camera'] });
 
@@ -90,6 +84,7 @@ test("a colleague's edit shows at once, with who made it, and can be taken back"
     'text-decoration-line',
     'line-through',
   );
+  await expectAccessible(page);
   await button(page, /^Restore/).tap();
   await expect(noteOf(page)).toHaveText('Level six');
   await storedNote(visit).toBe('<p>Level six</p>');

@@ -1,7 +1,7 @@
+import { button, expectAccessible } from './support/screens';
 import { expect, signIn, test } from './support/test';
 import {
   bookVisit,
-  button,
   drawOnPhoto,
   isNear,
   noteOf,
@@ -153,6 +153,7 @@ test('stored marks can be moved, deleted, undone and added to, and leaving asks 
   await choose('Text');
   await stageOf(page).tap();
   await page.getByRole('textbox', { name: 'Label' }).fill(' 4  units <b> ');
+  await expectAccessible(page);
   await button(page, 'Add').tap();
 
   await button(page, 'Back').tap();
@@ -185,6 +186,11 @@ test("last visit's marks start today's, and the two visits compare", async ({ pa
     { x: 78, y: 400 },
   ]);
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '20');
+
+  await button(page, /^Second photo/).tap();
+  await expectAccessible(page);
+  await button(page.getByRole('dialog'), 'Before, open photo').last().tap();
+  await expect(button(page, 'Second photo: Before · Feb 1, 2027')).toBeVisible();
 });
 
 test('an After is aimed over the Before, and a retake takes its place', async ({ page, salon }) => {
@@ -241,6 +247,7 @@ test('a manager withdraws a photo, on the record', async ({ page, salon }) => {
   await button(page, 'Before, original').tap();
   await button(page, 'Withdraw photo').tap();
   await button(page, 'Wrong guest').tap();
+  await expectAccessible(page);
   await button(page, 'Withdraw').tap();
   await expect(page.getByText(/Mara Quinn withdrew a photo on .*: Wrong guest/)).toBeVisible();
   await expect(button(page, 'Before, original')).toBeHidden();

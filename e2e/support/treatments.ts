@@ -2,8 +2,6 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect } from './test';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 export const stageOf = (page: Page) => page.getByRole('img', { name: /^Photo\./ });
 export const noteOf = (page: Page) => page.getByRole('textbox', { name: 'Note' });
 

@@ -20,7 +20,7 @@ const GUESTS_ON_A_FULL_DAY = 7;
 const NOTES = [
   'Running to a wedding afterwards',
   'Wants to talk about a change',
-  'Gift from her sister',
+  'A birthday gift',
   'First time with us this year',
 ];
 

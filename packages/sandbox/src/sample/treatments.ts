@@ -18,7 +18,7 @@ const HAIR_COLOR = [
   'Roots: 6N + 6G, equal parts|5N + 5WB, 2 to 1',
   'Developer: 20 vol, 35 min|10 vol, 30 min',
   'Toner: 9V + clear, 10 min|8GI + 9N, 15 min',
-  'Result: Full grey cover. Half a level cooler next time|Even, and she loved the warmth',
+  'Result: Full gray cover. Half a level cooler next time|Even and warm. Keep this formula',
 ];
 const SKIN = [
   'Skin today: Redness on both cheeks, congested forehead|Dry, with mild redness',

@@ -20,6 +20,8 @@ import { Viewfinder } from './viewfinder';
 
 const NO_CAMERA = 'The camera did not start. Close other apps that use it, then open it again.';
 
+const NEXT_STEP = { compact: true, variant: 'onDark', className: 'grow' } as const;
+
 function ShutterButton(props: {
   busy: boolean;
   ready: boolean;
@@ -100,30 +102,9 @@ export function CameraSession({
   const reviewing = reviewed && (
     <View className="gap-3">
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          compact
-          variant="onDark"
-          className="grow"
-          icon="refresh"
-          label="Retake"
-          onPress={() => setStep('retake')}
-        />
-        <Button
-          compact
-          variant="onDark"
-          className="grow"
-          icon="add"
-          label="Another"
-          onPress={() => setStep('aim')}
-        />
-        <Button
-          compact
-          variant="onDark"
-          className="grow"
-          icon="checkmark"
-          label="Done"
-          onPress={navigation.goBack}
-        />
+        <Button {...NEXT_STEP} icon="refresh" label="Retake" onPress={() => setStep('retake')} />
+        <Button {...NEXT_STEP} icon="add" label="Another" onPress={() => setStep('aim')} />
+        <Button {...NEXT_STEP} icon="checkmark" label="Done" onPress={navigation.goBack} />
       </View>
       <Button
         icon="brush"

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { classNames } from '@/lib/class-names';
+import { pinnedText } from '@/lib/large-text';
 import { useAppNavigation } from '@/navigation/params';
 
 interface DarkScreenProps {
@@ -30,11 +31,18 @@ export function DarkScreen(props: DarkScreenProps): ReactElement {
       <View className="flex-row items-center gap-2 px-4 py-3">
         <IconButton icon="arrow-back" variant="onDark" label="Back" onPress={navigation.goBack} />
         <View className="ml-1 flex-1">
-          <Text role="heading" aria-level={1} variant="title" color="card" numberOfLines={1}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            color="card"
+            numberOfLines={1}
+            {...pinnedText()}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="ink-pale" numberOfLines={1}>
+            <Text variant="secondary" color="ink-pale" numberOfLines={1} {...pinnedText()}>
               {subtitle}
             </Text>
           ) : null}
@@ -47,7 +55,7 @@ export function DarkScreen(props: DarkScreenProps): ReactElement {
           <View
             className={classNames(
               'gap-3 self-center px-4 py-3',
-              width > height ? 'w-[336px]' : 'w-full max-w-[560px]',
+              width > height ? 'w-[360px]' : 'w-full max-w-[560px]',
             )}
           >
             {footer}

@@ -3,6 +3,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { classNames } from '@/lib/class-names';
+import { pinnedText } from '@/lib/large-text';
 
 interface DarkToggleProps {
   icon: IconName;
@@ -30,7 +31,7 @@ export function DarkToggle({ icon, on, role = 'switch', ...touch }: DarkTogglePr
     >
       <Icon name={icon} size={22} color={color} />
       {role === 'radio' && (
-        <Text variant="caption" color={color}>
+        <Text variant="caption" color={color} {...pinnedText()}>
           {touch.label}
         </Text>
       )}

@@ -13,7 +13,7 @@ export const noteEditorCss = `
 }
 .note-editor button {
   min-width: 44px; min-height: 44px; border: 0; border-radius: 8px; background: none;
-  color: inherit; font: inherit; font-size: 1.125rem; font-weight: 600; cursor: pointer;
+  color: inherit; font: inherit; font-size: min(1.125rem, 24px); font-weight: 600; cursor: pointer;
 }
 .note-editor button:active { opacity: 0.7; }
 .note-editor button[aria-pressed='true'] { background: ${colors.ink}; color: ${colors.card}; }
@@ -21,7 +21,7 @@ export const noteEditorCss = `
 .note-editor .note-italic { font-style: italic; font-family: Georgia, serif; }
 .note-editor .note-bulletList::after, .note-editor .note-orderedList::after { content: '—'; margin-left: 2px; }
 .note-editor .tiptap {
-  box-sizing: border-box; min-height: 132px; max-height: 288px; overflow-y: auto;
+  box-sizing: border-box; min-height: max(132px, 5.5rem); max-height: 288px; overflow-y: auto;
   padding: 12px; outline: none; overflow-wrap: anywhere;
 }
 .note-editor .note-blank .tiptap::before {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as Span, View } from 'react-native';
+import { View } from 'react-native';
 import { noteLines } from '@salon/core/treatments/note';
 import { Text } from '@/components/ui/text';
-import { classNames } from '@/lib/class-names';
 
 const INDENT = 16;
 
@@ -34,9 +33,13 @@ export function NoteText({
             selectable={!maxLines}
           >
             {spans.map(({ text, bold, italic }, at) => (
-              <Span key={at} className={classNames(bold && 'font-bold', italic && 'italic')}>
+              <Text
+                key={at}
+                variant={heading || bold ? 'heading' : 'body'}
+                className={italic ? 'italic' : undefined}
+              >
                 {text}
-              </Span>
+              </Text>
             ))}
           </Text>
         </View>

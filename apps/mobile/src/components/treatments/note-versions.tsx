@@ -67,8 +67,8 @@ export function NoteVersions(props: NoteVersionsProps): ReactElement {
     const isCurrent = isSameNote(revision.noteHtml, currentHtml);
     return (
       <Card>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-2">
+          <View className="max-w-full grow">
             <Text variant="strong">{revision.authorName}</Text>
             <Text variant="secondary">{when}</Text>
           </View>

@@ -5,6 +5,7 @@ import { phaseLabels } from '@salon/core/treatments/record';
 import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { useRowState, useUploadProgress } from '@/hooks/use-outbox';
+import { growsAtMost } from '@/lib/text-scale';
 import { PhotoView } from './photo-view';
 
 /** On the picture for as long as the server lacks it, or its marks. */
@@ -15,7 +16,7 @@ function SendingState({ photo, path }: { photo: Photo; path: string }): ReactEle
   const waiting = share === null ? 'Waiting' : `Sending ${Math.round(share * 100)}%`;
   return (
     <View className="absolute inset-x-0 bottom-0 bg-ink">
-      <Text variant="caption" color="card" className="py-0.5 text-center">
+      <Text variant="caption" color="card" className="py-0.5 text-center" {...growsAtMost(1.3)}>
         {state === 'review' ? 'Not sent' : waiting}
       </Text>
       <View className="h-1 bg-accent" style={{ width: `${(share ?? 0) * 100}%` }} />
@@ -43,8 +44,14 @@ export function PhotoTile({ photo, version, onPress }: PhotoTileProps): ReactEle
         <PhotoView photo={photo} marked={version !== 'Original'} />
         <SendingState photo={photo} path={path} />
       </View>
-      <Text variant={version ? 'label' : 'caption'}>{phase}</Text>
-      {version && <Text variant="caption">{version}</Text>}
+      <Text variant={version ? 'label' : 'caption'} {...growsAtMost(1.6)}>
+        {phase}
+      </Text>
+      {version && (
+        <Text variant="caption" {...growsAtMost(1.6)}>
+          {version}
+        </Text>
+      )}
     </Touch>
   );
 }

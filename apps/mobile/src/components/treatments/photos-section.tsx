@@ -9,6 +9,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useGuestTreatments, type Treatment } from '@/hooks/use-treatment';
 import { useVisitDate } from '@/hooks/use-visit-date';
+import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation } from '@/navigation/params';
 import { PhotoTile } from './photo-tile';
 import { WaitingPhotos } from './waiting-photos';
@@ -52,7 +53,7 @@ export function PhotosSection({ appointmentId, treatment }: PhotosSectionProps):
                 label={phaseLabels[phase]}
                 spokenLabel={`${phaseLabels[phase]} photo`}
                 variant={phase === nextPhase ? 'primary' : 'tinted'}
-                className="grow basis-28"
+                className={isTextLarge() ? 'grow' : 'grow basis-28'}
                 onPress={() => navigation.push('Camera', { appointmentId, phase })}
               />
             ))}

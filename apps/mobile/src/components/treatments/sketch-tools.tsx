@@ -20,6 +20,7 @@ import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import type { SketchStore } from '@/hooks/use-sketch';
 import { classNames } from '@/lib/class-names';
+import { growsAtMost } from '@/lib/text-scale';
 import { DarkToggle } from './dark-toggle';
 
 const TOOLS: Record<Tool, { label: string; icon: IconName; hint: string }> = {
@@ -37,7 +38,7 @@ type Props = { store: SketchStore };
 function Colors({ store }: Props): ReactElement {
   const chosen = useStore(store, (sketch) => sketch.color);
   return (
-    <View role="radiogroup" aria-label="Colour" className="flex-1 flex-row gap-1">
+    <View role="radiogroup" aria-label="Color" className="flex-1 flex-row gap-1">
       {inkColors.map((color) => (
         <Touch
           key={color}
@@ -70,7 +71,12 @@ export function SketchTools({ store }: Props): ReactElement {
   );
   return (
     <>
-      <Text variant="secondary" color="ink-pale" className="-my-1 text-center">
+      <Text
+        variant="secondary"
+        color="ink-pale"
+        className="-my-1 text-center"
+        {...growsAtMost(1.2)}
+      >
         {full ? FULL : tool !== 'look' && TOOLS[tool].hint}
       </Text>
       <View className="flex-row items-center gap-1">

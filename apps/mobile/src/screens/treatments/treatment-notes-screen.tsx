@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TreatmentRecord } from '@salon/core/contract/treatments';
 import { GuestCautions } from '@/components/treatments/guest-cautions';
 import { LastTreatmentNote } from '@/components/treatments/last-treatment-note';
 import { NoteSection } from '@/components/treatments/note-section';
@@ -8,6 +9,7 @@ import { PhotosSection } from '@/components/treatments/photos-section';
 import { LoadState } from '@/components/ui/load-state';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { sizes } from '@/constants/theme';
 import { useTreatment } from '@/hooks/use-treatment';
 import { useVisitDate } from '@/hooks/use-visit-date';
@@ -32,10 +34,10 @@ export function TreatmentNotesScreen({ route }: ScreenProps<'TreatmentNotes'>): 
     return () => listener.remove();
   }, []);
 
-  const { record, guestName } = read.data ?? {};
-  const about = record && [guestName, record.serviceName, dateOf(record.start)];
+  const aboutVisit = ({ serviceName, start, providerName }: TreatmentRecord): string =>
+    [serviceName, dateOf(start), providerName].join(' · ');
   return (
-    <Screen scroll={false} title="Treatment notes" subtitle={about?.filter(Boolean).join(' · ')}>
+    <Screen scroll={false} title="Treatment notes" subtitle={read.data?.guestName}>
       <LoadState read={read}>
         {(treatment) => (
           <KeyboardScroll
@@ -43,6 +45,9 @@ export function TreatmentNotesScreen({ route }: ScreenProps<'TreatmentNotes'>): 
             contentContainerStyle={{ paddingBottom: bottom + sizes.gutter }}
           >
             <View className="gap-3 px-5 pt-4">
+              <Text variant="label" color="ink-soft">
+                {aboutVisit(treatment.record)}
+              </Text>
               <GuestCautions guest={treatment.guest} />
               <PhotosSection appointmentId={appointmentId} treatment={treatment} />
               <View

@@ -50,6 +50,7 @@ test('the set-up link creates a salon and signs its manager in', async ({
   });
   await button(page, /^Currency:/).click();
   await page.getByRole('searchbox').fill('euro');
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'EUR, Euro' }).click();
   await button(page, 'Create salon').click();
   await expect(page.getByRole('alert')).toContainText(/username/i);
@@ -128,6 +129,7 @@ test('on a desk the drawer stays open, and signing out asks first', async ({ pag
   await expect(button(page, 'Menu')).toBeHidden();
   await expectAccessible(page);
   await button(page, 'Sign out').click();
+  await expectAccessible(page);
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(field(page, 'Username')).toBeVisible();
   await page.goto('/app/guests');

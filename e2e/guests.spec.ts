@@ -30,6 +30,15 @@ test('search finds a guest by plain spelling or by phone', async ({ page, salon 
   await expectAccessible(page);
 });
 
+test('a search that finds nobody starts the new guest', async ({ page }) => {
+  await page.getByRole('searchbox').fill('nora lind');
+  await button(page, 'Add “nora lind”').click();
+  await expect(field(page, 'Last name')).toHaveValue('Lind');
+  await expectAccessible(page);
+  await button(page, 'Save guest').click();
+  await expect(title(page)).toHaveText('Nora Lind');
+});
+
 test('a long list keeps its place while a profile covers it', async ({ page, salon }) => {
   for (let number = 10; number < 50; number++) {
     await salon.desk.api.createGuest({ body: { firstName: `Guest ${number}` } });
@@ -87,6 +96,7 @@ test('leaving typed text asks first, by the button and by the browser', async ({
   await button(page, 'New guest').click();
   await field(page, 'First name').fill('Half done');
   await page.goBack();
+  await expectAccessible(page);
   await button(page, 'Keep editing').click();
   await expect(field(page, 'First name')).toHaveValue('Half done');
   await button(page, 'Back').click();
@@ -110,11 +120,13 @@ test('a sale shows on the profile and in the provider’s earnings, and so does 
   await expect(button(page, /Haircut, Blow-dry club/)).toContainText('$170.00');
   await expectAccessible(page);
   await button(page, 'Cancel Blow-dry club').click();
+  await expectAccessible(page);
   await button(page, 'Cancel membership').click();
   await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
 
   await page.goto('/app/earnings');
   await button(page, 'Employee').click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Ana Reyes' }).click();
   await expect(page.getByText('Zoë D’Ávila · 40% of $50.00')).toBeVisible();
   await expect(page.getByLabel('Day total $25.00')).toBeVisible();

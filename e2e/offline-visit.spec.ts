@@ -2,7 +2,7 @@ import { addDays } from '@salon/core/time/calendar';
 import { instantAt, localDateOf } from '@salon/core/time/zone';
 import { handBack, sign } from './support/forms';
 import { banner, cutOffServer, fetchedAhead, openFromMenu } from './support/offline';
-import { button, choose, fillIn } from './support/screens';
+import { button, choose, expectAccessible, fillIn } from './support/screens';
 import { expect, signIn, test } from './support/test';
 import { drawOnPhoto, noteOf, waitingFiles } from './support/treatments';
 
@@ -123,6 +123,7 @@ test('a booking that clashes on its return offers the nearest free times', async
   for (let day = 0; day < 3; day++) await button(page, 'Next day').tap();
   await button(page, 'Book').tap();
   await button(page, /^Guest:/).tap();
+  await expectAccessible(page);
   await button(page, /Zoë D’Ávila/).tap();
   await choose(page, 'Service', /Haircut/);
   await page.getByRole('radio', { name: /^2:00 PM/ }).tap();
@@ -142,6 +143,7 @@ test('a booking that clashes on its return offers the nearest free times', async
   await button(page, /1 change to review/).tap();
   await expect(page.getByText('Provider busy at this time')).toBeVisible();
   await expect(button(page, '2:15 PM')).toHaveCount(0);
+  await expectAccessible(page);
   await button(page, '2:30 PM').tap();
   await expect(page.getByText('Nothing to review')).toBeVisible();
   const starts = async () =>

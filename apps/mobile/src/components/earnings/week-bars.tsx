@@ -43,7 +43,7 @@ export function WeekBars({ week, date, onChange }: WeekBarsProps): ReactElement 
           )}
           <View
             className={classNames(
-              'w-6 rounded-md',
+              'w-6 rounded-[6px]',
               total < 0 && 'border-2 border-bad',
               total === 0 && 'bg-line',
               total > 0 && fill,
@@ -57,9 +57,17 @@ export function WeekBars({ week, date, onChange }: WeekBarsProps): ReactElement 
 
   return (
     <Card>
-      <WeekStrip value={date} onChange={onChange} today={today} figureOf={figureOf} />
+      <WeekStrip
+        value={date}
+        onChange={onChange}
+        today={today}
+        figureOf={week.some(({ total }) => total !== 0) ? figureOf : undefined}
+      />
       <Divider />
-      <FigureRow label="Week" value={money(week.reduce((sum, { total }) => sum + total, 0))} />
+      <FigureRow
+        label="Week total"
+        value={money(week.reduce((sum, { total }) => sum + total, 0))}
+      />
     </Card>
   );
 }

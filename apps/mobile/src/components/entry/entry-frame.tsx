@@ -9,6 +9,7 @@ import mark from '@/constants/brand-mark.json';
 import { colors, type ColorName } from '@/constants/theme';
 import { useWideLayout } from '@/hooks/use-wide-layout';
 import { KeyboardScroll } from '@/lib/keyboard';
+import { growsAtMost } from '@/lib/text-scale';
 
 function BrandMark(): ReactElement {
   return (
@@ -44,8 +45,12 @@ export function EntryFrame({ title, subtitle, children }: EntryFrameProps): Reac
         <View className="w-full grow self-center sm:max-w-[480px] sm:justify-center sm:pb-16">
           <View className="gap-1 px-6 pb-8 pt-10">
             <BrandMark />
-            <Text variant="display">Salon POS</Text>
-            <Text variant="strong">From arrival to checkout</Text>
+            <Text variant="display" {...growsAtMost(1)}>
+              Salon POS
+            </Text>
+            <Text variant="strong" {...growsAtMost(1.4)}>
+              From arrival to checkout
+            </Text>
           </View>
           <View className="grow gap-4 rounded-t-header bg-card p-6 sm:grow-0 sm:rounded-header">
             <View className="gap-1">

@@ -5,6 +5,7 @@ import { fullName } from '@salon/core/guests/name';
 import { RebookSheet } from '@/components/rebooking/rebook-sheet';
 import { Button } from '@/components/ui/button';
 import { useRead } from '@/hooks/use-read';
+import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation } from '@/navigation/params';
 
 /** Books a guest from scratch, or their last visit again. */
@@ -29,7 +30,7 @@ export function BookingActions({ guest }: { guest: Guest }): ReactElement {
       )}
       <Button
         className="grow"
-        label="Book appointment"
+        label={isTextLarge() ? 'Book' : 'Book appointment'}
         onPress={() => navigation.navigate('NewAppointment', { guestId })}
       />
       {rebooking && last && (

@@ -17,7 +17,8 @@ interface GuestSheetProps {
   onClose: () => void;
 }
 
-function NewGuestSheet({
+/** Adds a guest, starting from what was searched for. */
+export function NewGuestSheet({
   search,
   onPick,
   onClose,

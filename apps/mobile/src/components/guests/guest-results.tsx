@@ -59,16 +59,19 @@ function emptyState(search: string, partial: boolean): EmptyStateProps {
 interface GuestResultsProps {
   search: string;
   onPick: (guest: Guest) => void;
+  /** Offers to add whoever was not found. */
+  onAdd?: () => void;
 }
 
-export function GuestResults({ search, onPick }: GuestResultsProps): ReactElement {
+export function GuestResults({ search, onPick, onAdd }: GuestResultsProps): ReactElement {
   const typed = search.trim();
   const later = useDeferredValue(typed);
   // The server is asked at once. Searching the device takes long enough to hold up the typing.
   const query = useOnline() ? typed : later;
   const guests = useGuestSearch(query);
+  const action = onAdd && query ? { label: `Add “${query}”`, onPress: onAdd } : undefined;
   return (
-    <LoadState read={guests} empty={emptyState(query, guests.partial)}>
+    <LoadState read={guests} empty={{ ...emptyState(query, guests.partial), action }}>
       {({ items }) => (
         <List
           items={items}

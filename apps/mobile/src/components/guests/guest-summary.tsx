@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Guest } from '@salon/core/contract/guests';
+import { fullName } from '@salon/core/guests/name';
 import { formatDate } from '@salon/core/time/display';
 import { WaitingMark } from '@/components/offline/waiting-mark';
 import { Badge } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+
+/** A longer name may be cut short in the header. */
+const SHORT_NAME = 22;
 
 function Detail({
   icon,
@@ -32,9 +36,11 @@ function Detail({
 /** Contact details, notes and tags. */
 export function GuestSummary({ guest }: { guest: Guest }): ReactElement {
   const { phone, email, dateOfBirth, notes, tags } = guest;
+  const name = fullName(guest);
   return (
     <Card>
       <WaitingMark entity="guest" id={guest.id} />
+      {name.length > SHORT_NAME && <Text variant="heading">{name}</Text>}
       <Detail icon="call-outline" text={phone} missing="No phone" />
       <Detail icon="mail-outline" text={email} missing="No e-mail" />
       <Detail

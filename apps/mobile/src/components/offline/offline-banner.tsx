@@ -8,6 +8,7 @@ import { useSession } from '@/context/session';
 import { useOnline } from '@/hooks/use-online';
 import { usePendingChanges } from '@/hooks/use-outbox';
 import { useReviewCount } from '@/hooks/use-review';
+import { pinnedText } from '@/lib/large-text';
 import { useAppNavigation } from '@/navigation/params';
 import { changeCount } from './change-count';
 
@@ -25,7 +26,7 @@ function ConnectionStrip(): ReactElement | null {
   return (
     <View role="status" aria-live="polite" className={`${STRIP} bg-warn-tint`}>
       <Icon name={online ? 'sync' : 'cloud-offline'} size={18} color="warn" />
-      <Text variant="label" className="flex-1">
+      <Text variant="label" className="flex-1" {...pinnedText()}>
         {online ? 'Trying again' : 'Offline'} · {detail}
       </Text>
     </View>
@@ -44,7 +45,7 @@ function ReviewStrip(): ReactElement | null {
       onPress={() => navigation.navigate('NeedsReview')}
     >
       <Icon name="alert-circle" size={18} color="bad" />
-      <Text variant="label" className="flex-1">
+      <Text variant="label" className="flex-1" {...pinnedText()}>
         {changeCount(count)} to review
       </Text>
       <Icon name="chevron-forward" size={18} color="bad" />

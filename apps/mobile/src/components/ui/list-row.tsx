@@ -16,7 +16,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Goes beside the title, or under it when there is no room. */
   badge?: ReactNode;
-  /** An amount or other short text, at the right. */
+  /** An amount or other short text, at the right. A long one goes under the subtitle. */
   value?: string;
   /** A badge, or a button if the row has no `onPress`. */
   trailing?: ReactNode;
@@ -32,34 +32,31 @@ export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, person, leading, badge, value, trailing, children, onPress } =
     props;
   const stacked = isTextLarge();
-  const end = (
-    <>
-      {value ? <Text variant="strong">{value}</Text> : null}
-      {trailing ? (
-        <View className={stacked ? 'mt-1 self-start' : undefined}>{trailing}</View>
-      ) : null}
-    </>
+  const words = (
+    <View className={stacked ? 'w-full' : 'shrink grow basis-32'}>
+      {stacked && leading}
+      {badge ? (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="strong" className="max-w-full shrink">
+            {title}
+          </Text>
+          {badge}
+        </View>
+      ) : (
+        <Text variant="strong">{title}</Text>
+      )}
+      {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      {children}
+    </View>
   );
   const content = (
     <>
       {!stacked && (icon ? <IconCircle name={icon} /> : person ? <Avatar name={title} /> : leading)}
-      <View className="flex-1">
-        {stacked && leading}
-        {badge ? (
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="strong" className="max-w-full shrink">
-              {title}
-            </Text>
-            {badge}
-          </View>
-        ) : (
-          <Text variant="strong">{title}</Text>
-        )}
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {children}
-        {stacked && end}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        {words}
+        {value ? <Text variant="strong">{value}</Text> : null}
+        {trailing ? <View className="max-w-full">{trailing}</View> : null}
       </View>
-      {!stacked && end}
     </>
   );
   if (!onPress) return <View className={ROW}>{content}</View>;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { CatalogItem } from '@salon/core/contract/catalog';
+import { catalogKinds, type CatalogItem } from '@salon/core/contract/catalog';
 import { nameMatches } from '@salon/core/text/fold';
 import { formatDuration } from '@salon/core/time/display';
 import { AddButton } from '@/components/ui/add-button';
@@ -22,6 +22,11 @@ function describe({ kind, durationMinutes, termMonths }: CatalogItem): string {
   return [kindLooks[kind].label, length, term].filter(Boolean).join(' · ');
 }
 
+/** Each kind stays together, and what is archived comes last. */
+function placeOf({ kind, active }: CatalogItem): number {
+  return active ? catalogKinds.indexOf(kind) : catalogKinds.length;
+}
+
 export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactElement {
   const { center } = useWorkplace();
   const money = useMoney();
@@ -29,14 +34,21 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactElem
   const [search, setSearch] = useState('');
   const found = catalog.data?.items
     .filter(({ name }) => nameMatches(name, search))
-    .sort((a, b) => Number(b.active) - Number(a.active));
+    .sort((a, b) => placeOf(a) - placeOf(b));
 
   return (
     <Screen
       title="Catalog"
       subtitle={center.name}
       scroll={false}
-      header={<SearchField label="Search the catalog" value={search} onChange={setSearch} />}
+      header={
+        <SearchField
+          label="Search the catalog"
+          placeholder="Search"
+          value={search}
+          onChange={setSearch}
+        />
+      }
       floating={
         <AddButton label="New item" onPress={() => navigation.navigate('CatalogItemForm')} />
       }

@@ -65,6 +65,7 @@ function EmployeeForm({ employee }: { employee?: Employee }): ReactElement {
       footer={<SaveBar form={form} />}
     >
       <NeedsConnection />
+      {employee && <EmployeeLinks employee={employee} />}
       <Card>
         <FormField form={form} name="name" as={TextField} kind="name" label="Name" />
         <FormField form={form} name="username" as={TextField} kind="code" label="Username" />
@@ -99,7 +100,13 @@ function EmployeeForm({ employee }: { employee?: Employee }): ReactElement {
           label="Centers"
           options={centers.map(({ id, name }) => ({ value: id, label: name }))}
         />
-        <FormField form={form} name="commissionRate" as={PercentField} label="Commission rate" />
+        <FormField
+          form={form}
+          name="commissionRate"
+          as={PercentField}
+          label="Commission rate"
+          hint="Of each service, after its discount."
+        />
         <FormField
           form={form}
           name="bookable"
@@ -110,7 +117,6 @@ function EmployeeForm({ employee }: { employee?: Employee }): ReactElement {
         <FormField form={form} name="active" as={SwitchRow} label="Active" hint="Can sign in." />
       </Card>
       {employee && !active && <FutureBookings employee={employee} />}
-      {employee && <EmployeeLinks employee={employee} />}
     </Screen>
   );
 }

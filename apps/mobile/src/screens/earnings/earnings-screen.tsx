@@ -21,6 +21,15 @@ import type { ScreenProps } from '@/navigation/params';
 
 function Day({ day: { lines, commission, tips, total } }: { day: DayEarnings }): ReactElement {
   const money = useMoney();
+  if (lines.length === 0) {
+    return (
+      <EmptyState
+        icon="wallet-outline"
+        message="No earnings on this day"
+        hint="Commission and tips appear when an invoice is paid."
+      />
+    );
+  }
   return (
     <>
       <Card>
@@ -31,13 +40,6 @@ function Day({ day: { lines, commission, tips, total } }: { day: DayEarnings }):
       </Card>
       <EarningLines title="Services" lines={lines.filter(({ kind }) => kind === 'commission')} />
       <EarningLines title="Tips" lines={lines.filter(({ kind }) => kind === 'tip')} />
-      {lines.length === 0 && (
-        <EmptyState
-          icon="wallet-outline"
-          message="No earnings on this day"
-          hint="Commission and tips appear when an invoice is paid."
-        />
-      )}
     </>
   );
 }

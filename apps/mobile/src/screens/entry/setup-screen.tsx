@@ -49,23 +49,16 @@ export function SetupScreen({
       await signIn({ username: body.manager.username, password: body.manager.password });
     },
   });
+  const typed = { form, as: TextField };
 
   return (
     <EntryFrame
       title="Set up your salon"
       subtitle="It takes a minute. Services and staff come next."
     >
-      {code === '' && (
-        <FormField form={form} name="code" as={TextField} kind="code" label="Set-up code" />
-      )}
+      {code === '' && <FormField {...typed} name="code" kind="code" label="Set-up code" />}
       <SectionTitle title="Business" />
-      <FormField
-        form={form}
-        name="business.name"
-        as={TextField}
-        kind="name"
-        label="Business name"
-      />
+      <FormField {...typed} name="business.name" kind="name" label="Business name" />
       <FormField
         form={form}
         name="business.currency"
@@ -77,9 +70,8 @@ export function SetupScreen({
       <FormField form={form} name="business.taxRate" as={PercentField} label="Tax rate" />
       <SectionTitle title="First center" />
       <FormField
-        form={form}
+        {...typed}
         name="center.name"
-        as={TextField}
         kind="name"
         label="Center name"
         hint="A location, such as Main Street."
@@ -92,26 +84,17 @@ export function SetupScreen({
         options={zoneOptions(timezone)}
       />
       <SectionTitle title="You, the manager" />
+      <FormField {...typed} name="manager.name" kind="name" label="Your name" autoComplete="name" />
       <FormField
-        form={form}
-        name="manager.name"
-        as={TextField}
-        kind="name"
-        label="Your name"
-        autoComplete="name"
-      />
-      <FormField
-        form={form}
+        {...typed}
         name="manager.username"
-        as={TextField}
         kind="code"
         label="Username"
         autoComplete="username"
       />
       <FormField
-        form={form}
+        {...typed}
         name="manager.password"
-        as={TextField}
         kind="password"
         label="Password"
         hint={`${limits.passwordMinLength} characters or more.`}

@@ -5,6 +5,7 @@ import { GuestForms } from '@/components/forms/guest-forms';
 import { GuestPurchases, GuestVisits } from '@/components/guests/guest-history';
 import { GuestMemberships } from '@/components/guests/guest-memberships';
 import { GuestSummary } from '@/components/guests/guest-summary';
+import { TwoPanes } from '@/components/scheduling/two-panes';
 import { TreatmentHistory } from '@/components/treatments/treatment-history';
 import { Button } from '@/components/ui/button';
 import { PendingScreen } from '@/components/ui/pending-screen';
@@ -36,13 +37,23 @@ export function GuestProfileScreen({
       }
       footer={<BookingActions guest={guest.data} />}
     >
-      <GuestSummary guest={guest.data} />
-      <GuestVisits guestId={guestId} />
-      <SectionTitle title="Treatments" />
-      <TreatmentHistory guestId={guestId} />
-      <GuestForms guestId={guestId} />
-      <GuestMemberships guestId={guestId} />
-      <GuestPurchases guestId={guestId} />
+      <TwoPanes
+        first={
+          <>
+            <GuestSummary guest={guest.data} />
+            <GuestVisits guestId={guestId} />
+            <GuestForms guestId={guestId} />
+          </>
+        }
+        second={
+          <>
+            <SectionTitle title="Treatments" />
+            <TreatmentHistory guestId={guestId} />
+            <GuestMemberships guestId={guestId} />
+            <GuestPurchases guestId={guestId} />
+          </>
+        }
+      />
     </Screen>
   );
 }

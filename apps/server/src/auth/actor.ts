@@ -2,6 +2,7 @@ import { assertCan, type Person } from '@salon/core/access/permissions';
 import type { Route } from '@salon/core/contract/route';
 import { forbidden, Refusal } from '@salon/core/refusal';
 import type { Database } from '../db/database';
+import { Statement } from '../db/statement';
 import { getEmployee } from '../employees/employees';
 import { hashToken } from './secrets';
 
@@ -24,30 +25,23 @@ export function notEnabled(): Refusal {
   return new Refusal(403, 'not_enabled', 'This account is not enabled for mobile');
 }
 
+const holderOfToken = new Statement((db, { accessHash }: { accessHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('employees', 'employees.id', 'sessions.employeeId')
+    .innerJoin('businesses', 'businesses.id', 'sessions.businessId')
+    .select(['employees.id', 'employees.businessId', 'employees.name', 'role', 'centerIds'])
+    .select(['sessions.id as sessionId', 'accessExpiresAt', 'active', 'enabled'])
+    .where('accessHash', '=', accessHash),
+);
+
 export async function authenticate(
   database: Database,
   accessToken: string | undefined,
 ): Promise<Actor> {
   if (!accessToken) throw notSignedIn();
   const accessHash = hashToken(accessToken);
-  const [found] = await database.queryAcrossBusinesses((db) =>
-    database.queries.run(db, 'authenticate', [accessHash], () =>
-      db
-        .selectFrom('sessions')
-        .innerJoin('employees', 'employees.id', 'sessions.employeeId')
-        .innerJoin('businesses', 'businesses.id', 'sessions.businessId')
-        .select([
-          'employees.id',
-          'employees.businessId',
-          'employees.name',
-          'role',
-          'centerIds',
-          'active',
-        ])
-        .select(['sessions.id as sessionId', 'accessExpiresAt', 'enabled'])
-        .where('accessHash', '=', accessHash),
-    ),
-  );
+  const [found] = await database.rowsAcrossBusinesses(holderOfToken, { accessHash });
   if (!found?.active || found.accessExpiresAt <= database.now()) throw notSignedIn();
   if (!found.enabled) throw notEnabled();
   return found;

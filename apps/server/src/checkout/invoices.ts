@@ -8,9 +8,11 @@ import { notFound } from '@salon/core/refusal';
 import type { Instant } from '@salon/core/time/calendar';
 import type { SelectQueryBuilder } from 'kysely';
 import { assertWorksAt } from '../business/centers';
+import { statement, type Query } from '../db/business-queries';
 import type { Reading, Writing } from '../db/database';
 import type { Tables } from '../db/tables';
-import { joinedName } from '../guests/guests';
+import { together } from '../db/together';
+import { joinedName, type JoinedName } from '../guests/guests';
 import type { ReadScope, WriteScope } from '../http/handler';
 import { appointmentsOfVisit } from '../scheduling/visits';
 import type { InvoiceRow, PaymentRow } from './tables';
@@ -23,6 +25,8 @@ export type StoredInvoice = InvoiceHead & Omit<Invoice, 'payments'> & { payments
 type InvoiceHead = InvoiceRow &
   Pick<Invoice, 'guestName'> &
   Pick<Center, 'timezone' | 'requireSignature'>;
+
+type JoinedInvoice = Omit<InvoiceHead, 'guestName'> & JoinedName;
 
 type InvoiceQuery = SelectQueryBuilder<Tables, 'invoices', object>;
 
@@ -41,40 +45,57 @@ export function withPayments(invoice: InvoiceHead, payments: StoredPayment[]): S
   };
 }
 
-/** The invoices that `narrow` picks, whole, in two queries however many there are. */
-export async function findInvoices(
-  { db, now }: Reading,
-  narrow: (all: InvoiceQuery) => InvoiceQuery,
-): Promise<StoredInvoice[]> {
-  const rows = await narrow(db.from('invoices'))
+/** Whole rows of the invoices that a query picks, each with its center and its guest. */
+export function selectInvoices(picked: InvoiceQuery): Query<JoinedInvoice> {
+  return picked
     .innerJoin('centers', 'centers.id', 'invoices.centerId')
     .leftJoin('guests', 'guests.id', 'invoices.guestId')
     .selectAll('invoices')
-    .select(['timezone', 'requireSignature', 'firstName', 'lastName'])
-    .execute();
-  if (rows.length === 0) return [];
-  const payments = await db
-    .from('payments')
-    .selectAll()
-    .where(
-      'invoiceId',
-      'in',
-      rows.map(({ id }) => id),
-    )
-    .orderBy('position')
-    .execute();
-  return rows.map((row) =>
-    withPayments(
-      { ...row, guestName: joinedName(row) },
-      payments.filter(({ invoiceId }) => invoiceId === row.id).map((paid) => paymentAt(now, paid)),
-    ),
+    .select(['timezone', 'requireSignature', 'firstName', 'lastName']);
+}
+
+const invoiceById = statement((db, { id }: { id: string }) =>
+  selectInvoices(db.from('invoices').where('invoices.id', '=', id)),
+);
+
+const liveInvoiceOfVisit = statement((db, { visitId }: { visitId: string }) =>
+  selectInvoices(
+    db.from('invoices').where('visitId', '=', visitId).where('status', '!=', 'voided'),
+  ),
+);
+
+const openAtCenter = statement((db, { centerId }: { centerId: string }) =>
+  selectInvoices(db.from('invoices').where('centerId', '=', centerId).where('status', '=', 'open')),
+);
+
+const paymentsOf = statement((db, { invoiceIds }: { invoiceIds: string[] }) =>
+  db.from('payments').selectAll().where('invoiceId', 'in', invoiceIds).orderBy('position'),
+);
+
+function wholeInvoice(now: Instant, row: JoinedInvoice, payments: PaymentRow[]): StoredInvoice {
+  return withPayments(
+    { ...row, guestName: joinedName(row) },
+    payments.filter(({ invoiceId }) => invoiceId === row.id).map((paid) => paymentAt(now, paid)),
   );
 }
 
-export async function getInvoice(scope: Reading, id: string): Promise<StoredInvoice> {
-  const [invoice] = await findInvoices(scope, (all) => all.where('invoices.id', '=', id));
-  if (!invoice) throw notFound('Invoice');
-  return invoice;
+/** Gives rows of `selectInvoices` their payments, in one query however many there are. */
+export async function wholeInvoices(
+  { db, now }: Reading,
+  rows: JoinedInvoice[],
+): Promise<StoredInvoice[]> {
+  if (rows.length === 0) return [];
+  const payments = await db.rows(paymentsOf, { invoiceIds: rows.map(({ id }) => id) });
+  return rows.map((row) => wholeInvoice(now, row, payments));
+}
+
+export async function getInvoice({ db, now }: Reading, id: string): Promise<StoredInvoice> {
+  const [[row], payments] = await together([
+    db.rows(invoiceById, { id }),
+    db.rows(paymentsOf, { invoiceIds: [id] }),
+  ]);
+  if (!row) throw notFound('Invoice');
+  return wholeInvoice(now, row, payments);
 }
 
 /** A sale with nothing on it, as a mis-tapped "New sale" leaves. Nobody is waiting to pay it. */
@@ -84,9 +105,7 @@ export function isBlankSale(invoice: Pick<Invoice, 'status' | 'visitId' | 'items
 
 /** Blank sales are left out. */
 export async function openInvoicesAt(scope: Reading, centerId: string): Promise<StoredInvoice[]> {
-  const open = await findInvoices(scope, (all) =>
-    all.where('centerId', '=', centerId).where('status', '=', 'open'),
-  );
+  const open = await wholeInvoices(scope, await scope.db.rows(openAtCenter, { centerId }));
   // Sorted here, as ordering in the query would draw SQLite to the index of every number.
   return open.filter((invoice) => !isBlankSale(invoice)).sort((a, b) => a.number - b.number);
 }
@@ -96,19 +115,17 @@ export async function findVisitInvoice(
   scope: Reading,
   visitId: string,
 ): Promise<StoredInvoice | undefined> {
-  const [live] = await findInvoices(scope, (all) =>
-    all.where('visitId', '=', visitId).where('status', '!=', 'voided'),
-  );
+  const [live] = await wholeInvoices(scope, await scope.db.rows(liveInvoiceOfVisit, { visitId }));
   return live;
 }
 
+const visitOfInvoice = statement((db, { id }: { id: string }) =>
+  db.from('invoices').select('visitId').where('id', '=', id),
+);
+
 /** Every change of money starts here. A visit's invoice shares the lock of its appointments. */
 export async function lockInvoice(scope: Writing, id: string): Promise<StoredInvoice> {
-  const found = await scope.db
-    .from('invoices')
-    .select('visitId')
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [found] = await scope.db.rows(visitOfInvoice, { id });
   if (!found) throw notFound('Invoice');
   await (found.visitId ? scope.lock('visit', found.visitId) : scope.lock('invoice', id));
   return getInvoice(scope, id);

@@ -4,12 +4,15 @@ import { totalsOf } from '@salon/core/checkout/totals';
 import { isBillable, type VisitBill } from '@salon/core/checkout/visit-lines';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { fullName } from '@salon/core/guests/name';
-import { brokenRule, conflict, malformed, notFound } from '@salon/core/refusal';
+import { brokenRule, conflict, malformed } from '@salon/core/refusal';
+import { sql } from 'kysely';
 import { assertWorksAt, getOwnCenter } from '../business/centers';
+import { statement } from '../db/business-queries';
+import { together } from '../db/together';
 import { getGuest } from '../guests/guests';
 import type { Args, WriteScope } from '../http/handler';
 import type { AppointmentRow } from '../scheduling/tables';
-import { appointmentsOfVisit } from '../scheduling/visits';
+import { appointmentsOfVisit, getAppointmentRow } from '../scheduling/visits';
 import { describeLine } from './describe-edit';
 import { findVisitInvoice, getOwnInvoice, withPayments, type StoredInvoice } from './invoices';
 import { recordEvent } from './timeline';
@@ -23,15 +26,18 @@ export interface LockedVisit {
   invoice: StoredInvoice | undefined;
 }
 
-async function nextNumber(scope: WriteScope, centerId: string): Promise<number> {
-  await scope.lock('center', centerId);
-  const last = await scope.db
+const lastNumberAt = statement((db, { centerId }: { centerId: string }) =>
+  db
     .from('invoices')
     .select('number')
     .where('centerId', '=', centerId)
     .orderBy('number', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1)),
+);
+
+async function nextNumber(scope: WriteScope, centerId: string): Promise<number> {
+  await scope.lock('center', centerId);
+  const [last] = await scope.db.rows(lastNumberAt, { centerId });
   return (last?.number ?? 0) + 1;
 }
 
@@ -41,8 +47,11 @@ async function createInvoice(
   bill: VisitBill,
 ): Promise<StoredInvoice> {
   const { db, actor, now } = scope;
-  const guestName = sale.guestId && fullName(await getGuest(scope, sale.guestId));
-  const { timezone, requireSignature } = await getOwnCenter(scope, sale.centerId);
+  const [guest, { timezone, requireSignature }] = await together([
+    sale.guestId ? getGuest(scope, sale.guestId) : null,
+    getOwnCenter(scope, sale.centerId),
+  ]);
+  const guestName = guest && fullName(guest);
   const number = await nextNumber(scope, sale.centerId);
   // The first invoice fixes the currency, so it waits out a change that saw none.
   if (number === 1) await scope.lock('business', db.businessId);
@@ -70,8 +79,7 @@ async function createInvoice(
 
 /** The visit of an appointment, for a caller who may ring it up. */
 export async function lockOwnVisit(scope: WriteScope, appointmentId: string): Promise<LockedVisit> {
-  const found = await scope.db.find('appointments', appointmentId);
-  if (!found) throw notFound('Appointment');
+  const found = await getAppointmentRow(scope, appointmentId);
   assertWorksAt(scope, found.centerId);
   await scope.lock('visit', found.visitId);
   const appointments = await appointmentsOfVisit(scope, found.visitId);

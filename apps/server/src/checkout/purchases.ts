@@ -4,7 +4,7 @@ import { getOwnCenter } from '../business/centers';
 import { pageFrom, pastCursor } from '../db/paging';
 import { getGuest } from '../guests/guests';
 import type { Answer, Args, ReadScope } from '../http/handler';
-import { findInvoices } from './invoices';
+import { selectInvoices, wholeInvoices } from './invoices';
 
 /** Only recent sales count, which keeps the picks in season and their query bounded. */
 const RECENT_SALES = { centerId: 200, guestId: 20 };
@@ -16,15 +16,17 @@ export async function listPurchases(
   { params, query }: Args<'listPurchases'>,
 ): Promise<Page<Invoice>> {
   await getGuest(scope, params.id);
-  const paid = await findInvoices(scope, (all) =>
-    all
+  const rows = await selectInvoices(
+    scope.db
+      .from('invoices')
       .where('guestId', '=', params.id)
       .where('status', '=', 'paid')
       .where(pastCursor(query.cursor, ['closedAt', 'invoices.id'], 'desc'))
       .orderBy('closedAt', 'desc')
       .orderBy('invoices.id', 'desc')
       .limit(query.limit + 1),
-  );
+  ).execute();
+  const paid = await wholeInvoices(scope, rows);
   return pageFrom(paid, query.limit, ({ closedAt, id }) => [closedAt ?? '', id]);
 }
 

@@ -7,11 +7,10 @@ import type { Center } from '@salon/core/contract/business';
 import type { Invoice, QueueEntry } from '@salon/core/contract/invoices';
 import { wholePage, type Page } from '@salon/core/contract/shapes';
 import { fullName, type Named } from '@salon/core/guests/name';
-import { limits } from '@salon/core/limits';
-import { addMinutes } from '@salon/core/time/calendar';
 import { daySpan, localDateOf } from '@salon/core/time/zone';
 import { getOwnCenter } from '../business/centers';
 import type { Args, ReadScope } from '../http/handler';
+import { during, windowOf } from '../scheduling/diary';
 import type { AppointmentRow } from '../scheduling/tables';
 import { openInvoicesAt } from './invoices';
 
@@ -25,13 +24,9 @@ async function visitsAtTill(
   invoices: readonly Invoice[],
 ): Promise<Map<string, Visit>> {
   const today = daySpan(localDateOf(now, center.timezone), center.timezone);
-  const arrived = await db
-    .from('appointments')
+  const arrived = await during(db.from('appointments'), windowOf(today))
     .select('visitId')
     .where('centerId', '=', center.id)
-    .where('start', '>', addMinutes(today.start, -limits.serviceMinutes))
-    .where('start', '<', today.end)
-    .where('end', '>', today.start)
     .where('status', 'in', ['checked_in', 'in_service'])
     .execute();
   const visitIds = [...arrived, ...invoices].flatMap(({ visitId }) => visitId ?? []);

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { localDateOf } from '@salon/core/time/zone';
+import { orderedId } from '../db/ordered-id';
 import { reverseEarnings, writeEarnings } from '../earnings/record-earnings';
 import { cancelSoldMemberships, startMemberships } from '../memberships/memberships';
 import { completeVisit } from '../scheduling/complete-visit';
@@ -24,7 +24,7 @@ export async function settleInvoice(
 ): Promise<StoredInvoice> {
   const { total, tax, tip } = invoice;
   const date = localDateOf(scope.now, invoice.timezone);
-  const settlement = { id: randomUUID(), date, invoice };
+  const settlement = { id: orderedId(), date, invoice };
   const paid = { status: 'paid', closedAt: scope.now, settlementId: settlement.id } as const;
   await scope.db.change('invoices', invoice.id, paid);
   await enterInDayBook(scope, invoice, { date, kind: 'sale', amount: total, tax, tip });

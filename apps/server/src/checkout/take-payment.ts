@@ -3,6 +3,7 @@ import { assertInvoiceAllows } from '@salon/core/checkout/invoice-actions';
 import { tenderFor } from '@salon/core/checkout/tender';
 import type { Payment } from '@salon/core/contract/payments';
 import { conflict } from '@salon/core/refusal';
+import { together } from '../db/together';
 import type { Args, WriteScope } from '../http/handler';
 import { lockOwnInvoice, paymentAt, withPayments, type StoredInvoice } from './invoices';
 import { paymentSucceeded } from './payment-results';
@@ -43,10 +44,13 @@ async function earlierPayment(
   invoiceId: string,
   { id, method, amount }: Request,
 ): Promise<Payment | undefined> {
-  if (await db.find('withdrawnPayments', id)) {
+  const [withdrawn, earlier] = await together([
+    db.find('withdrawnPayments', id),
+    db.find('payments', id),
+  ]);
+  if (withdrawn) {
     throw conflict(PAYMENT_CANCELLED, 'This payment was cancelled, and nothing was charged');
   }
-  const earlier = await db.find('payments', id);
   if (!earlier) return undefined;
   const isSame =
     earlier.invoiceId === invoiceId &&

@@ -1,41 +1,54 @@
 import type { Business } from '@salon/core/contract/business';
 import { notFound } from '@salon/core/refusal';
-import type {
-  DeleteQueryBuilder,
-  DeleteResult,
-  SelectQueryBuilder,
-  UpdateQueryBuilder,
-  UpdateResult,
-} from 'kysely';
-import type { Connection } from './engine';
-import type { QueryCache } from './query-cache';
-import type { Tables } from './tables';
+import type { Compilable, CompiledQuery } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { BusinessQueries, type AnyTable, type OwnedTable } from './business-queries';
+import type { Connection, Engine } from './engine';
+import { Statement } from './statement';
+import type { Owned, Tables } from './tables';
 
-export type OwnedTable = {
-  [T in keyof Tables]: Tables[T] extends { businessId: string } ? T : never;
-}[keyof Tables];
 type KeyedTable = { [T in OwnedTable]: Tables[T] extends { id: string } ? T : never }[OwnedTable];
 
 export type NewRow<T extends OwnedTable> = Omit<Tables[T], 'businessId'>;
 
-/** Kysely cannot type a query on a table that is itself a type parameter; this one stands in. */
-type AnyTable = 'guests';
+/** The statements of the methods below, by table and columns. */
+const byShape = new LRUCache<string, Statement<never, unknown>>({ max: 1_000 });
+
+const businessById = new Statement((db, { businessId }: Owned<object>) =>
+  db.selectFrom('businesses').selectAll().where('id', '=', businessId),
+);
 
 /**
  * The database as one business sees it. Use cases get nothing else, so none can forget whose
- * rows it may touch. A join follows a reference from a row that is already theirs.
+ * rows it may touch.
  */
-export class BusinessDb {
+export class BusinessDb extends BusinessQueries {
   constructor(
-    private readonly connection: Connection,
-    private readonly queries: QueryCache,
-    readonly businessId: string,
-  ) {}
+    private readonly engine: Engine,
+    connection: Connection,
+    businessId: string,
+  ) {
+    super(connection, businessId);
+  }
+
+  rows<Values extends object, Row>(
+    query: Statement<Owned<Values>, Row>,
+    values: NoInfer<Values>,
+  ): Promise<Row[]> {
+    return this.rowsOf(query.filledWith({ ...values, businessId: this.businessId }, this.engine));
+  }
+
+  /** Runs a change whose result is not needed. Its failure may only show later, as `Engine.send` says. */
+  send<Values extends object>(
+    change: Statement<Owned<Values>, unknown>,
+    values: NoInfer<Values>,
+  ): Promise<void> {
+    const filled = change.filledWith({ ...values, businessId: this.businessId }, this.engine);
+    return this.engine.send(this.connection, filled);
+  }
 
   async business(): Promise<Tables['businesses']> {
-    const [business] = await this.queries.run(this.connection, 'business', [this.businessId], () =>
-      this.connection.selectFrom('businesses').selectAll().where('id', '=', this.businessId),
-    );
+    const [business] = await this.rows(businessById, {});
     if (!business) throw notFound('Business');
     return business;
   }
@@ -49,40 +62,22 @@ export class BusinessDb {
       .execute();
   }
 
-  from<T extends OwnedTable>(table: T): SelectQueryBuilder<Tables, T, object> {
-    const name = table as AnyTable;
-    return this.connection
-      .selectFrom(name)
-      .where(`${name}.businessId`, '=', this.businessId) as never;
-  }
-
-  update<T extends OwnedTable>(table: T): UpdateQueryBuilder<Tables, T, T, UpdateResult> {
-    return this.connection
-      .updateTable(table as AnyTable)
-      .where('businessId', '=', this.businessId) as never;
-  }
-
-  delete<T extends OwnedTable>(table: T): DeleteQueryBuilder<Tables, T, DeleteResult> {
-    return this.connection
-      .deleteFrom(table as AnyTable)
-      .where('businessId', '=', this.businessId) as never;
-  }
-
   /** All the rows must have the same fields. */
   async insert<T extends OwnedTable>(table: T, rows: NewRow<T> | NewRow<T>[]): Promise<void> {
-    const owned = (Array.isArray(rows) ? rows : [rows]).map((row): Record<string, unknown> => ({
-      ...row,
-      businessId: this.businessId,
-    }));
-    if (!owned[0]) return;
-    const columns = Object.keys(owned[0]);
-    const values = owned.flatMap((row) => columns.map((column) => row[column]));
-    await this.queries.run(
-      this.connection,
-      `insert ${table} ${owned.length} ${columns}`,
-      values,
-      () => this.connection.insertInto(table as AnyTable).values(owned as never),
-    );
+    const given: Record<string, unknown>[] = Array.isArray(rows) ? rows : [rows];
+    if (!given[0]) return;
+    const columns = [...new Set(['businessId', ...Object.keys(given[0])])];
+    const values: unknown[] = [];
+    for (const row of given)
+      for (const column of columns)
+        values.push(column === 'businessId' ? this.businessId : row[column]);
+    const { length } = given;
+    const query = this.shaped(`insert ${table} ${length} ${columns}`, values, (db, cells) => {
+      const rowAt = (_: unknown, row: number): object =>
+        Object.fromEntries(columns.map((name, at) => [name, cells[row * columns.length + at]]));
+      return db.insertInto(table as AnyTable).values(Array.from({ length }, rowAt) as never);
+    });
+    await this.engine.send(this.connection, query);
   }
 
   /** The row with an id. Without an id there is none, which suits a create that may bring one. */
@@ -90,44 +85,14 @@ export class BusinessDb {
     table: T,
     id: string | null | undefined,
   ): Promise<Tables[T] | undefined> {
-    return id ? (await this.findAll(table, [id]))[0] : undefined;
+    return (id ? (await this.keyed(table, '=', id))[0] : undefined) as never;
   }
 
   /** The rows with these ids, in the same order. */
   async findAll<T extends KeyedTable>(table: T, ids: readonly string[]): Promise<Tables[T][]> {
     if (ids.length === 0) return [];
-    // The business is checked here and not in the query, which keeps SQLite on the primary key.
-    const rows = await this.queries.run(
-      this.connection,
-      `find ${table} ${ids.length}`,
-      [...ids],
-      () =>
-        this.connection
-          .selectFrom(table as AnyTable)
-          .selectAll()
-          .where('id', 'in', ids),
-    );
-    const owned = new Map(
-      rows.filter((row) => row.businessId === this.businessId).map((row) => [row.id, row]),
-    );
-    return ids.flatMap((id) => owned.get(id) ?? []) as never;
-  }
-
-  /** The rows that refer to one record, in no order. */
-  findBy<T extends OwnedTable>(
-    table: T,
-    column: keyof Tables[T] & `${string}Id`,
-    id: string,
-  ): Promise<Tables[T][]> {
-    return this.queries.run(
-      this.connection,
-      `find ${table} by ${column}`,
-      [this.businessId, id],
-      () =>
-        this.from(table as AnyTable)
-          .selectAll()
-          .where(column as 'id', '=', id),
-    ) as never;
+    const byId = new Map((await this.keyed(table, 'in', ids)).map((row) => [row.id, row]));
+    return ids.flatMap((id) => byId.get(id) ?? []) as never;
   }
 
   async change<T extends KeyedTable>(
@@ -135,16 +100,46 @@ export class BusinessDb {
     id: string,
     fields: Partial<NewRow<T>>,
   ): Promise<void> {
-    const given = Object.entries(fields).filter(([, value]) => value !== undefined);
-    if (given.length === 0) return;
-    await this.queries.run(
-      this.connection,
-      `change ${table} ${given.map(([column]) => column)}`,
-      [...given.map(([, value]) => value), this.businessId, id],
-      () =>
-        this.update(table as AnyTable)
-          .set(fields as never)
-          .where('id', '=', id),
+    const given: Record<string, unknown> = fields;
+    const columns = Object.keys(given).filter((column) => given[column] !== undefined);
+    if (columns.length === 0) return;
+    const values = [this.businessId, id, ...columns.map((column) => given[column])];
+    const query = this.shaped(`change ${table} ${columns}`, values, (db, cells) =>
+      new BusinessQueries(db, cells[0] as string)
+        .update(table as AnyTable)
+        .where('id', '=', cells[1] as string)
+        .set(Object.fromEntries(columns.map((name, at) => [name, cells[2 + at]]))),
     );
+    await this.engine.send(this.connection, query);
+  }
+
+  /** The business is checked here and not in the query, which keeps SQLite on the primary key. */
+  private async keyed(
+    table: KeyedTable,
+    operator: '=' | 'in',
+    key: string | readonly string[],
+  ): Promise<Owned<{ id: string }>[]> {
+    const query = this.shaped(`find ${table} ${operator}`, { key }, (db, values) =>
+      db
+        .selectFrom(table as AnyTable)
+        .selectAll()
+        .where('id', operator, values.key),
+    );
+    return (await this.rowsOf(query)).filter((row) => row.businessId === this.businessId);
+  }
+
+  /** `shape` names all that `build` depends on, apart from its values. */
+  private shaped<Values extends object, Row>(
+    shape: string,
+    values: Values,
+    build: (db: Connection, values: Values) => Compilable<Row>,
+  ): CompiledQuery<Row> {
+    let query = byShape.get(shape) as Statement<Values, Row> | undefined;
+    if (!query) byShape.set(shape, (query = new Statement(build)));
+    return query.filledWith(values, this.engine);
+  }
+
+  private async rowsOf<Row>(query: CompiledQuery<Row>): Promise<Row[]> {
+    return (await this.connection.executeQuery(query)).rows;
   }
 }

@@ -4,7 +4,7 @@ import { conflict, Refusal } from '@salon/core/refusal';
 import type { Instant } from '@salon/core/time/calendar';
 import { BusinessDb } from './business-db';
 import type { Connection, Engine, Failure } from './engine';
-import { QueryCache } from './query-cache';
+import type { Statement } from './statement';
 
 /** Locks are taken in this order, so that two writes do not wait for each other. */
 export type LockKind =
@@ -54,7 +54,6 @@ const refusals: Record<Failure, () => Refusal> = {
  * password hashing or image work, and never open another: SQLite has a single connection.
  */
 export class Database {
-  readonly queries = new QueryCache();
   private readonly listeners = new Set<(announcements: Announcement[]) => void>();
 
   constructor(
@@ -106,6 +105,14 @@ export class Database {
     return this.explained(() => query(this.engine.root));
   }
 
+  async rowsAcrossBusinesses<Values extends object, Row>(
+    query: Statement<Values, Row>,
+    values: Values,
+  ): Promise<Row[]> {
+    const filled = query.filledWith(values, this.engine);
+    return (await this.queryAcrossBusinesses((db) => db.executeQuery(filled))).rows;
+  }
+
   writeAcrossBusinesses<T>(work: (connection: Connection) => Promise<T>): Promise<T> {
     return this.explained(async () => {
       for (let attempt = 1; ; attempt += 1) {
@@ -121,7 +128,7 @@ export class Database {
   }
 
   businessDb(connection: Connection, businessId: string): BusinessDb {
-    return new BusinessDb(connection, this.queries, businessId);
+    return new BusinessDb(this.engine, connection, businessId);
   }
 
   onCommit(listener: (announcements: Announcement[]) => void): void {

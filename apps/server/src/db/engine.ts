@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { CompiledQuery, Kysely } from 'kysely';
 import type { Pool } from 'pg';
 import type { ColumnTypes } from './columns';
 import type { Tables } from './tables';
@@ -16,7 +16,12 @@ interface Operations {
   read<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
   /** Commits durably, or changes nothing. */
   write<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
-  /** Holds a named lock until the write ends. */
+  /**
+   * Runs a statement whose result is not needed. PostgreSQL does not wait for its answer, so a
+   * failure may only be thrown by the next query of the write, or by its commit.
+   */
+  send(connection: Connection, query: CompiledQuery): Promise<void>;
+  /** Holds a named lock from before the next query until the write ends. */
   lock(connection: Connection, name: string): Promise<void>;
   failureOf(error: unknown): Failure | null;
 }

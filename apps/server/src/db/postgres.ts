@@ -1,22 +1,85 @@
-import { Kysely, PostgresDialect, PostgresQueryCompiler, sql, type QueryCompiler } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  sql,
+  type BinaryOperationNode,
+  type PostgresPoolClient,
+  type QueryCompiler,
+} from 'kysely';
 import pg from 'pg';
-import { encodeJson, type Engine, type Failure } from './engine';
-import type { Tables } from './tables';
+import type { Connection, Engine, Failure } from './engine';
+import { listIn } from './lists';
+import { Pipeline, runPrepared } from './pipeline';
 
 /** Also the longest wait for a free connection of the pool, in a burst. */
 const CONNECT_TIMEOUT_MS = 15_000;
 
-/** `pg` would send a list as a PostgreSQL array. */
-class JsonCompiler extends PostgresQueryCompiler {
-  protected override addParameter(parameter: unknown): void {
-    super.addParameter(encodeJson(parameter));
+const LOCK = 'select pg_advisory_xact_lock(hashtextextended($1, 0))';
+
+class ListCompiler extends PostgresQueryCompiler {
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const list = listIn(node);
+    if (!list) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(' = any(array(select json_array_elements_text(');
+    this.visitNode(list);
+    this.append(')))');
   }
 }
 
 class Dialect extends PostgresDialect {
   override createQueryCompiler(): QueryCompiler {
-    return new JsonCompiler();
+    return new ListCompiler();
   }
+}
+
+interface Client {
+  query(text: string, parameters: readonly unknown[]): Promise<pg.QueryResult>;
+  release(): void;
+}
+
+function connectionThrough(connect: () => Promise<Client>, end = async () => {}): Connection {
+  const pool = { connect: connect as unknown as () => Promise<PostgresPoolClient>, end };
+  return new Kysely({ dialect: new Dialect({ pool }) });
+}
+
+function transactionsOn(pool: pg.Pool): Pick<Engine, 'read' | 'write' | 'send' | 'lock'> {
+  const open = new WeakMap<Connection, Pipeline>();
+
+  async function transact<T>(
+    begin: string,
+    work: (connection: Connection) => Promise<T>,
+    finish: (pipeline: Pipeline) => Promise<void> | void,
+  ): Promise<T> {
+    const pipeline = new Pipeline(await pool.connect(), begin);
+    const client = { query: pipeline.query.bind(pipeline), release: () => {} };
+    const connection = connectionThrough(async () => client);
+    open.set(connection, pipeline);
+    try {
+      const result = await work(connection);
+      await finish(pipeline);
+      return result;
+    } catch (error) {
+      await pipeline.rollBack();
+      // A statement that had failed unnoticed comes before whatever `work` went on to throw.
+      await pipeline.drain();
+      throw error;
+    }
+  }
+
+  return {
+    // A read has nothing to commit, so its answer does not wait for the end of the snapshot.
+    read: (work) =>
+      transact(
+        'begin isolation level repeatable read read only',
+        work,
+        (pipeline) => void pipeline.rollBack(),
+      ),
+    write: (work) => transact('begin', work, (pipeline) => pipeline.commit()),
+    send: (connection, query) => open.get(connection)!.send(query.sql, query.parameters),
+    lock: (connection, name) => open.get(connection)!.send(LOCK, [name]),
+  };
 }
 
 function failureOf(error: unknown): Failure | null {
@@ -41,15 +104,19 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
   const pool = new pg.Pool({
     connectionString: url,
     types,
+    pipeline: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
   pool.on('error', onConnectionLost);
   pool.on('connect', (client) => client.on('error', onConnectionLost));
-  const root = new Kysely<Tables>({ dialect: new Dialect({ pool }) });
+  const connect = async (): Promise<Client> => {
+    const client = await pool.connect();
+    return { query: (...query) => runPrepared(client, ...query), release: () => client.release() };
+  };
   return {
     kind: 'postgres',
     pool,
-    root,
+    root: connectionThrough(connect, () => pool.end()),
     columnTypes: {
       // Byte order, as in SQLite: prefix ranges and page cursors depend on it.
       text: sql`text collate "C"`,
@@ -58,16 +125,7 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
       boolean: sql`boolean`,
       json: sql`json`,
     },
-    read: (work) =>
-      root
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .setAccessMode('read only')
-        .execute(work),
-    write: (work) => root.transaction().execute(work),
-    lock: async (connection, name) => {
-      await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(connection);
-    },
+    ...transactionsOn(pool),
     failureOf,
   };
 }

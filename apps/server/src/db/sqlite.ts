@@ -6,69 +6,32 @@ import {
   sql,
   SqliteDialect,
   SqliteDriver,
+  SqliteQueryCompiler,
+  type BinaryOperationNode,
   type DatabaseConnection,
   type Driver,
-  type SqliteDatabase,
-  type SqliteStatement,
+  type QueryCompiler,
   type TransactionSettings,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
-import { encodeJson, type Engine, type Failure } from './engine';
+import type { Engine, Failure } from './engine';
 import { groupCommits } from './group-commit';
+import { listIn } from './lists';
+import { JSON_TYPE, withTypedRows } from './sqlite-rows';
 import type { Tables } from './tables';
 
-const JSON_TYPE = 'json_text';
-const CACHED_STATEMENTS = 1_000;
-
-/** SQLite has no booleans and no JSON values, so they are told by their column's declared type. */
-const decoders: Record<string, (stored: unknown) => unknown> = {
-  boolean: (stored) => stored === 1,
-  [JSON_TYPE]: (stored) => JSON.parse(stored as string),
-};
-
-function encode(parameter: unknown): unknown {
-  return typeof parameter === 'boolean' ? Number(parameter) : encodeJson(parameter);
-}
-
-/** Rows are read as lists and made into objects here, which is a third faster than in the addon. */
-function rowMaker(columns: Sqlite.ColumnDefinition[]): (values: unknown[]) => object {
-  const fields = columns.map(({ name, type }) => ({
-    name,
-    decode: decoders[type?.toLowerCase() ?? ''],
-  }));
-  const blank: Record<string, unknown> = Object.fromEntries(fields.map(({ name }) => [name, null]));
-  return (values) => {
-    const row = { ...blank };
-    fields.forEach(({ name, decode }, index) => {
-      const value = values[index];
-      row[name] = decode && value !== null ? decode(value) : value;
-    });
-    return row;
-  };
-}
-
-function typed(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
-  const toRow = rowMaker(statement.reader ? statement.raw().columns() : []);
-  const all = (parameters: readonly unknown[]): object[] =>
-    statement.all(parameters.map(encode)).map(toRow);
-  return {
-    reader: statement.reader,
-    all,
-    iterate: (parameters) => all(parameters).values(),
-    run: (parameters) => statement.run(parameters.map(encode)),
-  };
-}
-
-function withStatementCache(file: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, SqliteStatement>({
-    max: CACHED_STATEMENTS,
-    memoMethod: (text) => typed(file.prepare(text)),
-  });
-  return { prepare: (text) => statements.memo(text), close: () => file.close() };
+class ListCompiler extends SqliteQueryCompiler {
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const list = listIn(node);
+    if (!list) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(' in (select value from json_each(');
+    this.visitNode(list);
+    this.append('))');
+  }
 }
 
 function dialectFor(file: Sqlite.Database): SqliteDialect {
-  const config = { database: withStatementCache(file) };
+  const config = { database: withTypedRows(file) };
 
   class LockingDriver extends SqliteDriver {
     /** A deferred write would fail, not wait, if the admin command wrote after its first read. */
@@ -90,6 +53,10 @@ function dialectFor(file: Sqlite.Database): SqliteDialect {
     override createDriver(): Driver {
       return new LockingDriver(config);
     }
+
+    override createQueryCompiler(): QueryCompiler {
+      return new ListCompiler();
+    }
   })(config);
 }
 
@@ -108,6 +75,8 @@ export function openSqlite(filePath: string): Engine {
   // With NORMAL, a power cut can lose rows that were acknowledged.
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Otherwise what a savepoint would undo is written to a temporary file.
+  file.pragma('temp_store = MEMORY');
   const root = new Kysely<Tables>({ dialect: dialectFor(file) });
   return {
     kind: 'sqlite',
@@ -122,6 +91,7 @@ export function openSqlite(filePath: string): Engine {
     },
     read: (work) => root.transaction().setAccessMode('read only').execute(work),
     write: groupCommits(root, file),
+    send: async (connection, query) => void (await connection.executeQuery(query)),
     // A write already has the whole database to itself.
     lock: () => Promise.resolve(),
     failureOf,

@@ -1,5 +1,6 @@
 import type { Center } from '@salon/core/contract/business';
 import type { DaySummary } from '@salon/core/contract/earnings';
+import type { PaymentMethod } from '@salon/core/contract/payments';
 import { earningTotals } from '@salon/core/earnings/invoice-earnings';
 import { sum } from '@salon/core/money/shares';
 import { byName } from '@salon/core/text/fold';
@@ -9,35 +10,49 @@ import { getOwnCenter } from '../business/centers';
 import { openInvoicesAt } from '../checkout/invoices';
 import type { DayBookRow } from '../checkout/tables';
 import type { Reading } from '../db/database';
-import { joinedName } from '../guests/guests';
+import { joinedName, type JoinedName } from '../guests/guests';
 import type { Args, ReadScope } from '../http/handler';
 
 /** A terminal can answer days late, so a disagreement stays on the summaries that follow. */
 const DISAGREEMENT_DAYS = 7;
 
-type Entry = Pick<DayBookRow, 'invoiceId' | 'kind' | 'amount' | 'tax' | 'tip'> & {
-  number: number;
-  guestName: string | null;
-};
+type Sale = Pick<DayBookRow, 'invoiceId' | 'amount' | 'tax' | 'tip'> &
+  JoinedName & { number: number };
 
-async function dayBookOf({ db }: Reading, centerId: string, date: LocalDate): Promise<Entry[]> {
-  const rows = await db
+function salesOf({ db }: Reading, centerId: string, date: LocalDate): Promise<Sale[]> {
+  return db
     .from('dayBook')
     .innerJoin('invoices', 'invoices.id', 'dayBook.invoiceId')
     .leftJoin('guests', 'guests.id', 'invoices.guestId')
-    .select(['invoiceId', 'kind', 'amount', 'dayBook.tax', 'dayBook.tip'])
+    .select(['invoiceId', 'amount', 'dayBook.tax', 'dayBook.tip'])
     .select(['number', 'firstName', 'lastName'])
     .where('dayBook.centerId', '=', centerId)
     .where('date', '=', date)
+    .where('kind', '=', 'sale')
     .execute();
-  return rows.map((row) => ({ ...row, guestName: joinedName(row) }));
+}
+
+function paymentsOf(
+  { db }: Reading,
+  centerId: string,
+  date: LocalDate,
+): Promise<Pick<DayBookRow, 'kind' | 'amount'>[]> {
+  return db
+    .from('dayBook')
+    .select(['kind', 'amount'])
+    .where('centerId', '=', centerId)
+    .where('date', '=', date)
+    .where('kind', '!=', 'sale')
+    .execute();
 }
 
 /** What each invoice came to that day. One that was paid and reopened within it is left out. */
-function paidInvoicesIn(sales: readonly Entry[]): DaySummary['paidInvoices'] {
+function paidInvoicesIn(sales: readonly Sale[]): DaySummary['paidInvoices'] {
   const invoices = new Map<string, DaySummary['paidInvoices'][number]>();
   const closedFree = new Set<string>();
-  for (const { invoiceId: id, number, guestName, amount } of sales) {
+  for (const sale of sales) {
+    const { invoiceId: id, number, amount } = sale;
+    const guestName = joinedName(sale);
     invoices.set(id, { id, number, guestName, amount: (invoices.get(id)?.amount ?? 0) + amount });
     if (amount === 0) closedFree.add(id);
   }
@@ -96,12 +111,12 @@ export async function getDaySummary(
 ): Promise<DaySummary> {
   const center = await getOwnCenter(scope, params.id);
   const date = query.date ?? localDateOf(scope.now, center.timezone);
-  const entries = await dayBookOf(scope, center.id, date);
-  const ofKind = (kind: Entry['kind']): Entry[] => entries.filter((entry) => entry.kind === kind);
-  const totalOf = (some: Entry[]): number => sum(some.map(({ amount }) => amount));
+  const sales = await salesOf(scope, center.id, date);
+  const payments = await paymentsOf(scope, center.id, date);
+  const ofKind = (wanted: PaymentMethod): typeof payments =>
+    payments.filter(({ kind }) => kind === wanted);
+  const totalOf = (some: typeof payments): number => sum(some.map(({ amount }) => amount));
 
-  const sales = ofKind('sale');
-  const payments = entries.filter(({ kind }) => kind !== 'sale');
   const voids = payments.filter(({ amount }) => amount < 0);
   const cash = totalOf(ofKind('cash'));
   const { end } = daySpan(date, center.timezone);

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { serviceProviders } from '@salon/core/checkout/lines';
 import { earningsOf } from '@salon/core/earnings/invoice-earnings';
 import type { LocalDate } from '@salon/core/time/calendar';
 import type { Settlement } from '../checkout/settlement';
 import type { NewRow } from '../db/business-db';
 import type { Reading, Writing } from '../db/database';
+import { orderedId } from '../db/ordered-id';
 import type { EarningRow } from './tables';
 
 type Unsaved = Omit<NewRow<'earningLines'>, 'id' | 'position' | 'createdAt'>;
@@ -14,7 +14,7 @@ async function append(scope: Writing, lines: readonly Unsaved[], from = 0): Prom
     'earningLines',
     lines.map((line, index) => ({
       ...line,
-      id: randomUUID(),
+      id: orderedId(),
       position: from + index,
       createdAt: scope.now,
     })),

@@ -14,11 +14,10 @@ export async function getGuest({ db }: Reading, id: string): Promise<GuestRow> {
   return guest;
 }
 
+export type JoinedName = Record<keyof Named, string | null>;
+
 /** The name in a row that was joined to its guest, or null when it has none. */
-export function joinedName({
-  firstName,
-  lastName,
-}: Record<keyof Named, string | null>): string | null {
+export function joinedName({ firstName, lastName }: JoinedName): string | null {
   return firstName && fullName({ firstName, lastName: lastName ?? '' });
 }
 

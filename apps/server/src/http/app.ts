@@ -4,12 +4,13 @@ import swagger from '@fastify/swagger';
 import { limits } from '@salon/core/limits';
 import { notFound } from '@salon/core/refusal';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Config } from '../config';
 import type { Services } from '../services';
 import { bindRoutes } from './bind-routes';
 import { sendError } from './errors';
 import { certificateOf, proxyTrust } from './secure-transport';
+import { answerWriter } from './write-answer';
 
 const SLOWEST_UPLOAD_MS = 10 * 60_000;
 
@@ -44,7 +45,7 @@ export function createApp(config: Config): FastifyInstance {
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('Route'), request, reply));
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(answerWriter);
 
   // Many clients name JSON as the type of a request that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { conflict, malformed } from '@salon/core/refusal';
 import type { FastifyRequest } from 'fastify';
+import { statement } from '../db/business-queries';
 import type { WriteScope } from './handler';
 import type { AnyArgs } from './read-args';
 
@@ -28,6 +29,10 @@ export function requestKeyOf(
   return { key, fingerprint: createHash('sha256').update(asked).digest('base64url') };
 }
 
+const answeredUnder = statement((db, { key }: { key: string }) =>
+  db.from('answeredRequests').select(['fingerprint', 'answer']).where('key', '=', key),
+);
+
 /** Runs `work` the first time a key is seen, and gives its result again on every repeat. */
 export async function oncePerKey<T>(
   scope: WriteScope,
@@ -35,11 +40,7 @@ export async function oncePerKey<T>(
   work: () => Promise<T>,
 ): Promise<T> {
   await scope.lock('request', key);
-  const earlier = await scope.db
-    .from('answeredRequests')
-    .select(['fingerprint', 'answer'])
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const [earlier] = await scope.db.rows(answeredUnder, { key });
   if (earlier) {
     if (earlier.fingerprint !== fingerprint)
       throw conflict('key_reused', 'This Idempotency-Key was used for a different request');

@@ -9,6 +9,7 @@ import { assertFollowOnsFollow } from '@salon/core/scheduling/move';
 import { extentOf } from '@salon/core/scheduling/spans';
 import { addMinutes } from '@salon/core/time/calendar';
 import { getOwnCenter } from '../business/centers';
+import { together } from '../db/together';
 import { getProvider } from '../employees/employees';
 import { getGuest } from '../guests/guests';
 import type { Args, WriteScope } from '../http/handler';
@@ -48,9 +49,11 @@ function assertSameBooking({ actor }: WriteScope, stored: AppointmentRecord, ask
 
 async function draftOf(scope: WriteScope, visitId: string, request: Request): Promise<Draft> {
   const { centerId, serviceId, providerId, start, leadId, rebookedFromId } = request;
-  const step = await offeredStep(scope, centerId, serviceId, providerId);
-  await getProvider(scope, providerId, centerId);
-  if (rebookedFromId) await getAppointmentRow(scope, rebookedFromId);
+  const [step] = await together([
+    offeredStep(scope, centerId, serviceId, providerId),
+    getProvider(scope, providerId, centerId),
+    rebookedFromId && getAppointmentRow(scope, rebookedFromId),
+  ]);
   const kind = leadId ? 'follow_on' : 'service';
   const end = addMinutes(start, step.minutes);
   return { step, record: bookedRecord({ ...request, visitId, kind, end }, scope.now) };
@@ -87,9 +90,10 @@ async function book(
   visitId: string,
   requests: Requests,
 ): Promise<void> {
-  const guest = await getGuest(scope, requests[0].guestId);
-  const drafts: Draft[] = [];
-  for (const request of requests) drafts.push(await draftOf(scope, visitId, request));
+  const [guest, drafts] = await together([
+    getGuest(scope, requests[0].guestId),
+    together(requests.map((request) => draftOf(scope, visitId, request))),
+  ]);
   const records = withFollowOns(scope, center, drafts);
   assertFollowOnsFollow(records);
   await saveArrangement(scope, center, records);

@@ -2,6 +2,7 @@ import { advisedWeeks, dueAfter, rhythmWeeks } from '@salon/core/scheduling/habi
 import { later } from '@salon/core/scheduling/spans';
 import { isOpen } from '@salon/core/scheduling/status';
 import type { Instant } from '@salon/core/time/calendar';
+import { statement } from '../db/business-queries';
 import type { Writing } from '../db/database';
 
 /** Enough for a year of standing bookings and the visits before them. */
@@ -39,6 +40,14 @@ export async function refreshExpectedReturn(scope: Writing, guestId: string): Pr
   });
 }
 
+const listNoSooner = statement((db, { guestId, end }: { guestId: string; end: Instant }) =>
+  db
+    .update('expectedReturns')
+    .set({ listedAt: end })
+    .where('guestId', '=', guestId)
+    .where('listedAt', '<', end),
+);
+
 /** The short way for a new booking, which can only keep its guest off the list for longer. */
 export async function noteBookedUntil(
   scope: Writing,
@@ -46,10 +55,5 @@ export async function noteBookedUntil(
   end: Instant,
 ): Promise<void> {
   await scope.lock('guest', guestId);
-  await scope.db
-    .update('expectedReturns')
-    .set({ listedAt: end })
-    .where('guestId', '=', guestId)
-    .where('listedAt', '<', end)
-    .execute();
+  await scope.db.send(listNoSooner, { guestId, end });
 }

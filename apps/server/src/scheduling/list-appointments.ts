@@ -1,21 +1,23 @@
 import { assertCan, reachOf } from '@salon/core/access/permissions';
 import type { Appointment, Visit } from '@salon/core/contract/appointments';
 import { wholePage, type Page } from '@salon/core/contract/shapes';
-import { extentOf } from '@salon/core/scheduling/spans';
+import { byStart, extentOf } from '@salon/core/scheduling/spans';
 import type { LocalDate } from '@salon/core/time/calendar';
 import { daySpan, localDateOf, type Span } from '@salon/core/time/zone';
 import { centersOf, getOwnCenter } from '../business/centers';
+import { statement, type BusinessQueries } from '../db/business-queries';
 import type { Reading } from '../db/database';
 import { pageFrom, pastCursor } from '../db/paging';
 import { getEmployee } from '../employees/employees';
 import { getGuest } from '../guests/guests';
 import type { Args, ReadScope } from '../http/handler';
-import { during } from './diary';
+import { during, windowOf, type Window } from './diary';
 import {
   inStartOrder,
   presentAppointment,
   presentAppointments,
   presentVisit,
+  selectAppointments,
   shownTo,
   visitShownTo,
   type AppointmentQuery,
@@ -29,6 +31,18 @@ export function dayAt({ now }: Reading, zone: string, date?: LocalDate): Span {
   return daySpan(date ?? localDateOf(now, zone), zone);
 }
 
+type Day = Window & { centerId: string; providerId: string };
+
+function atCenter(db: BusinessQueries, day: Day): AppointmentQuery {
+  return during(db.from('appointments'), day).where('appointments.centerId', '=', day.centerId);
+}
+
+const wholeDay = statement((db, day: Day) => selectAppointments(atCenter(db, day)));
+
+const ownDay = statement((db, day: Day) =>
+  selectAppointments(atCenter(db, day).where('providerId', '=', day.providerId)),
+);
+
 export async function listDayAppointments(
   scope: ReadScope,
   { params, query }: Args<'listDayAppointments'>,
@@ -36,17 +50,12 @@ export async function listDayAppointments(
   const { actor } = scope;
   const center = await getOwnCenter(scope, params.id);
   const day = dayAt(scope, center.timezone, query.date);
-  return wholePage(
-    await presentAppointments(scope, (all) => {
-      const atCenter = inStartOrder(during(all, day)).where(
-        'appointments.centerId',
-        '=',
-        center.id,
-      );
-      const seesAll = reachOf(actor, 'appointments') === 'all';
-      return seesAll ? atCenter : atCenter.where('providerId', '=', actor.id);
-    }),
-  );
+  const seesAll = reachOf(actor, 'appointments') === 'all';
+  const values = { ...windowOf(day), centerId: center.id, providerId: actor.id };
+  const rows = await scope.db.rows(seesAll ? wholeDay : ownDay, values);
+  // Sorted here, as the database would copy each wide row to do it.
+  rows.sort((a, b) => byStart(a, b) || (a.id < b.id ? -1 : 1));
+  return wholePage(await presentAppointments(scope, rows));
 }
 
 async function pageByStart(
@@ -55,12 +64,12 @@ async function pageByStart(
   order: 'asc' | 'desc',
   narrow: (all: AppointmentQuery) => AppointmentQuery,
 ): Promise<Page<Appointment>> {
-  const rows = await presentAppointments(scope, (all) =>
-    inStartOrder(narrow(all), order)
+  const rows = await selectAppointments(
+    inStartOrder(narrow(scope.db.from('appointments')), order)
       .where(pastCursor(cursor, ['start', 'appointments.id'], order))
       .limit(limit + 1),
-  );
-  const shown = rows.map((row) => shownTo(scope, row));
+  ).execute();
+  const shown = (await presentAppointments(scope, rows)).map((row) => shownTo(scope, row));
   return pageFrom(shown, limit, ({ start, id }) => [start, id]);
 }
 

@@ -2,7 +2,9 @@ import type { Center } from '@salon/core/contract/business';
 import { stepFor, type Service, type VisitStep } from '@salon/core/scheduling/layout';
 import type { Offer } from '@salon/core/scheduling/rebook-plan';
 import { getOfferedItem } from '../catalog/catalog';
+import { statement } from '../db/business-queries';
 import type { Reading } from '../db/database';
+import { together } from '../db/together';
 
 /** A service that a center offers, and the follow-on that it names, if any. */
 export async function offeredService(
@@ -25,19 +27,29 @@ export async function offeredStep(
   return stepFor(service, providerId, followOns);
 }
 
+const allStaff = statement((db) =>
+  db.from('employees').select(['id', 'name', 'active', 'bookable', 'centerIds']),
+);
+
 export function employeesOf({ db }: Reading): Promise<Offer['employees']> {
-  return db.from('employees').select(['id', 'name', 'active', 'bookable', 'centerIds']).execute();
+  return db.rows(allStaff, {});
 }
 
-export async function offerAt(scope: Reading, center: Center): Promise<Offer> {
-  const catalog = await scope.db
+const servicesAt = statement((db, { centerId }: { centerId: string }) =>
+  db
     .from('catalogItems')
     .select(['id', 'name', 'kind', 'durationMinutes', 'followOnServiceId', 'gapMinutes', 'active'])
-    .where('centerId', '=', center.id)
+    .where('centerId', '=', centerId)
     .where('kind', '=', 'service')
-    .where('internal', '=', false)
-    .execute();
-  return { center, catalog, employees: await employeesOf(scope) };
+    .where('internal', '=', false),
+);
+
+export async function offerAt(scope: Reading, center: Center): Promise<Offer> {
+  const [catalog, employees] = await together([
+    scope.db.rows(servicesAt, { centerId: center.id }),
+    employeesOf(scope),
+  ]);
+  return { center, catalog, employees };
 }
 
 export async function staffIdsAt(scope: Reading, centerId: string): Promise<string[]> {

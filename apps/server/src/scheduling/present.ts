@@ -1,8 +1,9 @@
 import { can } from '@salon/core/access/permissions';
 import type { Appointment, Visit } from '@salon/core/contract/appointments';
-import { fullName } from '@salon/core/guests/name';
+import { fullName, type Named } from '@salon/core/guests/name';
 import { notFound } from '@salon/core/refusal';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { statement, type Query } from '../db/business-queries';
 import type { Reading } from '../db/database';
 import type { Tables } from '../db/tables';
 import { formsDueAmong } from '../forms/forms-due';
@@ -17,20 +18,25 @@ const filledInLater = [
   sql<string[]>`null`.as('formsDue'),
 ] as const;
 
-/** The appointments that a query selects, as the API gives them. */
-export async function presentAppointments(
-  scope: Reading,
-  narrow: (all: AppointmentQuery) => AppointmentQuery,
-): Promise<Appointment[]> {
-  const rows = await narrow(scope.db.from('appointments'))
+type NamedRow = Appointment & Named & { lastVisitAt: string | null };
+
+/** Whole rows of the appointments that a query picks, each with its names. */
+export function selectAppointments(picked: AppointmentQuery): Query<NamedRow> {
+  return picked
     .innerJoin('guests', 'guests.id', 'appointments.guestId')
     .innerJoin('catalogItems', 'catalogItems.id', 'appointments.serviceId')
     .innerJoin('employees', 'employees.id', 'appointments.providerId')
     .selectAll('appointments')
     .select(['guests.firstName', 'guests.lastName', 'guests.lastVisitAt'])
     .select(['catalogItems.name as serviceName', 'employees.name as providerName'])
-    .select(filledInLater)
-    .execute();
+    .select(filledInLater);
+}
+
+/** Rows of `selectAppointments`, as the API gives them. */
+export async function presentAppointments(
+  scope: Reading,
+  rows: NamedRow[],
+): Promise<Appointment[]> {
   const formsDue = await formsDueAmong(scope, rows);
   for (const row of rows) {
     row.guestName = fullName(row);
@@ -47,18 +53,25 @@ export function inStartOrder(
   return query.orderBy('start', order).orderBy('appointments.id', order);
 }
 
+const appointmentById = statement((db, { id }: { id: string }) =>
+  selectAppointments(db.from('appointments').where('appointments.id', '=', id)),
+);
+
 export async function presentAppointment(scope: Reading, id: string): Promise<Appointment> {
-  const [appointment] = await presentAppointments(scope, (all) =>
-    all.where('appointments.id', '=', id),
+  const [appointment] = await presentAppointments(
+    scope,
+    await scope.db.rows(appointmentById, { id }),
   );
   if (!appointment) throw notFound('Appointment');
   return appointment;
 }
 
+const visitById = statement((db, { id }: { id: string }) =>
+  selectAppointments(inStartOrder(db.from('appointments').where('visitId', '=', id))),
+);
+
 export async function presentVisit(scope: Reading, id: string): Promise<Visit> {
-  const appointments = await presentAppointments(scope, (all) =>
-    inStartOrder(all.where('visitId', '=', id)),
-  );
+  const appointments = await presentAppointments(scope, await scope.db.rows(visitById, { id }));
   if (appointments.length === 0) throw notFound('Visit');
   return { id, appointments };
 }

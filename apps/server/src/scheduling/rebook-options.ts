@@ -15,6 +15,7 @@ import { planRebooking, type RebookPlan } from '@salon/core/scheduling/rebook-pl
 import { NEARBY_DAYS, standingTargets } from '@salon/core/scheduling/standing';
 import type { Instant } from '@salon/core/time/calendar';
 import { getOwnCenter } from '../business/centers';
+import { together } from '../db/together';
 import type { Answer, Args, ReadScope } from '../http/handler';
 import { loadDiary } from './diary';
 import { offerAt } from './offer';
@@ -26,8 +27,10 @@ interface Rebooking extends RebookPlan {
 
 async function rebookingOf(scope: ReadScope, id: string, standInId?: string): Promise<Rebooking> {
   const appointment = await getAppointmentRow(scope, id);
-  const center = await getOwnCenter(scope, appointment.centerId);
-  const visit = await appointmentsOfVisit(scope, appointment.visitId);
+  const [center, visit] = await together([
+    getOwnCenter(scope, appointment.centerId),
+    appointmentsOfVisit(scope, appointment.visitId),
+  ]);
   assertMaySeeVisit(scope, visit);
   const others = visit.filter((row) => row.id !== id);
   return {
@@ -68,9 +71,9 @@ export async function getStandingOptions(
 ): Promise<Page<StandingTurn>> {
   const rebooking = await rebookingOf(scope, params.id, query.standInId);
   const { start, center } = rebooking;
-  const turns: StandingTurn[] = [];
-  for (const target of standingTargets(start, query, scope.now, center.timezone)) {
-    turns.push({ target, options: await optionsAround(scope, rebooking, target, NEARBY_DAYS) });
-  }
-  return wholePage(turns);
+  const turns = standingTargets(start, query, scope.now, center.timezone).map(async (target) => ({
+    target,
+    options: await optionsAround(scope, rebooking, target, NEARBY_DAYS),
+  }));
+  return wholePage(await together(turns));
 }

@@ -3,6 +3,7 @@ import { conflict, forbidden, notFound, type Refusal } from '@salon/core/refusal
 import type { AppointmentRecord } from '@salon/core/scheduling/booking';
 import { isOpen } from '@salon/core/scheduling/status';
 import { assertWorksAt } from '../business/centers';
+import { statement } from '../db/business-queries';
 import type { Reading, Writing } from '../db/database';
 import type { ReadScope, WriteScope } from '../http/handler';
 import type { AppointmentRow } from './tables';
@@ -31,18 +32,13 @@ export function assertMaySeeVisit(scope: ReadScope, visit: readonly AppointmentR
   if (!can(scope.actor, 'appointments', providerIds)) throw forbidden();
 }
 
+const visitById = statement((db, { visitId }: { visitId: string }) =>
+  db.from('appointments').selectAll().where('visitId', '=', visitId).orderBy('start').orderBy('id'),
+);
+
 /** The linked appointments of a visit, by start, cancelled ones included. */
-export async function appointmentsOfVisit(
-  { db }: Reading,
-  visitId: string,
-): Promise<AppointmentRow[]> {
-  return db
-    .from('appointments')
-    .selectAll()
-    .where('visitId', '=', visitId)
-    .orderBy('start')
-    .orderBy('id')
-    .execute();
+export function appointmentsOfVisit({ db }: Reading, visitId: string): Promise<AppointmentRow[]> {
+  return db.rows(visitById, { visitId });
 }
 
 /** Sets the same fields on each of `rows`, and tells the devices. */

@@ -6,20 +6,16 @@ import { pageFrom, pastCursor } from '../db/paging';
 import { getGuest } from '../guests/guests';
 import type { Answer, Args, ReadScope, WriteScope } from '../http/handler';
 import type { AppointmentRow } from '../scheduling/tables';
+import { appointmentsOfVisit, getAppointmentRow } from '../scheduling/visits';
 import type { PhotoRow, TreatmentTables } from './tables';
 
 /** The appointment that owns the record which `appointmentId` opens, and the rest of its visit. */
 export async function locateRecord(
-  { db }: Reading,
+  scope: Reading,
   appointmentId: string,
 ): Promise<{ lead: AppointmentRow; visit: AppointmentRow[] }> {
-  const appointment = await db.find('appointments', appointmentId);
-  if (!appointment) throw notFound('Appointment');
-  const visit = await db
-    .from('appointments')
-    .selectAll()
-    .where('visitId', '=', appointment.visitId)
-    .execute();
+  const appointment = await getAppointmentRow(scope, appointmentId);
+  const visit = await appointmentsOfVisit(scope, appointment.visitId);
   return { lead: leadOf(appointment, visit), visit };
 }
 

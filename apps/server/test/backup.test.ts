@@ -5,14 +5,16 @@ import { scratchStorage } from '@salon/sandbox/scratch-storage';
 import { fillSampleSalon } from '@salon/sandbox/sample/sample-salon';
 import { signInAs, smallSalon } from '@salon/sandbox/small-salon';
 import { startTestServer } from '@salon/sandbox/test-server';
+import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { readConfig } from '../src/config';
 import { migrations } from '../src/db/migrate';
 import { openDatabase } from '../src/db/open';
 import { withSqlite } from '../src/db/snapshot';
-import { backUp, moveToPostgres, restore, setAsideDamaged } from '../src/operations/backup';
+import { backUp } from '../src/operations/backup';
 import { copyStoredFiles } from '../src/operations/copy-files';
 import { keepHouse } from '../src/operations/housekeeping';
+import { moveToPostgres, restore, setAsideDamaged } from '../src/operations/restore';
 import { contentsOf } from './contents';
 import { serverForFile } from './harness';
 
@@ -165,6 +167,25 @@ it.runIf(process.env.TEST_DATABASE_URL)(
     const { services } = await serverWith({ DATA_DIR: await backupOf(source) });
     await moveToPostgres(services.database, services.config, false);
     expect(await contentsOf(services)).toEqual(await contentsOf(source.services));
+  },
+);
+
+it.runIf(process.env.TEST_DATABASE_URL)(
+  'replaces a salon in PostgreSQL without a search for each old row, and leaves statistics',
+  async () => {
+    const target = await serverWith();
+    await restoreTo(target, await backupOf(source));
+    const { engine } = target.services.database;
+    const { tables } = await contentsOf(target.services);
+    const estimate = sql`select reltuples from pg_class where relname = 'invoices'`;
+    expect((await estimate.execute(engine.root)).rows).toEqual([{ reltuples: tables.invoices.length }]);
+
+    // Each search for the rows that refer to a deleted one starts from a delete.
+    const deletes = sql`select sum(n_tup_del) as count from pg_stat_xact_user_tables`;
+    await engine.refill(Object.keys(tables), async (connection) => {
+      expect((await deletes.execute(connection)).rows).toEqual([{ count: 0 }]);
+    });
+    expect(Object.values((await contentsOf(target.services)).tables).flat()).toEqual([]);
   },
 );
 

@@ -4,7 +4,7 @@ import { scratchStorage } from '@salon/sandbox/scratch-storage';
 import { signInAs } from '@salon/sandbox/small-salon';
 import { startTestServer } from '@salon/sandbox/test-server';
 import { expect, it, onTestFinished } from 'vitest';
-import { restore } from '../src/operations/backup';
+import { restore } from '../src/operations/restore';
 import { contentsOf } from './contents';
 
 const released = path.join(import.meta.dirname, 'released');

@@ -6,8 +6,9 @@ import { signInAs, smallSalon } from '@salon/sandbox/small-salon';
 import { startTestServer } from '@salon/sandbox/test-server';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { writeSnapshot } from '../src/db/snapshot';
-import { backUp, restore } from '../src/operations/backup';
+import { backUp } from '../src/operations/backup';
 import { keepHouse } from '../src/operations/housekeeping';
+import { restore } from '../src/operations/restore';
 import { contentsOf } from './contents';
 
 vi.mock('../src/db/snapshot', { spy: true });

@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import type { Connection } from './engine';
+import type { Connection, Engine } from './engine';
 
 type AnyDatabase = Kysely<Record<string, Record<string, unknown>>>;
 
@@ -41,16 +41,15 @@ export async function* batchesOf(
   }
 }
 
-/** Makes one database hold exactly the rows of another. Give it a transaction of each. */
-export async function copyTables(
-  from: Connection,
-  to: Connection,
-  layout: TableLayout[],
-): Promise<void> {
-  const target = to as unknown as AnyDatabase;
-  for (const { name } of layout.toReversed()) await target.deleteFrom(name).execute();
-  for (const table of layout) {
-    for await (const rows of batchesOf(from, table))
-      await target.insertInto(table.name).values(rows).execute();
-  }
+/** Makes one database hold exactly the rows that another has at one moment, or changes nothing. */
+export function copyTables(source: Engine, target: Engine, layout: TableLayout[]): Promise<void> {
+  const names = layout.map(({ name }) => name);
+  return source.read((from) =>
+    target.refill(names, async (to) => {
+      for (const table of layout) {
+        for await (const rows of batchesOf(from, table))
+          await (to as unknown as AnyDatabase).insertInto(table.name).values(rows).execute();
+      }
+    }),
+  );
 }

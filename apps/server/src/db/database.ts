@@ -1,9 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { ChangeNotice, EntityKind } from '@salon/core/contract/route';
-import { conflict, Refusal } from '@salon/core/refusal';
 import type { Instant } from '@salon/core/time/calendar';
 import { BusinessDb } from './business-db';
-import type { Connection, Engine, Failure } from './engine';
+import type { Connection, Engine } from './engine';
+import { refusalFor } from './failures';
 import type { Statement } from './statement';
 
 /** Locks are taken in this order, so that two writes do not wait for each other. */
@@ -40,14 +40,6 @@ export interface Writing extends Reading {
 
 /** Racing writes on PostgreSQL can collide. Run again, the loser sees the winner's rows. */
 const WRITE_ATTEMPTS = 3;
-
-const refusals: Record<Failure, () => Refusal> = {
-  duplicate: () => conflict('already_exists', 'That id is already in use'),
-  deadlock: () => new Refusal(503, 'busy', 'The server is busy. Try again'),
-  full: () => new Refusal(507, 'disk_full', "The server's disk is full, so nothing was saved"),
-  unavailable: () =>
-    new Refusal(503, 'database_unavailable', 'The database is not answering. Try again shortly'),
-};
 
 /**
  * The only way to open a transaction. Inside one, never wait on a terminal, a mail server,
@@ -147,7 +139,7 @@ export class Database {
       return await work();
     } catch (error) {
       const failure = this.engine.failureOf(error);
-      throw failure ? Object.assign(refusals[failure](), { cause: error }) : error;
+      throw failure ? Object.assign(refusalFor[failure](), { cause: error }) : error;
     }
   }
 }

@@ -16,6 +16,8 @@ interface Operations {
   read<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
   /** Commits durably, or changes nothing. */
   write<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
+  /** A write that begins by emptying `tables`, which are listed each after those that it refers to. */
+  refill(tables: string[], work: (connection: Connection) => Promise<void>): Promise<void>;
   /**
    * Runs a statement whose result is not needed. PostgreSQL does not wait for its answer, so a
    * failure may only be thrown by the next query of the write, or by its commit.

@@ -113,6 +113,7 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
     const client = await pool.connect();
     return { query: (...query) => runPrepared(client, ...query), release: () => client.release() };
   };
+  const transactions = transactionsOn(pool);
   return {
     kind: 'postgres',
     pool,
@@ -125,7 +126,15 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
       boolean: sql`boolean`,
       json: sql`json`,
     },
-    ...transactionsOn(pool),
+    ...transactions,
+    refill: (tables, work) =>
+      transactions.write(async (connection) => {
+        const all = sql.join(tables.map((table) => sql.table(table)));
+        // A delete would search the tables that refer to a row once for each row.
+        await sql`truncate ${all}`.execute(connection);
+        await work(connection);
+        await sql`analyze ${all}`.execute(connection);
+      }),
     failureOf,
   };
 }

@@ -1,6 +1,6 @@
-import { chmod, mkdir, open, rename, rm } from 'node:fs/promises';
-import path from 'node:path';
+import { chmod } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
+import { writeWhole } from '../files/durable';
 import { copyTables, layoutOf } from './copy-tables';
 import type { Engine } from './engine';
 import { migrate } from './migrate';
@@ -32,23 +32,12 @@ async function copyPages(source: string, target: string): Promise<void> {
 }
 
 /** Writes one moment of either database as a SQLite file, which appears whole or not at all. */
-export async function writeSnapshot(engine: Engine, file: string): Promise<void> {
-  const partial = `${file}.partial`;
-  await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
-  await rm(partial, { force: true });
-  try {
+export function writeSnapshot(engine: Engine, file: string): Promise<void> {
+  return writeWhole(file, async (partial) => {
     if (engine.kind === 'sqlite') await copyPages(engine.filePath, partial);
-    else
-      await withSqlite(partial, (copy) =>
-        engine.read((from) => copy.write(async (to) => copyTables(from, to, await layoutOf(to)))),
-      );
+    else await withSqlite(partial, async (copy) => copyTables(engine, copy, await layoutOf(copy.root)));
     await chmod(partial, 0o600);
-    const written = await open(partial, 'r+');
-    await written.sync().finally(() => written.close());
-    await rename(partial, file);
-  } finally {
-    await rm(partial, { force: true });
-  }
+  });
 }
 
 export function isDamaged(file: string): boolean {
@@ -79,7 +68,5 @@ export function isSoundSnapshot(file: string): boolean {
 
 /** Replaces all that a database holds with the rows of a SQLite file, in one transaction. */
 export function loadSnapshot(engine: Engine, file: string): Promise<void> {
-  return withSqlite(file, (source) =>
-    source.read((from) => engine.write(async (to) => copyTables(from, to, await layoutOf(from)))),
-  );
+  return withSqlite(file, async (source) => copyTables(source, engine, await layoutOf(source.root)));
 }

@@ -78,6 +78,7 @@ export function openSqlite(filePath: string): Engine {
   // Otherwise what a savepoint would undo is written to a temporary file.
   file.pragma('temp_store = MEMORY');
   const root = new Kysely<Tables>({ dialect: dialectFor(file) });
+  const write = groupCommits(root, file);
   return {
     kind: 'sqlite',
     filePath,
@@ -90,7 +91,15 @@ export function openSqlite(filePath: string): Engine {
       json: sql.raw(JSON_TYPE),
     },
     read: (work) => root.transaction().setAccessMode('read only').execute(work),
-    write: groupCommits(root, file),
+    write,
+    refill: async (tables, work) => {
+      // This savepoint would undo the whole database, which memory may not hold.
+      await sql`pragma temp_store = FILE`.execute(root);
+      await write(async (connection) => {
+        for (const table of tables.toReversed()) await sql`delete from ${sql.table(table)}`.execute(connection);
+        await work(connection);
+      }).finally(() => sql`pragma temp_store = MEMORY`.execute(root));
+    },
     send: async (connection, query) => void (await connection.executeQuery(query)),
     // A write already has the whole database to itself.
     lock: () => Promise.resolve(),

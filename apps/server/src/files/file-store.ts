@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, open, readFile, rm } from 'node:fs/promises';
+import { open, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { notFound, Refusal } from '@salon/core/refusal';
+import { diskFull } from '../db/failures';
 import type { ServedFile } from '../http/handler';
+import { writeNew } from './durable';
 
 const contentTypes = { jpg: 'image/jpeg', png: 'image/png', pdf: 'application/pdf' } as const;
 export type FileKind = keyof typeof contentTypes;
@@ -12,28 +14,6 @@ const FILE_NAME = new RegExp(`^[0-9a-f]{32}\\.(${Object.keys(contentTypes).join(
 export type SaveFile = (content: Uint8Array, kind: FileKind) => Promise<string>;
 
 const codeOf = (error: unknown): string | undefined => (error as NodeJS.ErrnoException).code;
-
-async function syncFolder(folder: string): Promise<void> {
-  // Windows cannot open a folder, and journals its entries anyway.
-  if (process.platform === 'win32') return;
-  const handle = await open(folder, 'r');
-  await handle.sync().finally(() => handle.close());
-}
-
-async function writeDurably(file: string, content: Uint8Array): Promise<void> {
-  const folder = path.dirname(file);
-  const firstMade = await mkdir(folder, { recursive: true, mode: 0o700 });
-  const handle = await open(file, 'wx', 0o600);
-  try {
-    await handle.writeFile(content);
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-  await syncFolder(folder);
-  for (let made = folder; firstMade && made.startsWith(firstMade); made = path.dirname(made))
-    await syncFolder(path.dirname(made));
-}
 
 /**
  * Photos, signatures and PDFs, in a folder for each business. A file never changes, and is on
@@ -46,13 +26,12 @@ export class FileStore {
   async save(businessId: string, content: Uint8Array, kind: FileKind): Promise<string> {
     const name = `${randomBytes(16).toString('hex')}.${kind}`;
     try {
-      await writeDurably(this.locate(businessId, name), content);
+      await writeNew(this.locate(businessId, name), content);
       return name;
     } catch (error) {
       if (codeOf(error) !== 'ENOSPC' && codeOf(error) !== 'EDQUOT') throw error;
       await this.remove(businessId, [name]);
-      const full = new Refusal(507, 'disk_full', "The server's disk is full, so nothing was saved");
-      throw Object.assign(full, { cause: error });
+      throw Object.assign(diskFull(), { cause: error });
     }
   }
 

@@ -3,9 +3,9 @@ import { CHANGED_EVENT, type ChangeNotice } from '@salon/core/contract/route';
 import type { FastifyInstance } from 'fastify';
 import { Server, type DefaultEventsMap } from 'socket.io';
 import { authenticate, type Actor } from '../auth/actor';
+import { shareAcrossProcesses } from '../db/across-processes';
 import type { Announcement } from '../db/database';
 import type { Services } from '../services';
-import { shareAcrossProcesses } from './across-processes';
 
 type Sockets = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, { actor: Actor }>;
 
@@ -38,7 +38,8 @@ export async function serveLiveUpdates(
     allowRequest: (request, answer) => answer(null, mayConnect(request)),
     maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
   });
-  await shareAcrossProcesses(sockets, services);
+  await shareAcrossProcesses(sockets, database.engine, (error) =>
+ services.log.warn({ reason: error.message }, 'live updates interrupted'));
   sockets.use((socket, next) => {
     authenticate(database, String(socket.handshake.auth.token)).then((actor) => {
       socket.data.actor = actor;

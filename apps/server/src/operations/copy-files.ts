@@ -1,20 +1,17 @@
-import { constants, statSync } from 'node:fs';
-import { copyFile, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { constants, existsSync, statSync } from 'node:fs';
+import { copyFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { writeWhole } from '../files/durable';
+import { KEY_FILE } from '../secrets/vault';
 import { FILES_FOLDER } from './data-folder';
 
-/** The copy appears whole and durable, or not at all. */
-export async function copyWhole(source: string, target: string): Promise<void> {
-  const partial = `${target}.partial`;
-  await mkdir(path.dirname(target), { recursive: true, mode: 0o700 });
-  try {
-    await copyFile(source, partial, constants.COPYFILE_FICLONE);
-    const copy = await open(partial, 'r+');
-    await copy.sync().finally(() => copy.close());
-    await rename(partial, target);
-  } finally {
-    await rm(partial, { force: true });
-  }
+export function copyWhole(source: string, target: string): Promise<void> {
+  return writeWhole(target, (partial) => copyFile(source, partial, constants.COPYFILE_FICLONE));
+}
+
+export async function copyKey(from: string, to: string): Promise<void> {
+  if (existsSync(path.join(from, KEY_FILE)))
+    await copyWhole(path.join(from, KEY_FILE), path.join(to, KEY_FILE));
 }
 
 /** -1 for a file that is not there. */

@@ -9,6 +9,7 @@ import { assertFollowOnsFollow } from '@salon/core/scheduling/move';
 import { extentOf } from '@salon/core/scheduling/spans';
 import { addMinutes } from '@salon/core/time/calendar';
 import { getOwnCenter } from '../business/centers';
+import { idInUse } from '../db/failures';
 import { together } from '../db/together';
 import { getProvider } from '../employees/employees';
 import { getGuest } from '../guests/guests';
@@ -17,7 +18,7 @@ import { noteBookedUntil } from './expected-return';
 import { offeredStep } from './offer';
 import { presentAppointment, presentVisit, shownTo, visitShownTo } from './present';
 import { saveArrangement } from './save-arrangement';
-import { appointmentsOfVisit, getAppointmentRow, idInUse } from './visits';
+import { appointmentsOfVisit, getAppointmentRow } from './visits';
 
 type Request = Args<'createVisit'>['body']['appointments'][number] & { id: string };
 type Requests = [Request, ...Request[]];

@@ -1,5 +1,5 @@
-import { assertCan, can } from '@salon/core/access/permissions';
-import { conflict, forbidden, notFound, type Refusal } from '@salon/core/refusal';
+import { assertCan } from '@salon/core/access/permissions';
+import { notFound } from '@salon/core/refusal';
 import type { AppointmentRecord } from '@salon/core/scheduling/booking';
 import { isOpen } from '@salon/core/scheduling/status';
 import { assertWorksAt } from '../business/centers';
@@ -14,10 +14,6 @@ export async function getAppointmentRow({ db }: Reading, id: string): Promise<Ap
   return appointment;
 }
 
-export function idInUse(): Refusal {
-  return conflict('already_exists', 'That id is already in use');
-}
-
 export function assertOwn(scope: ReadScope, appointment: AppointmentRecord): void {
   assertWorksAt(scope, appointment.centerId);
   assertCan(scope.actor, 'appointments', [appointment.providerId]);
@@ -29,7 +25,7 @@ export function assertMaySeeVisit(scope: ReadScope, visit: readonly AppointmentR
   if (!open) return;
   assertWorksAt(scope, open.centerId);
   const providerIds = visit.map(({ providerId }) => providerId);
-  if (!can(scope.actor, 'appointments', providerIds)) throw forbidden();
+  assertCan(scope.actor, 'appointments', providerIds);
 }
 
 const visitById = statement((db, { visitId }: { visitId: string }) =>

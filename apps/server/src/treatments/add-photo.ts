@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Photo } from '@salon/core/contract/treatments';
-import { conflict } from '@salon/core/refusal';
 import { MINUTE_MS } from '@salon/core/time/calendar';
+import { idInUse } from '../db/failures';
 import type { Args, WriteScope } from '../http/handler';
 import type { StoredOriginal } from './pictures';
 import { lockRecord } from './records';
@@ -29,7 +29,7 @@ export async function addPhoto(
   const record = await lockRecord(scope, params.id);
   const existing = await db.find('photos', body.id);
   if (existing?.recordId === record.id) return scope.repeated(existing);
-  if (existing) throw conflict('already_exists', 'That id is already in use');
+  if (existing) throw idInUse();
 
   const photo = {
     ...files,

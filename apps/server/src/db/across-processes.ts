@@ -3,14 +3,14 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Server } from 'socket.io';
-import type { Services } from '../services';
+import type { Engine } from './engine';
 
 /** With PostgreSQL, a change made through one server process reaches the devices of all. */
 export async function shareAcrossProcesses(
   sockets: Server,
-  { database, log }: Services,
+  engine: Engine,
+  errorHandler: (error: Error) => void,
 ): Promise<void> {
-  const { engine } = database;
   if (engine.kind !== 'postgres') return;
   // The adapter's own table, for messages too long for NOTIFY. It holds no lasting data.
   await engine.write(async (connection) => {
@@ -20,8 +20,6 @@ export async function shareAcrossProcesses(
       connection,
     );
   });
-  const errorHandler = (error: Error): void =>
-    log.warn({ reason: error.message }, 'live updates interrupted');
 
   // The adapter never gives a lost connection back, so it listens on one from outside the pool.
   let listener: Promise<pg.Client> | undefined;

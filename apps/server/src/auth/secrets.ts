@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { oneAtATime } from '../one-at-a-time';
 
 export function newToken(): string {
   return randomBytes(24).toString('base64url');
@@ -12,11 +13,12 @@ export function hashToken(token: string): string {
 
 /** OWASP's setting with the most memory. A block this large goes back to the system after use. */
 const ARGON2_COST = { memoryCost: 47_104, timeCost: 1 };
+const inTurn = oneAtATime();
 
 // Keyboards differ in how they compose an accented letter, so passwords are normalised.
 
 export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'), ARGON2_COST);
+  return inTurn(() => hash(password.normalize('NFKC'), ARGON2_COST));
 }
 
 /** Takes as long for an unknown user as for a known one. */
@@ -24,7 +26,7 @@ export async function passwordMatches(
   password: string,
   storedHash: string | undefined,
 ): Promise<boolean> {
-  if (storedHash) return verify(storedHash, password.normalize('NFKC'));
+  if (storedHash) return inTurn(() => verify(storedHash, password.normalize('NFKC')));
   await hashPassword(password);
   return false;
 }

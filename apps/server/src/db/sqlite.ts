@@ -75,6 +75,8 @@ export function openSqlite(filePath: string): Engine {
   // With NORMAL, a power cut can lose rows that were acknowledged.
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // 8 MB. The system's own cache holds the rest of the file, at the cost of a read.
+  file.pragma('cache_size = -8000');
   // Otherwise what a savepoint would undo is written to a temporary file.
   file.pragma('temp_store = MEMORY');
   const root = new Kysely<Tables>({ dialect: dialectFor(file) });
@@ -96,7 +98,8 @@ export function openSqlite(filePath: string): Engine {
       // This savepoint would undo the whole database, which memory may not hold.
       await sql`pragma temp_store = FILE`.execute(root);
       await write(async (connection) => {
-        for (const table of tables.toReversed()) await sql`delete from ${sql.table(table)}`.execute(connection);
+        for (const table of tables.toReversed())
+          await sql`delete from ${sql.table(table)}`.execute(connection);
         await work(connection);
       }).finally(() => sql`pragma temp_store = MEMORY`.execute(root));
     },

@@ -3,7 +3,9 @@ import { limits } from '@salon/core/limits';
 import { brokenRule, Refusal } from '@salon/core/refusal';
 import type { Sharp } from 'sharp';
 import type { SaveFile } from '../files/file-store';
+import { isPicture, isPng } from '../files/formats';
 import { loadSharp } from '../files/load-sharp';
+import { oneAtATime } from '../one-at-a-time';
 
 // sharp writes no metadata unless asked, so every picture made here is free of EXIF.
 
@@ -11,18 +13,14 @@ export type StoredOriginal = Pick<Photo, 'originalPath' | 'thumbnailPath' | 'wid
 
 const THUMBNAIL_EDGE = 480;
 
-const isPng = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === '\x89PNG';
+/** The best coding would hold the whole picture in memory, for a somewhat smaller file. */
+const FULL_SIZE_JPEG = { quality: 92, optimiseCoding: false };
 
-/** Checked before sharp looks, which would also take SVG and other formats that no camera makes. */
-function isPicture(bytes: Buffer): boolean {
-  const head = bytes.toString('latin1', 0, 12);
-  const isWebp = head.startsWith('RIFF') && head.endsWith('WEBP');
-  return head.startsWith('\xff\xd8\xff') || isPng(bytes) || isWebp;
-}
+const inTurn = oneAtATime();
 
-async function decoded<T>(work: Promise<T>): Promise<T> {
+async function decoded<T>(work: () => Promise<T>): Promise<T> {
   try {
-    return await work;
+    return await inTurn(work);
   } catch (cause) {
     const refusal = brokenRule('not_a_picture', 'This picture is damaged. Take it again');
     throw Object.assign(refusal, { cause });
@@ -35,7 +33,7 @@ async function openUpright(bytes: Buffer): Promise<Sharp> {
     throw brokenRule('not_a_picture', 'This is not a picture. Send a JPEG, PNG or WebP');
   const sharp = await loadSharp();
   const picture = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
-  const { width, height } = await decoded(picture.metadata());
+  const { width, height } = await decoded(() => picture.metadata());
   if (width * height > limits.photoPixels) {
     const message = `A photo can be at most ${limits.photoPixels / 1e6} megapixels`;
     throw new Refusal(413, 'too_large', message);
@@ -45,15 +43,15 @@ async function openUpright(bytes: Buffer): Promise<Sharp> {
 
 function jpegWithin(picture: Sharp, edge: number, quality: number): Promise<Buffer> {
   const fitted = picture.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
-  return decoded(fitted.flatten({ background: 'white' }).jpeg({ quality }).toBuffer());
+  return decoded(() => fitted.flatten({ background: 'white' }).jpeg({ quality }).toBuffer());
 }
 
 export async function storeOriginal(bytes: Buffer, save: SaveFile): Promise<StoredOriginal> {
   const picture = await openUpright(bytes);
   const kind = isPng(bytes) ? 'png' : 'jpg';
-  const full = kind === 'png' ? picture.clone().png() : picture.clone().jpeg({ quality: 92 });
+  const full = kind === 'png' ? picture.clone().png() : picture.clone().jpeg(FULL_SIZE_JPEG);
   const [{ data, info }, thumbnail] = await Promise.all([
-    decoded(full.toBuffer({ resolveWithObject: true })),
+    decoded(() => full.toBuffer({ resolveWithObject: true })),
     jpegWithin(picture, THUMBNAIL_EDGE, 75),
   ]);
   const [originalPath, thumbnailPath] = await Promise.all([

@@ -11,7 +11,7 @@ const layout = await withSqlite(path.join(environment.DATA_DIR, 'empty.sqlite'),
 await remove();
 
 /** Every row of every table. */
-export async function tablesOf(database) {
+async function tablesOf(database) {
   const tables = {};
   await database.engine.read(async (connection) => {
     for (const table of layout) {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import type { Environment } from '@salon/server/config';
 
-export const BUILT_COMMAND = path.resolve(import.meta.dirname, '../../../dist/server/salon-pos.js');
+const BUILT_COMMAND = path.resolve(import.meta.dirname, '../../../dist/server/salon-pos.js');
 
 export interface ServerProcess {
   url: string;

@@ -132,7 +132,7 @@ export async function lockInvoice(scope: Writing, id: string): Promise<StoredInv
 }
 
 /** A provider reaches their own sales, and the invoice of any visit that they have a part in. */
-export async function assertReaches(scope: ReadScope, invoice: Invoice): Promise<void> {
+async function assertReaches(scope: ReadScope, invoice: Invoice): Promise<void> {
   if (can(scope.actor, 'invoices', invoiceOwners(invoice))) return;
   const visit = invoice.visitId ? await appointmentsOfVisit(scope, invoice.visitId) : [];
   assertCan(

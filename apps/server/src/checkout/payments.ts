@@ -1,11 +1,10 @@
 import { notFound } from '@salon/core/refusal';
-import { assertWorksAt } from '../business/centers';
 import type { Reading, Writing } from '../db/database';
 import type { ReadScope, WriteScope } from '../http/handler';
 import {
-  assertReaches,
   getOwnInvoice,
   lockInvoice,
+  lockOwnInvoice,
   paymentAt,
   withPayments,
   type StoredInvoice,
@@ -41,11 +40,8 @@ export function lockPayment(scope: Writing, id: string): Promise<InvoicePayment>
   return withItsInvoice(scope, id, (invoiceId) => lockInvoice(scope, invoiceId));
 }
 
-export async function lockOwnPayment(scope: WriteScope, id: string): Promise<InvoicePayment> {
-  const locked = await lockPayment(scope, id);
-  assertWorksAt(scope, locked.invoice.centerId);
-  await assertReaches(scope, locked.invoice);
-  return locked;
+export function lockOwnPayment(scope: WriteScope, id: string): Promise<InvoicePayment> {
+  return withItsInvoice(scope, id, (invoiceId) => lockOwnInvoice(scope, invoiceId));
 }
 
 /** Stores fields of a locked payment. A change of `status` belongs to `payment-results`. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FormSubmission } from '@salon/core/contract/forms';
 import { lockAnswers } from '@salon/core/forms/answers';
 import { brokenRule, notFound } from '@salon/core/refusal';
+import { isPdf } from '../files/formats';
 import { getGuest } from '../guests/guests';
 import type { Args, Call, WriteScope } from '../http/handler';
 import { getAppointmentRow } from '../scheduling/visits';
@@ -61,8 +62,7 @@ export function attachFormPdf(
   { services: { files }, actor, write }: Call,
   { params, files: { pdf } }: Args<'attachFormPdf'>,
 ): Promise<FormSubmission> {
-  if (pdf.toString('latin1', 0, 5) !== '%PDF-')
-    throw brokenRule('not_a_pdf', 'That file is not a PDF');
+  if (!isPdf(pdf)) throw brokenRule('not_a_pdf', 'That file is not a PDF');
   return files.saving(actor.businessId, async (save) => {
     const pdfPath = await save(pdf, 'pdf');
     const submission = await write(async (scope) => {

@@ -1,7 +1,8 @@
-import { DAY_MS, MINUTE_MS, toInstant, type Instant } from '@salon/core/time/calendar';
+import { DAY_MS, MINUTE_MS, type Instant } from '@salon/core/time/calendar';
 import { getInvoice, lockInvoice } from '../checkout/invoices';
 import { recordEvent } from '../checkout/timeline';
 import type { Database, Writing } from '../db/database';
+import { after } from '../instants';
 import type { Vault } from '../secrets/vault';
 import { channelNames, channelsOf, courierOf } from './channels';
 import { DeliveryError } from './delivery';
@@ -21,8 +22,6 @@ export interface SenderParts {
 }
 
 type Outcome = 'sent' | 'queued' | DeliveryError;
-
-const after = (instant: Instant, ms: number): Instant => toInstant(Date.parse(instant) + ms);
 
 /** Of several processes that saw the same row, one gets it. */
 async function claim({ db, now }: Writing, send: ReceiptSendRow): Promise<boolean> {

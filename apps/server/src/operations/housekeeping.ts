@@ -2,10 +2,11 @@ import { existsSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { IDLE_LIMIT_MS } from '@salon/core/access/session';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@salon/core/time/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@salon/core/time/calendar';
 import { discardBlankSales } from '../checkout/discard-blank-sales';
 import { writeSnapshot } from '../db/snapshot';
 import { removeReplacedFiles } from '../files/replaced-files';
+import { after } from '../instants';
 import type { Services } from '../services';
 import { copiesFolder } from './data-folder';
 
@@ -33,7 +34,7 @@ async function keepDailyCopy({ database, config }: Services): Promise<string> {
 
 export async function keepHouse(services: Services): Promise<void> {
   const { database } = services;
-  const ago = (ms: number): string => toInstant(Date.parse(database.now()) - ms);
+  const ago = (ms: number): string => after(database.now(), -ms);
   await database.writeAcrossBusinesses(async (db) => {
     await db
       .deleteFrom('sessions')

@@ -3,6 +3,7 @@ import { smoothPath } from '@salon/core/drawing/stroke';
 import { limits } from '@salon/core/limits';
 import { brokenRule } from '@salon/core/refusal';
 import type { Sharp } from 'sharp';
+import { isPng } from '../files/formats';
 import { loadSharp } from '../files/load-sharp';
 
 const WIDTH = 900;
@@ -50,7 +51,7 @@ export async function signatureImage({ strokes, png }: NewSignature): Promise<Bu
 
   const bytes = Buffer.from(png, 'base64');
   const refusal = brokenRule('not_a_picture', 'The signature could not be read. Sign again');
-  if (bytes.toString('latin1', 0, 4) !== '\x89PNG') throw refusal;
+  if (!isPng(bytes)) throw refusal;
   try {
     return await onWhite(sharp(bytes, { limitInputPixels: limits.signaturePixels }));
   } catch (cause) {

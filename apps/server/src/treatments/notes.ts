@@ -1,9 +1,9 @@
 import type { TreatmentRecord } from '@salon/core/contract/treatments';
 import { changesOf } from '@salon/core/edits/edit';
-import { toInstant } from '@salon/core/time/calendar';
 import type { Reading } from '../db/database';
 import { pageFrom, pastCursor } from '../db/paging';
 import type { Answer, Args, WriteScope } from '../http/handler';
+import { after } from '../instants';
 import { cleanNote } from './clean-note';
 import { getRecord, locateRecord, lockRecord } from './records';
 import type { TreatmentTables } from './tables';
@@ -14,7 +14,7 @@ async function addVersion(
   noteHtml: string,
 ): Promise<void> {
   // Versions are ordered by their time, so it moves on even when the clock does not.
-  const savedAt = noteSavedAt && noteSavedAt >= now ? toInstant(Date.parse(noteSavedAt) + 1) : now;
+  const savedAt = noteSavedAt && noteSavedAt >= now ? after(noteSavedAt, 1) : now;
   await db.change('treatmentRecords', id, { noteHtml, noteSavedAt: savedAt });
   await db.insert('noteVersions', { recordId: id, savedAt, authorId: actor.id, noteHtml });
 }

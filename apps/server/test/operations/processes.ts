@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 import { readConfig } from '../../src/config';
 import { openDatabase } from '../../src/db/open';
 
-export const postgresUrl = process.env.TEST_DATABASE_URL;
+const postgresUrl = process.env.TEST_DATABASE_URL;
 if (!postgresUrl) throw new Error('These tests need PostgreSQL. Run: npm run test:operations');
 
 export async function storageOn(kind: 'SQLite' | 'PostgreSQL') {

@@ -1,4 +1,5 @@
 import { can, type Permission, type Person } from '../access/permissions';
+import { canUpgrade } from '../checkout/upgrades';
 import {
   appointmentStatuses,
   type Appointment,
@@ -17,7 +18,7 @@ export const appointmentActions = {
   start: { label: 'Start', statuses: ['checked_in'], permission: 'appointments' },
   addUpgrade: {
     label: 'Add upgrade',
-    statuses: ['checked_in', 'in_service'],
+    statuses: appointmentStatuses.filter(canUpgrade),
     permission: 'invoices',
   },
   treatmentNotes: {

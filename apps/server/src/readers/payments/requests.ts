@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '@salon/core/refusal';
-import { toInstant, type Instant } from '@salon/core/time/calendar';
 import { changePayment, type InvoicePayment } from '../../checkout/payments';
 import type { Reading, Writing } from '../../db/database';
+import { after } from '../../instants';
 import { newServiceId } from '../nexo/driver';
 import type { ReaderRow, TerminalRequestRow } from '../tables';
 import type { Timings } from '../timings';
@@ -13,10 +13,6 @@ import type { Timings } from '../timings';
 export interface Dispatcher {
   timings: Timings;
   wake(request: TerminalRequestRow): void;
-}
-
-export function after(instant: Instant, ms: number): Instant {
-  return toInstant(Date.parse(instant) + ms);
 }
 
 export function requestsOf({ db }: Reading, paymentId: string): Promise<TerminalRequestRow[]> {

@@ -4,13 +4,14 @@ import { lockPayment, type InvoicePayment } from '../../checkout/payments';
 import { recordEvent } from '../../checkout/timeline';
 import type { Database, Writing } from '../../db/database';
 import type { Background } from '../../background';
+import { after } from '../../instants';
 import type { ReaderMonitor } from '../monitor';
 import type { TerminalRequestRow as Request } from '../tables';
 import type { Outcome, Terminal, Verdict } from '../terminal';
 import type { Terminals } from '../terminals';
 import type { Timings } from '../timings';
 import { conclude } from './conclude';
-import { after, type Dispatcher } from './requests';
+import type { Dispatcher } from './requests';
 
 const NEVER_ARRIVED: Verdict = { kind: 'refused', reason: 'The request never reached the reader' };
 const UNREACHABLE: Verdict = { kind: 'refused', reason: READER_NOT_CONNECTED };

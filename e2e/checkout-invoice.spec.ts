@@ -142,6 +142,21 @@ test('a walk-in pays cash, and the change is shown', async ({ page, salon }) => 
   await expect(shown(page, 'Nobody is waiting to pay')).toBeVisible();
 });
 
+test('a membership for a walk-in asks who it is for', async ({ page, salon }) => {
+  await salon.manager.api.createCatalogItem({
+    params: { id: salon.center.id },
+    body: { kind: 'membership', name: 'Blowout club', price: 10_000 },
+  });
+  await visit(page, salon.desk, 'checkout');
+  await button(page, 'New sale').click();
+  await button(page, /^Blowout club/).click();
+  await button(page, /Zoë/).click();
+  await button(page, 'Done · $110.00').click();
+  await expect
+    .poll(async () => (await salon.desk.api.listCheckoutQueue({ params: salon.center })).items)
+    .toMatchObject([{ guestName: 'Zoë D’Ávila', itemNames: ['Blowout club'] }]);
+});
+
 test('an empty catalog blocks invoicing, and a manager discards the sale', async ({
   page,
   server,

@@ -116,6 +116,7 @@ test('a split mixes cash, a short approval and a wallet', async ({ page, salon, 
 
   await button(page, 'Next payment · $18.33').click();
   await method(page, 'Card').click();
+  await expect(shown(page, 'The card covered only $10.00')).toBeVisible();
   await button(page, 'Next payment · $26.66').click();
   await method(page, 'Phone wallet').click();
   await expect(title(page)).toHaveText('Receipt');

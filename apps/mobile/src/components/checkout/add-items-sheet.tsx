@@ -1,11 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { serviceProviders } from '@salon/core/checkout/lines';
 import { catalogKinds, type CatalogItem } from '@salon/core/contract/catalog';
 import type { Invoice } from '@salon/core/contract/invoices';
 import { sum } from '@salon/core/money/shares';
+import { GuestSheet } from '@/components/guests/guest-picker';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { OptionSheet } from '@/components/ui/select';
+import { reportingFailure } from '@/components/ui/toast';
 import { useWorkplace } from '@/context/workplace';
 import { useInvoiceEdits } from '@/hooks/use-invoice';
 import { useMoney } from '@/hooks/use-money';
@@ -29,6 +31,7 @@ export function AddItemsSheet({ invoice, providerId, onClose }: AddItemsSheetPro
   const edits = useInvoiceEdits(invoice);
   const money = useMoney();
   const [unassigned, setUnassigned] = useState<CatalogItem | null>(null);
+  const [guestless, setGuestless] = useState<CatalogItem | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
 
   // Commission follows the provider, so the till asks rather than guess among several.
@@ -46,6 +49,14 @@ export function AddItemsSheet({ invoice, providerId, onClose }: AddItemsSheetPro
     }
   }
 
+  // A membership can be added only once the invoice shows its guest, which is a render later.
+  const awaitingGuest = useRef<CatalogItem>(null);
+  const addAwaiting = useEffectEvent(() => {
+    if (awaitingGuest.current) add(awaitingGuest.current);
+    awaitingGuest.current = null;
+  });
+  useEffect(() => addAwaiting(), [invoice.guestId]);
+
   return (
     <CatalogSheet
       title="Add item"
@@ -55,7 +66,8 @@ export function AddItemsSheet({ invoice, providerId, onClose }: AddItemsSheetPro
         sum(invoice.items.filter((line) => line.catalogItemId === id).map(({ qty }) => qty))
       }
       onPick={(item) => {
-        if (item.kind !== 'service') add(item);
+        if (item.kind === 'membership' && !invoice.guestId) setGuestless(item);
+        else if (item.kind !== 'service') add(item);
         else if (obvious) add(item, obvious);
         else setUnassigned(item);
       }}
@@ -73,6 +85,15 @@ export function AddItemsSheet({ invoice, providerId, onClose }: AddItemsSheetPro
           options={providers.map(({ id, name }) => ({ value: id, label: name }))}
           onChange={(id) => add(unassigned, id)}
           onClose={() => setUnassigned(null)}
+        />
+      )}
+      {guestless && (
+        <GuestSheet
+          onPick={(guest) => {
+            awaitingGuest.current = guestless;
+            reportingFailure(() => edits.setGuest(guest));
+          }}
+          onClose={() => setGuestless(null)}
         />
       )}
     </CatalogSheet>

@@ -103,8 +103,18 @@ export function OnTheReader({ payment }: { payment: Payment }): ReactElement {
 }
 
 /** Between the parts of a split, or after a card approved less than was asked. */
-export function PartPaid({ payment }: { payment: Payment }): ReactElement {
+export function PartPaid({ payment, asked }: { payment: Payment; asked: number }): ReactElement {
   const money = useMoney();
+  if (payment.amount < asked) {
+    return (
+      <Stage
+        icon="warning"
+        tone="warn"
+        title={`The card covered only ${money(payment.amount)}`}
+        message={`${paymentName(payment)} was asked for ${money(asked)}. The rest is still to pay.`}
+      />
+    );
+  }
   return (
     <Stage
       icon="checkmark"

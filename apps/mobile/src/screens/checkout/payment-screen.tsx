@@ -29,7 +29,7 @@ import { useVisitUnstarted } from '@/hooks/use-visit-unstarted';
 import { useScreenAwake } from '@/lib/keep-awake';
 import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
-import type { PaymentStep } from '@/services/payment-run';
+import type { Attempt, PaymentStep } from '@/services/payment-run';
 
 const ENDS_THE_VISIT = {
   full: 'This visit has not started. Paying ends it, and anything added later is a new sale.',
@@ -70,6 +70,7 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
   const money = useMoney();
   const [split, setSplit] = useState<Split | null>(null);
   const [splitting, setSplitting] = useState(false);
+  const [sent, setSent] = useState<Attempt | null>(null);
   const success = step.name === 'finished' && step.payment.status === 'succeeded' ? step : null;
   const paidCount = invoice.payments.filter(({ status }) => status === 'succeeded').length;
   const part = nextPart(invoice.balance, paidCount, split);
@@ -106,6 +107,7 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
       };
     }
     if (success) {
+      const { payment } = success;
       const footer = (
         <DoubleTapGuard>
           <Button label={`Next payment · ${money(part.amount)}`} onPress={() => run.dismiss()} />
@@ -114,7 +116,9 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
       return {
         label: 'Left to pay',
         amount: invoice.balance,
-        body: <PartPaid payment={success.payment} />,
+        body: (
+          <PartPaid payment={payment} asked={(sent?.id === payment.id ? sent : payment).amount} />
+        ),
         footer,
       };
     }
@@ -126,7 +130,10 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
         declined={
           step.name === 'finished' && step.payment.status === 'failed' ? step.payment : undefined
         }
-        onPay={(attempt) => void run.start(attempt)}
+        onPay={(attempt) => {
+          setSent(attempt);
+          void run.start(attempt);
+        }}
         onSplit={() => setSplitting(true)}
       />
     );

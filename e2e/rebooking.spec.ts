@@ -2,7 +2,7 @@ import { addDays } from '@salon/core/time/calendar';
 import { formatDateTime } from '@salon/core/time/display';
 import { instantAt, localDateOf } from '@salon/core/time/zone';
 import { banner, fetchedAhead, openFromMenu } from './support/offline';
-import { button, choose, expectAccessible } from './support/screens';
+import { button, choose, expectAccessible, title } from './support/screens';
 import { expect, signIn, test } from './support/test';
 
 /** The salon's book, with days counted from today at the center. */
@@ -255,6 +255,26 @@ test('Other times keeps the chosen stand-in', async ({ page, salon }) => {
   await choose(page, 'Book with', 'Mara Quinn');
   await button(page, 'Other times').tap();
   await expect(button(page, 'Provider: Mara Quinn')).toBeVisible();
+});
+
+test('a visit at another center is rebooked here, and says so', async ({ page, salon }) => {
+  const { appointment } = await bookOf(salon).visited(-7);
+  const { api } = salon.manager;
+  const { id } = await api.createCenter({
+    body: { name: 'Riverside', timezone: salon.center.timezone },
+  });
+  await api.createCatalogItem({
+    params: { id },
+    body: { kind: 'service', name: 'Haircut', price: 6000, durationMinutes: 45 },
+  });
+  await signIn(page, salon.manager);
+  await button(page, /Riverside/).tap();
+  await expect(title(page)).toHaveText('Home');
+  await page.goto(`/app/appointments/${appointment.id}`);
+  await button(page, 'Rebook').tap();
+  await expect(button(page, 'Service: Haircut')).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'at another center' })).toBeVisible();
+  await expect(page.getByText('no longer offered')).toBeHidden();
 });
 
 test('a past visit offers its rebooking on its own screen, and then the new booking', async ({

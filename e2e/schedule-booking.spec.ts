@@ -25,6 +25,12 @@ async function addToVisit(page, service) {
   await page.getByRole('radio', { name: service }).tap();
 }
 
+const countTaps = (page) =>
+  page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++, true);
+  });
+
 const firstAvailable = (page, name?) =>
   page.getByRole('radiogroup', { name: 'First available' }).getByRole('radio', { name });
 
@@ -78,10 +84,7 @@ test('a known guest is booked from an empty slot in 3 taps, for their usual', as
     start: at(salon, '10:00', addDays(bookingDay(salon), -30)),
   });
   await openSchedule(page, salon);
-  await page.evaluate(() => {
-    window.taps = 0;
-    addEventListener('pointerdown', () => window.taps++, true);
-  });
+  await countTaps(page);
 
   await tapSlot(page, 'Ben Okafor', '09:45');
   await pickGuest(page, 'zoe', /Zoë/);
@@ -93,6 +96,31 @@ test('a known guest is booked from an empty slot in 3 taps, for their usual', as
   ).toBeInViewport();
   expect(await page.evaluate(() => window.taps)).toBe(3);
   expect(await storedDay(salon)).toMatchObject([{ start: at(salon, '09:45') }]);
+});
+
+test('with no usual service and a long menu, it takes 4 taps', async ({ page, salon }) => {
+  for (const name of [
+    'Balayage',
+    'Blowout',
+    'Facial',
+    'Gloss',
+    'Manicure',
+    'Massage',
+    'Peel',
+    'Tint',
+  ]) {
+    await addService(salon, name);
+  }
+  await openSchedule(page, salon);
+  await countTaps(page);
+
+  await tapSlot(page, 'Ben Okafor', '09:45');
+  await pickGuest(page, 'zoe', /Zoë/);
+  await page.getByRole('radio', { name: 'Facial' }).tap();
+  await button(page, 'Save').tap();
+
+  await expect(card(page, /^Zoë D’Ávila, Facial, 9:45–10:15 AM with Ben Okafor/)).toBeInViewport();
+  expect(await page.evaluate(() => window.taps)).toBe(4);
 });
 
 test('an incomplete booking says what is missing', async ({ page, salon }) => {

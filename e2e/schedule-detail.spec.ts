@@ -117,6 +117,7 @@ test('time is added only where the provider is free', async ({ page, salon }) =>
   await expectAccessible(page);
   await page.getByRole('radio', { name: '15 min, to 11:15 AM' }).tap();
   await button(page, 'Add 15 min').tap();
+  await expect(page.getByText('Ana Reyes is kept until 11:15 AM')).toBeInViewport();
   await expect(button(page, /^Extra time \(15 min\)/)).toBeVisible();
   await expect
     .poll(async () => (await storedDay(salon))[1])

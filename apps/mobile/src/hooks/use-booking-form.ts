@@ -27,7 +27,7 @@ import { useWorkplace } from '@/context/workplace';
 import type { SchedulingParams } from '@/navigation/areas/scheduling';
 import { useAppNavigation } from '@/navigation/params';
 import { useAppointmentEdits } from './use-appointment-edits';
-import { useDiary, useGuestHistory, type DayDiary } from './use-appointments';
+import { useDiary, useHistoryRead, type DayDiary } from './use-appointments';
 import { useForm, type Form } from './use-form';
 import { useGuest } from './use-guests';
 import { useNow, useToday } from './use-now';
@@ -38,6 +38,8 @@ const required = (message: string): z.ZodType<string, string | null> =>
   z.string().nullable().pipe(z.string(message));
 
 export const INCOMPLETE = 'Some details are still missing';
+
+const NO_HISTORY: Appointment[] = [];
 
 const givenWeeks = queryNumber(1, limits.rebookWeeks);
 
@@ -60,6 +62,8 @@ export interface Booking {
   guestId: string | null;
   history: Appointment[];
   usual: Appointment | undefined;
+  /** The guest is chosen, and nothing tells which service they come for. */
+  needsService: boolean;
   /** What was chosen, with the defaults filled in. */
   services: ServiceChoice[];
   /** Empty until every service is chosen. */
@@ -111,7 +115,8 @@ export function useBookingForm({ params, offer, rebooking }: BookingStart): Book
     name: ['guestId', 'services', 'start'],
   });
   const guest = useGuest(guestId).data;
-  const history = useGuestHistory(guestId);
+  const historyRead = useHistoryRead(guestId);
+  const history = historyRead.data?.items ?? NO_HISTORY;
   const usual = usualOf(history, offer);
   const services = withDefaults(chosen, offer, employee, usual);
   const steps = stepsOf(services, offer);
@@ -143,6 +148,7 @@ export function useBookingForm({ params, offer, rebooking }: BookingStart): Book
 
   return {
     ...{ form, guestId, history, usual, services, steps, date, start, diary, weeks, setDay },
+    needsService: guestId !== null && historyRead.status !== 'loading' && !services[0]?.serviceId,
     setServices: (next) => form.setValue('services', next),
     setStart,
     setWeeks(count) {

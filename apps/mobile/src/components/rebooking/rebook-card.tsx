@@ -12,7 +12,6 @@ import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon';
 import { LoadState } from '@/components/ui/load-state';
-import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
 import { useNow } from '@/hooks/use-now';
@@ -20,7 +19,7 @@ import { nameIn } from '@/hooks/use-offer';
 import { useRebooking, type Rebooking, type RebookingSource } from '@/hooks/use-rebooking';
 import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation, type ScreenParams } from '@/navigation/params';
-import { BookedNotice, Substitutions } from './rebook-notices';
+import { BookedNotice, ElsewhereNotice, Substitutions } from './rebook-notices';
 import { RebookTimes } from './rebook-times';
 import { StandingSheet } from './standing-sheet';
 
@@ -78,9 +77,7 @@ function RebookForm({ rebooking, onStandIn, onBooked, onLeave }: RebookFormProps
         {isHere ? (
           <Substitutions rebooking={rebooking} onStandIn={onStandIn} />
         ) : (
-          <Notice
-            message={`This visit was at another center. ${center.name} has its own services and providers.`}
-          />
+          <ElsewhereNotice />
         )}
         <Button label="Choose a service" onPress={() => bookByHand({ guestId })} />
       </>

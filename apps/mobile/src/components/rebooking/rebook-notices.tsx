@@ -5,6 +5,7 @@ import { standInsOf } from '@salon/core/scheduling/rebook-plan';
 import { formatDateTime } from '@salon/core/time/display';
 import { Notice } from '@/components/ui/notice';
 import { Select } from '@/components/ui/select';
+import { useWorkplace } from '@/context/workplace';
 import { useCenterZone } from '@/hooks/use-center-zone';
 import type { Rebooking } from '@/hooks/use-rebooking';
 
@@ -49,6 +50,15 @@ export function Substitutions({ rebooking, onStandIn }: SubstitutionsProps): Rea
         <Select label="Book with" options={standIns} value={standInId} onChange={onStandIn} />
       )}
     </View>
+  );
+}
+
+export function ElsewhereNotice(): ReactElement {
+  const { name } = useWorkplace().center;
+  return (
+    <Notice
+      message={`This visit was at another center. ${name} has its own services and providers.`}
+    />
   );
 }
 

@@ -8,6 +8,7 @@ import { localDateOf } from '@salon/core/time/zone';
 import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { useWorkplace } from '@/context/workplace';
+import { useToday } from '@/hooks/use-now';
 import { classNames } from '@/lib/class-names';
 import { isTextLarge } from '@/lib/large-text';
 
@@ -37,12 +38,14 @@ export function TimeTiles({
   onChange,
 }: TimeTilesProps): ReactElement {
   const zone = useWorkplace().center.timezone;
+  const today = useToday();
   const inPairs = isTextLarge() || options.length === 4;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
         const { start } = option;
         const selected = start === value;
+        const date = localDateOf(start, zone);
         const note = noteOf(option);
         return (
           <Touch
@@ -58,7 +61,7 @@ export function TimeTiles({
             )}
           >
             <Text variant="caption" color={selected ? 'ink-pale' : 'ink-soft'}>
-              {formatDate(localDateOf(start, zone), 'short')}
+              {date === today ? 'Today' : formatDate(date, 'short')}
             </Text>
             <Text variant="heading" color={selected ? 'card' : 'ink'}>
               {formatTime(start, zone)}

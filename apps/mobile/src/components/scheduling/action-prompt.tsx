@@ -10,6 +10,7 @@ import { localDateOf, type Span } from '@salon/core/time/zone';
 import { UpgradeSheet } from '@/components/checkout/upgrade-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
+import { showToast } from '@/components/ui/toast';
 import { SwitchRow } from '@/components/ui/toggles';
 import { useWorkplace } from '@/context/workplace';
 import type { Prompt } from '@/hooks/use-appointment-actions';
@@ -43,9 +44,11 @@ function AddTimeDialog({ appointment, visit: current, onClose }: PromptProps): R
       message={`Keeps ${chosen.providerName} for longer, at no charge.`}
       confirmLabel={`Add ${formatDuration(minutes)}`}
       onClose={onClose}
-      onConfirm={() => {
-        assertNoConflict([extraOf(minutes)], diary.busy);
-        return addTime(visit, chosen, minutes);
+      onConfirm={async () => {
+        const extra = extraOf(minutes);
+        assertNoConflict([extra], diary.busy);
+        await addTime(visit, chosen, minutes);
+        showToast(`${chosen.providerName} is kept until ${formatTime(extra.end, zone)}`);
       }}
     >
       <ChipGrid

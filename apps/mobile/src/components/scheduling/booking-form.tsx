@@ -5,7 +5,7 @@ import { upcomingVisits } from '@salon/core/scheduling/habits';
 import { layOutVisit, type Placement } from '@salon/core/scheduling/layout';
 import type { Instant } from '@salon/core/time/calendar';
 import { GuestPicker, GuestSheet } from '@/components/guests/guest-picker';
-import { BookedNotice } from '@/components/rebooking/rebook-notices';
+import { BookedNotice, ElsewhereNotice } from '@/components/rebooking/rebook-notices';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { SaveBar } from '@/components/ui/save-bar';
@@ -20,7 +20,7 @@ import { BookingSummary } from './booking-summary';
 import { DayChoice, onDate } from './day-choice';
 import { FirstAvailable } from './first-available';
 import { RebookWeeks } from './rebook-weeks';
-import { ServiceFields } from './service-fields';
+import { ServiceFields, ServiceSheet, SHORT_MENU } from './service-fields';
 import { TimeChoice } from './time-choice';
 import { TwoPanes } from './two-panes';
 
@@ -31,8 +31,9 @@ export function BookingForm(props: BookingStart): ReactElement {
   const booking = useBookingForm(props);
   const { form, services, steps, date, start, diary } = booking;
   const { errors, isSubmitted } = useFormState({ control: form.control });
-  // After a tap on a slot, who it is for is the only open question.
+  // After a tap on a slot, what is still open is asked at once: who it is for, and then for what.
   const [askingWho, setAskingWho] = useState(start !== null && booking.guestId === null);
+  const [askingWhat, setAskingWhat] = useState(askingWho && offer.services.length > SHORT_MENU);
   const providerId = services[0]?.providerId ?? '';
   const upcoming = upcomingVisits(
     booking.history.filter((row) => !form.busy || row.start !== start),
@@ -54,9 +55,13 @@ export function BookingForm(props: BookingStart): ReactElement {
   const who = (
     <>
       <BookedNotice tone="info" title="Already booked" visits={upcoming} />
-      {rebooking?.plan.substitutions.map(({ message }) => (
-        <Notice key={message} tone="warn" message={message} />
-      ))}
+      {rebooking && rebooking.appointment.centerId !== center.id ? (
+        <ElsewhereNotice />
+      ) : (
+        rebooking?.plan.substitutions.map(({ message }) => (
+          <Notice key={message} tone="warn" message={message} />
+        ))
+      )}
       <FormField form={form} name="guestId" as={GuestPicker} />
       {rebooking && <RebookWeeks booking={booking} rebooking={rebooking} />}
       <ServiceFields
@@ -123,6 +128,16 @@ export function BookingForm(props: BookingStart): ReactElement {
         <GuestSheet
           onPick={({ id }) => form.setValue('guestId', id, { shouldValidate: true })}
           onClose={() => setAskingWho(false)}
+        />
+      )}
+      {askingWhat && booking.needsService && (
+        <ServiceSheet
+          title="Service"
+          offer={offer}
+          onPick={({ id }) =>
+            booking.setServices([{ providerId, serviceId: id }, ...services.slice(1)])
+          }
+          onClose={() => setAskingWhat(false)}
         />
       )}
     </Screen>

@@ -16,7 +16,7 @@ import { nameIn, type CenterOffer } from '@/hooks/use-offer';
 import type { ServiceChoice } from './service-choices';
 
 /** A menu this short is also offered as chips, one tap each. */
-const SHORT_MENU = 6;
+export const SHORT_MENU = 6;
 
 /** The services of a center, with the guest's usual one first. */
 function useServiceOptions(offer: CenterOffer, usualId?: string): Option<string>[] {

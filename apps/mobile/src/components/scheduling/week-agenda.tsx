@@ -18,6 +18,7 @@ import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
 import { useToday } from '@/hooks/use-now';
 import { usePagedRead, useRead } from '@/hooks/use-read';
+import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation } from '@/navigation/params';
 import { AppointmentRow } from './appointment-row';
 import type { Column } from './grid-geometry';
@@ -68,6 +69,13 @@ export function WeekAgenda({
     );
     return [{ day, count: rows.length }, ...rows];
   });
+
+  const toHours = {
+    variant: 'tinted',
+    icon: 'time-outline',
+    label: 'Working hours',
+    onPress: () => navigation.navigate('WorkingHours', { providerId }),
+  } as const;
 
   function renderEntry(entry: Entry): ReactElement {
     if ('day' in entry) {
@@ -122,15 +130,13 @@ export function WeekAgenda({
           </View>
         )}
         {provider.bookable && (
-          <Button
-            compact
-            variant="tinted"
-            icon="time-outline"
-            label={providers.length > 1 ? 'Hours' : 'Working hours'}
-            spokenLabel="Working hours"
-            className="mb-1"
-            onPress={() => navigation.navigate('WorkingHours', { providerId })}
-          />
+          <View className="mb-1">
+            {providers.length > 1 && isTextLarge() ? (
+              <IconButton {...toHours} />
+            ) : (
+              <Button {...toHours} compact label="Hours" spokenLabel={toHours.label} />
+            )}
+          </View>
         )}
       </View>
       <LoadState read={week}>

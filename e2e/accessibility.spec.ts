@@ -1,4 +1,4 @@
-import { expectAccessible, title } from './support/screens';
+import { button, expectAccessible, field, title } from './support/screens';
 import { expect, signIn, test } from './support/test';
 import { registeredScreens, tour } from './support/tour';
 
@@ -47,4 +47,28 @@ test('CenterPicker has no serious violation', async ({ page, salon }) => {
   await signIn(page, salon.manager);
   await expect(title(page)).toHaveText('Choose a center');
   await expectAccessibleAtBothSizes(page);
+});
+
+test('at twice the font size, notes and typed text double, and no text leaves the screen', async ({
+  page,
+  salon,
+}) => {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  const address = await tour.GuestProfile(salon);
+  await signIn(page, salon.manager);
+  await page.goto(`/app/${address}`);
+  await expect(page.getByText('Toner:', { exact: true })).toHaveCSS('font-size', '32px');
+  const outside = await page
+    .getByRole('main')
+    .getByText(/\w/)
+    .evaluateAll((all) =>
+      all
+        .filter((text) => text.getBoundingClientRect().right > innerWidth)
+        .map((text) => text.textContent),
+    );
+  expect(outside).toEqual([]);
+
+  await button(page, 'Edit').click();
+  await expect(field(page, 'First name')).toHaveCSS('font-size', '32px');
 });

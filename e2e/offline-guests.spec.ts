@@ -1,5 +1,6 @@
+import { TEST_PASSWORD } from '@salon/sandbox/small-salon';
 import { banner, fetchedAhead, openFromMenu } from './support/offline';
-import { button, expectAccessible } from './support/screens';
+import { button, expectAccessible, fillIn, title } from './support/screens';
 import { expect, signIn, test } from './support/test';
 
 async function editNotesOffline(page, user, notes) {
@@ -81,18 +82,21 @@ test('signing out says what waits, and a manager can send it for its author', as
   expect(await notesOf(salon)).toBe('Allergic to PPD');
 });
 
-/** Signs out offline, and spoils the bytes of what stays behind. */
-async function leaveDamagedChange(page, user) {
+async function leaveChangeBehind(page, user) {
   await editNotesOffline(page, user, 'Allergic to PPD');
   await button(page, 'Back').click();
   await openFromMenu(page, /Sign out/);
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByText('Waiting on this device')).toBeVisible();
+  await page.context().setOffline(false);
+}
+
+async function leaveDamagedChange(page, user) {
+  await leaveChangeBehind(page, user);
   await page.evaluate(() => {
     const key = Object.keys(localStorage).find((name) => name.includes('/outbox'));
     localStorage[key] = localStorage[key].slice(4);
   });
-  await page.context().setOffline(false);
 }
 
 test('a damaged change lets its author in, and waits for their choice', async ({ page, salon }) => {
@@ -145,4 +149,20 @@ test('signing out promises nothing for a refused change, which a manager can dis
   await button(dialog, 'Discard').click();
   await expect(page.getByText('Nothing to review')).toBeVisible();
   expect(await notesOf(salon)).toBe('Prefers mornings');
+});
+
+test('changes whose key is gone can be erased from Sign-in', async ({ page, salon }) => {
+  await leaveChangeBehind(page, salon.provider);
+  await page.goto('/health');
+  await page.evaluate(
+    () => new Promise((resolve) => (indexedDB.deleteDatabase('keyval-store').onsuccess = resolve)),
+  );
+  await page.goto('/app/');
+  await fillIn(page, { Username: salon.provider.username, Password: TEST_PASSWORD });
+  await button(page, 'Sign in').click();
+  await button(page, 'Erase the locked changes').click();
+  await expectAccessible(page);
+  await button(page, 'Erase').click();
+  await button(page, 'Sign in').click();
+  await expect(title(page)).toHaveText('Home');
 });

@@ -144,6 +144,9 @@ test('a booking that clashes on its return offers the nearest free times', async
   await expect(page.getByText('Provider busy at this time')).toBeVisible();
   await expect(button(page, '2:15 PM')).toHaveCount(0);
   await expectAccessible(page);
+  await button(page, 'Discard').tap();
+  await expectAccessible(page);
+  await button(page, 'Not now').tap();
   await button(page, '2:30 PM').tap();
   await expect(page.getByText('Nothing to review')).toBeVisible();
   const starts = async () =>

@@ -73,6 +73,7 @@ test('acceptance 12: without the camera, the explanation and the settings button
   await expect(page.getByText(/needs permission to use the camera/)).toBeVisible();
   await button(page, 'Open settings').tap();
   await expect(page.getByText(/set Camera to Allow/)).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, 'Back').tap();
   await noteOf(page).fill('No photos today');

@@ -1,15 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import mark from '@/constants/brand-mark.json';
 import { colors, type ColorName } from '@/constants/theme';
-import { useWideLayout } from '@/hooks/use-wide-layout';
 import { KeyboardScroll } from '@/lib/keyboard';
 import { growsAtMost } from '@/lib/text-scale';
+
+/** The width of Tailwind's `sm:`. */
+const CARD_FROM = 640;
 
 function BrandMark(): ReactElement {
   return (
@@ -29,16 +31,16 @@ interface EntryFrameProps {
   children: ReactNode;
 }
 
-/** The frame of the screens before Home: a white sheet over a gradient. On a desk it is a card. */
+/** The frame of the screens before Home: a white sheet over a gradient. On a tablet or desk it is a card. */
 export function EntryFrame({ title, subtitle, children }: EntryFrameProps): ReactElement {
-  const wide = useWideLayout();
+  const isCard = useWindowDimensions().width >= CARD_FROM;
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 bg-accent-tint" style={{ paddingTop: top }}>
       <StatusBar style="dark" />
       <LinearGradient
         colors={[colors['accent-tint'], colors['accent-soft'], colors.accent]}
-        locations={wide ? [0, 0.5, 1] : [0, 0.14, 0.28]}
+        locations={isCard ? [0, 0.5, 1] : [0, 0.14, 0.28]}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardScroll contentContainerStyle={{ flexGrow: 1 }}>

@@ -4,10 +4,12 @@ import type { Guest } from '@salon/core/contract/guests';
 import { fullName } from '@salon/core/guests/name';
 import { formatDate } from '@salon/core/time/display';
 import { WaitingMark } from '@/components/offline/waiting-mark';
+import { ContactButtons } from '@/components/scheduling/contact-buttons';
 import { Badge } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { isTextLarge } from '@/lib/large-text';
 
 /** A longer name may be cut short in the header. */
 const SHORT_NAME = 22;
@@ -41,7 +43,12 @@ export function GuestSummary({ guest }: { guest: Guest }): ReactElement {
     <Card>
       <WaitingMark entity="guest" id={guest.id} />
       {name.length > SHORT_NAME && <Text variant="heading">{name}</Text>}
-      <Detail icon="call-outline" text={phone} missing="No phone" />
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className={isTextLarge() ? 'w-full' : 'flex-1'}>
+          <Detail icon="call-outline" text={phone} missing="No phone" />
+        </View>
+        {phone ? <ContactButtons name={name} phone={phone} /> : null}
+      </View>
       <Detail icon="mail-outline" text={email} missing="No e-mail" />
       <Detail
         icon="gift-outline"

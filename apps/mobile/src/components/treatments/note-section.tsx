@@ -47,6 +47,7 @@ function Starters({ treatment, note }: { treatment: Treatment; note: NoteAutosav
           onPress={() => note.change(last.noteHtml)}
         />
       )}
+      <Text variant="secondary">Or start from an outline:</Text>
       <View className="flex-row flex-wrap gap-2">
         {noteOutlines.map(({ name, html }) => (
           <Chip key={name} label={name} className="grow" onPress={() => note.change(html)} />

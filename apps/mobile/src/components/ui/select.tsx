@@ -76,7 +76,7 @@ interface OptionRowProps {
   onPress: () => void;
 }
 
-export function OptionRow({ option, selected, onPress }: OptionRowProps): ReactElement {
+function OptionRow({ option, selected, onPress }: OptionRowProps): ReactElement {
   const { label, detail, icon, disabled } = option;
   return (
     <Touch

@@ -13,10 +13,18 @@ module.exports = {
   content: ['./src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Each of these gives every element CSS variables or pseudo-elements for a browser to work out.
+  // public/index.html has the reset, and `bg-ink/50` needs no opacity plugin.
+  corePlugins: {
+    preflight: false,
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
-      // Tailwind's reset colours placeholders with gray-400, which is too faint to read.
-      colors: { ...colors, gray: { 400: colors['ink-soft'] } },
+      colors,
       borderRadius: { field: '12px', card: '16px', dialog: '24px', header: '28px' },
       spacing: { ...steps, target: '44px', field: '52px', button: '54px' },
     },

@@ -13,8 +13,35 @@
       #root {
         height: 100%;
       }
+      * {
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      html {
+        -webkit-text-size-adjust: 100%;
+        -webkit-tap-highlight-color: transparent;
+      }
       body {
+        margin: 0;
         overflow: hidden;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+      }
+      :where(button, input, textarea) {
+        margin: 0;
+        padding: 0;
+        background: none;
+        color: inherit;
+        font: inherit;
+      }
+      :where(img, svg, video, canvas) {
+        display: block;
       }
       #root {
         display: flex;
@@ -31,29 +58,36 @@
         position: relative;
         z-index: 0;
       }
+      :where(.scrolls-down, .scrolls-across) {
+        flex: 1 1 auto;
+        overflow: hidden auto;
+      }
+      :where(.scrolls-across) {
+        overflow: auto hidden;
+      }
+      :where(.pointer-events-box-none > *),
+      .pointer-events-auto {
+        pointer-events: auto;
+      }
+      .pointer-events-box-none,
+      .pointer-events-none {
+        pointer-events: none;
+      }
       :where(.plain-pressable:not([aria-disabled])) {
         cursor: pointer;
         touch-action: manipulation;
       }
       :where(.plain-text) {
         display: inline;
-        position: relative;
-        color: black;
-        font:
-          14px -apple-system,
-          BlinkMacSystemFont,
-          'Segoe UI',
-          Roboto,
-          Helvetica,
-          Arial,
-          sans-serif;
         text-align: start;
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
+      /* Text needs a layer of its own only to lie over what comes before it. */
+      :where(:is(.absolute, :not(.plain-view, .plain-text)) ~ .plain-text) {
+        position: relative;
+      }
       :where(.plain-text .plain-text) {
-        color: inherit;
-        font: inherit;
         text-align: inherit;
         white-space: inherit;
       }
@@ -62,8 +96,9 @@
         min-width: 0;
       }
       :where(.one-line) {
+        min-width: 0;
         max-width: 100%;
-        overflow: hidden;
+        overflow: clip;
         text-overflow: ellipsis;
         white-space: nowrap;
         overflow-wrap: normal;
@@ -71,6 +106,7 @@
       :where(.some-lines) {
         display: -webkit-box;
         -webkit-box-orient: vertical;
+        min-width: 0;
         max-width: 100%;
         overflow: clip;
         text-overflow: ellipsis;

@@ -6,11 +6,13 @@ import { OtherTab } from '@/components/offline/other-tab';
 import { watchNetwork } from '@/lib/network';
 import { claimOutbox } from '@/lib/sole-tab';
 import { TouchWatch } from '@/lib/touch-watch';
+import { noteTouch } from '@/offline/pace';
 import { session } from '@/services/app-session';
 import { keepFetchingAhead, stayCurrent } from '@/services/stay-current';
 import { activeCenterOf, SessionContext, UserContext } from './contexts';
 
 function recordTouch(): void {
+  noteTouch();
   session.touch().catch((error: unknown) => console.warn('A touch was not recorded', error));
 }
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { MINUTE_MS, toInstant, type Instant, type LocalDate } from '@salon/core/time/calendar';
-import { localDateOf } from '@salon/core/time/zone';
 import { useWorkplace } from '@/context/workplace';
+import { todayIn } from '@/lib/today';
 
 const CHECK_MS = 5_000;
 
@@ -20,5 +20,5 @@ export function useNow(): Instant {
 /** Today at the active center, whatever the device's zone. */
 export function useToday(): LocalDate {
   const { timezone } = useWorkplace().center;
-  return useSyncExternalStore(subscribe, () => localDateOf(thisMinute(), timezone));
+  return useSyncExternalStore(subscribe, () => todayIn(timezone));
 }

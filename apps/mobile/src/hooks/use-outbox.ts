@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/context/workplace';
 import { newId } from '@/lib/ids';
 import type { Account } from '@/offline/account';
@@ -55,6 +56,23 @@ export function useRowState(entity: RowKind, id: string): RowState {
     if (own.length === 0) return null;
     return own.some((change) => change.refusal) ? 'review' : 'waiting';
   });
+}
+
+/** The records to mark as unsent. A change that goes at its first attempt would only flicker. */
+export function useUnsentRows(entity: RowKind): Record<string, RowState> {
+  const heldUp = useHeldUp();
+  return useStore(
+    useAccount().outbox.state,
+    useShallow(({ changes }) => {
+      const rows: Record<string, RowState> = {};
+      for (const { effects, refusal } of changes.filter((change) => heldUp || change.refusal)) {
+        for (const { id } of effects.filter((effect) => effect.entity === entity)) {
+          rows[id] = refusal ? 'review' : (rows[id] ?? 'waiting');
+        }
+      }
+      return rows;
+    }),
+  );
 }
 
 /** How much of a waiting file's upload is done, from 0 to 1, or null when it is not being sent. */

@@ -1,32 +1,40 @@
-import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo, useState, useSyncExternalStore } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useMemo, useState, useSyncExternalStore, type ContextType } from 'react';
 import type { Page } from '@salon/core/contract/shapes';
-import { useAccount, useProfile } from '@/context/workplace';
-import { isCreation } from '@/offline/effect';
-import { answerFrom, overlay, viewOf, type ReadRequest } from '@/offline/overlay';
-import { keyOf } from '@/offline/read-cache';
-import { hasStatus } from '@/services/errors';
+import { useAccount } from '@/context/workplace';
+import { nextLull } from '@/offline/pace';
+import type { Read, ShownRead } from '@/offline/shown-reads';
 import type { AnyInput, Input, Output, PagedName, ReadName } from '@/services/route-types';
-import { useLaterIfHidden } from './use-later-if-hidden';
 import { useOnline } from './use-online';
 
-export interface Read<Data> {
-  /** The server's answer, with this device's waiting changes laid over it. */
-  data: Data | undefined;
-  /** `ready` whenever there is data; otherwise why there is none. */
-  status: 'loading' | 'ready' | 'failed' | 'offline';
-  error: Error | null;
-  /** The data was put together from what the device holds, and may lack records. */
-  partial: boolean;
-  refetch(): Promise<void>;
-}
+export type { Read };
 
 export interface ReadOptions {
   /** Keeps the last answer on screen while the next loads, for a search field. */
   keepPrevious?: boolean;
   pollMs?: number | false;
+}
+
+/** A screen that lies under another hears of a change in a lull, or when it comes back into view. */
+function watcherOn(
+  screen: ContextType<typeof NavigationContext>,
+  shown: ShownRead,
+): (redraw: () => void) => () => void {
+  const isCovered = (): boolean => screen?.isFocused() === false;
+  return (redraw) => {
+    let stopWaiting: (() => void) | undefined;
+    const catchUp = (): void => {
+      stopWaiting?.();
+      stopWaiting = undefined;
+      redraw();
+    };
+    const onChange = (): void => {
+      if (!isCovered()) return redraw();
+      stopWaiting ??= screen?.addListener('focus', catchUp);
+      void nextLull().then(catchUp);
+    };
+    return shown.watch({ onChange, isCovered });
+  };
 }
 
 /** Reads a route. With a null input it waits. */
@@ -35,70 +43,14 @@ export function useRead<Name extends ReadName>(
   input: Input<Name> | null,
   { keepPrevious = false, pollMs = false }: ReadOptions = {},
 ): Read<Output<Name>> {
-  const { cache, disk, outbox } = useAccount();
-  const profile = useProfile();
-  const restoring = useStore(disk.state, (state) => state.restoring);
-  const online = useOnline();
-  const view = viewOf(name);
-  // Callers write their input inline, so only its content tells whether it has changed.
-  const inputText = hashKey([input ?? {}]);
-  const request = useMemo<ReadRequest>(
-    () => ({ name, input: (JSON.parse(inputText) as [AnyInput])[0] }),
-    [name, inputText],
-  );
-  const id = request.input.params?.id;
-
-  const effects = useStore(
-    outbox.state,
-    useShallow((state) => state.effects.filter(({ entity }) => entity === view?.entity)),
-  );
-  // The server would answer 404 about a record whose creation is still waiting.
-  const unsent = useStore(outbox.state, (state) =>
-    state.effects.some((effect) => effect.id === id && isCreation(effect)),
-  );
-  // Only these are watched, so a refetch that changes nothing renders nothing.
-  const {
-    data: heard,
-    error,
-    refetch,
-  } = useQuery(
-    {
-      queryKey: keyOf(request),
-      enabled: input !== null && !unsent,
-      refetchInterval: pollMs,
-      placeholderData: keepPrevious && online ? keepPreviousData : undefined,
-    },
-    cache.client,
-  );
-
-  // What this user may no longer read is not shown from the cache either.
-  const refused = hasStatus(error, 403, 404) && !unsent;
-  const answer = refused ? undefined : heard;
-  const unanswered = answer === undefined;
-  const borrows =
-    input !== null &&
-    (view?.list
-      ? view.list.answerOffline && (!online || (unanswered && unsent)) && !restoring
-      : !online || (unanswered && !refused));
-  const known = useSyncExternalStore(cache.subscribe, () =>
-    view && borrows ? cache.knownRows(view.entity) : null,
-  );
-  const data = useMemo(
-    () =>
-      overlay(request, (known && answerFrom(request, known, profile)) ?? answer, effects, profile),
-    [request, known, answer, effects, profile],
-  ) as Output<Name> | undefined;
-
-  const whyNone = !online || unsent ? 'offline' : error ? 'failed' : 'loading';
-  return useLaterIfHidden<Read<Output<Name>>>({
-    data,
-    status: data !== undefined ? 'ready' : restoring ? 'loading' : whyNone,
-    error,
-    partial: unanswered && data !== undefined && view?.list !== undefined,
-    refetch: async () => {
-      if (online && input !== null) await refetch();
-    },
-  });
+  const shown = useAccount().shown.of(name, input as AnyInput | null, pollMs);
+  const screen = use(NavigationContext);
+  const watch = useMemo(() => watcherOn(screen, shown), [screen, shown]);
+  const read = useSyncExternalStore(watch, shown.current) as Read<Output<Name>>;
+  const [previous, setPrevious] = useState(read);
+  if (!keepPrevious) return read;
+  if (read.status !== 'loading' && read !== previous) setPrevious(read);
+  return read.status === 'loading' && previous.data !== undefined ? previous : read;
 }
 
 export interface PagedRead<Data> extends Read<Data> {

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { showFailure } from '@/components/ui/toast';
+import { afterPaint } from '@/lib/after-paint';
 import { messageOf } from '@/services/errors';
 import { useMounted } from './use-mounted';
 
@@ -25,6 +26,7 @@ export function useTask(): Task {
     setFailure(null);
     let succeeded = true;
     try {
+      await afterPaint();
       await work();
     } catch (error) {
       succeeded = false;

@@ -11,10 +11,6 @@ import type { Point } from '@salon/core/drawing/geometry';
 import { listenForDrags } from './browser-drag';
 import type { PinnedScrollProps } from './pinned-scroll';
 
-/** The same as react-native-web gives its own text. */
-const SYSTEM_FONT =
-  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
-
 const pointOf = ({ nativeEvent }: MouseEvent): Point => ({
   x: nativeEvent.offsetX,
   y: nativeEvent.offsetY,
@@ -59,12 +55,11 @@ export function PinnedScroll(props: PinnedScrollProps): ReactElement {
       role="region"
       aria-label={label}
       tabIndex={0}
-      className="absolute inset-0 grid select-none overflow-auto overscroll-contain"
+      className="absolute inset-0 grid select-none overflow-auto overscroll-contain bg-page will-change-scroll"
       style={{
         gridTemplateColumns: `${corner.width}px ${content.width}px`,
         gridTemplateRows: `${corner.height}px ${content.height}px`,
         scrollPadding: `${corner.height}px 0 0 ${corner.width}px`,
-        fontFamily: SYSTEM_FONT,
         scrollbarWidth: 'thin',
         overflowAnchor: 'none',
         contain: 'strict',

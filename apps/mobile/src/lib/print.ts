@@ -23,6 +23,11 @@ export function showPdf(uri: string): Promise<void> {
   return openPrintDialog({ uri });
 }
 
+/** A browser downloads what makes PDFs. A phone has it built in. */
+export function preparePdf(): Promise<unknown> {
+  return Promise.resolve();
+}
+
 /** A whole HTML document as the bytes of a PDF. No file stays on the device. */
 export async function pdfOf(html: string): Promise<Uint8Array> {
   return takeTemporary((await printToFileAsync({ html, margins: MARGINS })).uri);

@@ -1,5 +1,3 @@
-import { preloaded } from './preload';
-
 // In a browser expo-print prints the app's own page and makes no file.
 
 /** US Letter, as on the phones, in points. */
@@ -9,7 +7,9 @@ const CSS_PIXELS_PER_POINT = 96 / 72;
 const SHARPNESS = 2;
 const JPEG_QUALITY = 0.9;
 
-const loadPdfTools = preloaded(() => Promise.all([import('html2canvas'), import('jspdf')]));
+export function preparePdf(): Promise<[typeof import('html2canvas'), typeof import('jspdf')]> {
+  return Promise.all([import('html2canvas'), import('jspdf')]);
+}
 
 let lastPrinted: HTMLIFrameElement | undefined;
 
@@ -69,7 +69,7 @@ function pagesOf(picture: HTMLCanvasElement): HTMLCanvasElement[] {
 }
 
 export async function pdfOf(html: string): Promise<Uint8Array> {
-  const [{ default: html2canvas }, { jsPDF }] = await loadPdfTools();
+  const [{ default: html2canvas }, { jsPDF }] = await preparePdf();
   const frame = await frameOf(html);
   const root = frame.contentDocument!.documentElement;
   frame.style.height = `${root.scrollHeight}px`;

@@ -25,7 +25,8 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
       className="absolute inset-x-0 bottom-0 mx-auto flex flex-col"
       style={{
         maxWidth: sizes.sheet,
-        [tall ? 'height' : 'maxHeight']: `calc(100% - ${topInset}px)`,
+        height: tall ? '100%' : undefined,
+        maxHeight: `calc(100% - ${topInset}px)`,
         transform: drag ? `translateY(${drag.pull}px)` : undefined,
       }}
     >

@@ -9,7 +9,7 @@ export interface TouchWatchProps {
 /** Reports every touch on its children, dialogs included, and takes none of them. */
 export function TouchWatch({ onTouch, children }: TouchWatchProps): ReactElement {
   return (
-    <View className="flex-1" onTouchStart={onTouch}>
+    <View className="flex-1" onTouchStart={onTouch} onTouchMove={onTouch}>
       {children}
     </View>
   );

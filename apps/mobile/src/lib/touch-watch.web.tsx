@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import type { TouchWatchProps } from './touch-watch';
 
-const EVENTS = ['pointerdown', 'keydown', 'wheel'];
+const EVENTS = ['pointerdown', 'pointerup', 'touchmove', 'keydown', 'wheel'];
 
 /** At a desk, a click, a key and the wheel all count as a touch. */
 export function TouchWatch({ onTouch, children }: TouchWatchProps): ReactNode {

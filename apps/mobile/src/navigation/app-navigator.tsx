@@ -10,7 +10,7 @@ import type { EntryParams } from './params';
 import { StaffNavigator } from './staff-navigator';
 
 const Stack = createNativeStackNavigator<EntryParams>();
-const SetupScreen = lazyScreen(
+const setupScreen = lazyScreen(
   async () => (await import('@/screens/entry/setup-screen')).SetupScreen,
 );
 
@@ -19,7 +19,7 @@ function EntryNavigator(): ReactElement {
     <NavigationRoot paths={{ SignIn: 'sign-in', Setup: 'setup' }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
-        <Stack.Screen name="Setup" component={SetupScreen} options={{ title: 'Set up' }} />
+        <Stack.Screen name="Setup" getComponent={setupScreen} options={{ title: 'Set up' }} />
       </Stack.Navigator>
     </NavigationRoot>
   );

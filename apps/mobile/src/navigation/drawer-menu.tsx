@@ -109,7 +109,7 @@ export function DrawerMenu(
               current={name === current}
               onPress={() => open(name)}
             >
-              {Badge && <Badge />}
+              {Badge && shown && <Badge />}
             </MenuItem>
           );
         })}

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Spinner } from '@/components/ui/empty-state';
-import { preloaded } from '@/lib/preload';
+import { preloaded } from './preload';
 
 /**
  * A screen that the desk downloads apart from the first load:
@@ -9,19 +9,20 @@ import { preloaded } from '@/lib/preload';
  */
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): (props: Props) => ReactElement {
+): () => (props: Props) => ReactElement {
   type Outcome = { Loaded?: ComponentType<Props>; error?: unknown };
   const cache: Outcome = {};
   const fetchScreen = preloaded(async (): Promise<Outcome> =>
     Object.assign(cache, { Loaded: await load() }),
   );
 
-  return function LazyScreen(props: Props): ReactElement {
+  function LazyScreen(props: Props): ReactElement {
     const [{ Loaded, error }, setOutcome] = useState<Outcome>({ ...cache });
     useEffect(() => {
       if (!Loaded) fetchScreen().then(setOutcome, (cause: unknown) => setOutcome({ error: cause }));
     }, [Loaded]);
     if (error) throw error;
     return Loaded ? <Loaded {...props} /> : <Spinner />;
-  };
+  }
+  return () => LazyScreen;
 }

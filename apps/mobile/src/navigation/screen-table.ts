@@ -6,8 +6,8 @@ export interface ScreenEntry {
   title: string;
   /** Under /app/, with `:name` for a param. Other params go in the query string. */
   path: string;
-  /** A screen, or `lazyScreen(…)` for a heavy one. */
-  component: ComponentType<never>;
+  /** `() => SomeScreen`, so that its code runs on first use, or `lazyScreen(…)` for a heavy one. */
+  component: () => ComponentType<never>;
   /** Without it, the screen does not exist for that role. */
   permission?: Permission;
   /** Shown beside a hub screen in the drawer: a component that renders a `CountBadge`. */

@@ -8,11 +8,11 @@ import { colors, sizes } from '@/constants/theme';
 import { useWorkplace } from '@/context/workplace';
 import { useOnline } from '@/hooks/use-online';
 import { useWideLayout } from '@/hooks/use-wide-layout';
-import { preloadAll } from '@/lib/preload';
 import { StackedScreen, stackOptions } from '@/lib/stack-layout';
 import { DrawerMenu } from './drawer-menu';
 import { useGuestHolding } from './guest-lock';
 import { NavigationRoot } from './navigation-root';
+import { preloadAll } from './preload';
 import { screens } from './screens';
 
 /** Leaves the network to the first screen's own data. */
@@ -41,7 +41,7 @@ function StaffStack(): ReactElement {
         <Stack.Screen
           key={name}
           name={name}
-          component={component as ComponentType}
+          getComponent={component as () => ComponentType}
           options={{ title }}
         />
       ))}

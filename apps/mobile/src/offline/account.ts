@@ -4,6 +4,7 @@ import { malformed } from '@salon/core/refusal';
 import type { Connection } from '@/services/connection';
 import type { AnyInput, Input, Output, WriteName } from '@/services/route-types';
 import type { Call, CallOptions } from '@/services/transport';
+import { firstReads } from './ahead-plan';
 import { CacheDisk } from './cache-disk';
 import type { Device } from './device';
 import { FetchAhead } from './fetch-ahead';
@@ -13,6 +14,7 @@ import { confirmedEffects, effectsOfAnswer } from './overlay';
 import type { NewChange } from './pending-change';
 import { ReadCache } from './read-cache';
 import { Sender } from './sender';
+import { ShownReads } from './shown-reads';
 import { Vault } from './vault';
 import type { Profile } from './view';
 
@@ -32,12 +34,13 @@ export class Account {
   readonly kept: KeptValues;
   readonly cache: ReadCache;
   readonly disk: CacheDisk;
+  readonly shown: ShownReads;
   readonly ahead: FetchAhead;
   readonly outbox: Outbox;
   readonly sender: Sender;
   /** Aborted when the user's session ends. */
   readonly closing = new AbortController();
-  private stopListening?: () => void;
+  private stops: (() => void)[] = [];
 
   constructor(
     readonly device: Device,
@@ -47,7 +50,12 @@ export class Account {
   ) {
     this.vault = new Vault(device, profile.employee.id);
     this.kept = new KeptValues(this.vault);
-    this.cache = new ReadCache(call, () => this.profile);
+    this.shown = new ShownReads(this, connection);
+    this.cache = new ReadCache(
+      call,
+      () => this.profile,
+      (hash) => this.shown.urgencyOf(hash),
+    );
     this.disk = new CacheDisk(this.cache, this.vault);
     this.ahead = new FetchAhead(this.cache);
     this.outbox = new Outbox(device, this.vault);
@@ -65,11 +73,16 @@ export class Account {
     });
   }
 
-  async open(): Promise<void> {
-    await Promise.all([this.outbox.load(), this.kept.load(), this.disk.open()]);
-    this.stopListening = this.connection.state.subscribe(({ online }) => {
-      if (online) void this.sender.flush();
-    });
+  async open(centerId: string | null): Promise<void> {
+    const center = this.profile.centers.find(({ id }) => id === centerId);
+    const first = center ? firstReads(center) : [];
+    await Promise.all([this.outbox.load(), this.kept.load(), this.disk.open(first)]);
+    this.stops = [
+      this.shown.follow(),
+      this.connection.state.subscribe(({ online }) => {
+        if (online) void this.sender.flush();
+      }),
+    ];
     void this.sender.flush();
   }
 
@@ -110,7 +123,7 @@ export class Account {
   /** Resolves when nothing more will be written to the cache. */
   async close(): Promise<void> {
     this.closing.abort();
-    this.stopListening?.();
+    for (const stop of this.stops) stop();
     this.sender.stop();
     const written = this.disk.close();
     this.cache.close();

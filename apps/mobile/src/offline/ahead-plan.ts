@@ -1,4 +1,6 @@
+import type { Center } from '@salon/core/contract/business';
 import { addDays, HOUR_MS, MINUTE_MS, type LocalDate } from '@salon/core/time/calendar';
+import { todayIn } from '@/lib/today';
 import type { ReadRequest } from './overlay';
 
 const DAYS_AHEAD = 14;
@@ -28,6 +30,17 @@ function dayReads(id: string, date: LocalDate, patienceMs: number): Planned[] {
     'listDayTreatments',
   ] as const;
   return names.map((name) => ({ name, input, patienceMs }));
+}
+
+/** What Home and today's Schedule show. */
+export function firstReads({ id, timezone }: Center): ReadRequest[] {
+  const today = { params: { id }, query: { date: todayIn(timezone) } };
+  return [
+    { name: 'listEmployees', input: {} },
+    { name: 'listHours', input: { params: { id } } },
+    { name: 'listDayAppointments', input: today },
+    { name: 'listBusyTimes', input: today },
+  ];
 }
 
 /** What a device needs without a connection, most urgent first. The guest directory follows it. */

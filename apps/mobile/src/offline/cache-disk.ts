@@ -1,12 +1,13 @@
-import type { Query } from '@tanstack/react-query';
+import { hashKey, type Query } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { Route } from '@salon/core/contract/route';
 import { routes } from '@salon/core/contract/routes';
 import { limits } from '@salon/core/limits';
 import type { AnyInput, ReadName } from '@/services/route-types';
 import type { ReadRequest } from './overlay';
-import { requestOf, type ReadCache } from './read-cache';
-import { breathe, Turns } from './turns';
+import { paced } from './pace';
+import { keyOf, requestOf, type ReadCache } from './read-cache';
+import { Turns } from './turns';
 import type { Vault } from './vault';
 
 const WRITE_DELAY_MS = 500;
@@ -40,9 +41,10 @@ export class CacheDisk {
     private readonly vault: Vault,
   ) {}
 
-  /** From now on, an answer is restored as soon as a screen asks for it. */
-  async open(): Promise<void> {
+  /** Restores the `first` answers. Any other is restored as soon as a screen asks for it. */
+  async open(first: readonly ReadRequest[]): Promise<void> {
     for (const name of await this.vault.names('cache')) this.unread.add(name);
+    await Promise.all(first.map((request) => this.restore(hashKey(keyOf(request)))));
     this.cache.client.getQueryCache().subscribe((event) => {
       const query = event.query as Query;
       if (this.closed) return;
@@ -50,7 +52,7 @@ export class CacheDisk {
       const hasNewData = event.type === 'updated' && event.action.type === 'success';
       if ((hasNewData || event.type === 'removed') && isWorthKeeping(requestOf(query))) {
         this.unwritten.add(query);
-        this.timer ??= setTimeout(() => void this.flush(), WRITE_DELAY_MS);
+        this.timer ??= setTimeout(() => void this.writeInLulls(), WRITE_DELAY_MS);
       }
     });
   }
@@ -60,18 +62,12 @@ export class CacheDisk {
     return (this.restored ??= this.restoreAll());
   }
 
-  /** Never rejects: an answer that cannot be stored is fetched again. */
+  /** Writes now whatever is unwritten. */
   flush(): Promise<void> {
     clearTimeout(this.timer);
     this.timer = undefined;
     return this.turns.take(async () => {
-      for (const query of [...this.unwritten]) {
-        if (this.closed) return;
-        this.unwritten.delete(query);
-        await this.write(query.queryHash).catch((error: unknown) =>
-          console.warn('An answer was not cached', error),
-        );
-      }
+      for (const query of [...this.unwritten]) await this.tryWriting(query);
     });
   }
 
@@ -83,19 +79,36 @@ export class CacheDisk {
 
   private async restoreAll(): Promise<void> {
     for (const name of this.unread) {
-      await breathe();
-      await this.restore(name);
+      await paced('soon');
+      await this.restore(name, (route) => route in routes);
     }
     this.state.setState({ restoring: false });
   }
 
-  private async restore(name: string): Promise<void> {
+  private async writeInLulls(): Promise<void> {
+    this.timer = undefined;
+    for (const query of [...this.unwritten]) {
+      await paced('later');
+      await this.turns.take(() => this.tryWriting(query));
+    }
+  }
+
+  /** Never rejects: an answer that cannot be stored is fetched again. */
+  private async tryWriting(query: Query): Promise<void> {
+    if (this.closed || !this.unwritten.delete(query)) return;
+    await this.write(query.queryHash).catch((error: unknown) =>
+      console.warn('An answer was not cached', error),
+    );
+  }
+
+  /** `exists` tells an answer of this release from one of a route that has since gone. */
+  private async restore(name: string, exists?: (route: string) => boolean): Promise<void> {
     if (this.closed || !this.unread.delete(name)) return;
     try {
       const [route, input] = JSON.parse(name) as [ReadName, AnyInput];
       const entry = await this.vault.getSized<Entry>('cache', name);
       if (!entry || this.closed) return;
-      if (!(route in routes)) return await this.forget(name);
+      if (exists?.(route) === false) return await this.forget(name);
       this.stored.set(name, { ...entry.value, size: entry.size });
       this.cache.restore({ name: route, input }, entry.value.answer, entry.value.updatedAt);
     } catch (error) {
@@ -104,7 +117,7 @@ export class CacheDisk {
   }
 
   private async write(name: string): Promise<void> {
-    const { data, dataUpdatedAt = 0 } = this.cache.client.getQueryCache().get(name)?.state ?? {};
+    const { data, dataUpdatedAt = 0 } = this.cache.stateOf(name) ?? {};
     if (data === undefined) return this.forget(name);
     if (data === this.stored.get(name)?.answer) return;
     const entry = { answer: data, updatedAt: dataUpdatedAt };

@@ -2,21 +2,18 @@ import { hashKey } from '@tanstack/react-query';
 import type { Appointment } from '@salon/core/contract/appointments';
 import type { ChangeNotice } from '@salon/core/contract/route';
 import type { Page } from '@salon/core/contract/shapes';
-import { MINUTE_MS, toInstant } from '@salon/core/time/calendar';
-import { localDateOf } from '@salon/core/time/zone';
+import { MINUTE_MS } from '@salon/core/time/calendar';
 import { Refusal } from '@salon/core/refusal';
 import type { Center } from '@salon/core/contract/business';
+import { todayIn } from '@/lib/today';
 import { isPassing } from '@/services/errors';
 import { aheadPlan, DIRECTORY, directoryPage, type Planned } from './ahead-plan';
 import { changed, type Row } from './effect';
 import { rowsIn, viewOf, type ReadRequest } from './overlay';
 import { keyOf, requestOf, type ReadCache } from './read-cache';
-import { breathe } from './turns';
 
 /** Beyond this many changed records, fetching the days again is cheaper than asking about each. */
 const MOST_NOTICES = 60;
-/** Between two requests, so that taps and the screens' own reads go first. */
-const PAUSE_MS = 25;
 /** After missed notices, younger answers wait their turn, or a flapping network would never rest. */
 const SPARED_MS = 5 * MINUTE_MS;
 
@@ -47,7 +44,7 @@ export class FetchAhead {
 
   /** Fetches what is missing or due. Rejects when the server cannot be reached. */
   async round(center: Center, signal: AbortSignal): Promise<void> {
-    const plan = aheadPlan(center.id, localDateOf(toInstant(Date.now()), center.timezone));
+    const plan = aheadPlan(center.id, todayIn(center.timezone));
     for (const [key, notice] of this.notices) {
       if (signal.aborted) return;
       this.notices.delete(key);
@@ -110,7 +107,6 @@ export class FetchAhead {
 
   /** Undefined when the server refuses: what this user may not read is not needed offline. */
   private async fetch(request: ReadRequest): Promise<unknown> {
-    await breathe(PAUSE_MS);
     try {
       return await this.cache.client.fetchQuery({ queryKey: keyOf(request), staleTime: 0 });
     } catch (error) {

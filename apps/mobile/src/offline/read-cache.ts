@@ -1,4 +1,4 @@
-import { hashKey, QueryClient, type Query } from '@tanstack/react-query';
+import { hashKey, QueryClient, type Query, type QueryState } from '@tanstack/react-query';
 import type { EntityKind } from '@salon/core/contract/route';
 import { routes } from '@salon/core/contract/routes';
 import type { Page } from '@salon/core/contract/shapes';
@@ -8,7 +8,9 @@ import type { AnyInput, ReadName } from '@/services/route-types';
 import type { Call } from '@/services/transport';
 import { isOnlyFetchedAhead } from './ahead-plan';
 import type { Effect, Row, RowKind } from './effect';
+import { keepUnchanged } from './keep-unchanged';
 import { overlay, rowsIn, viewOf, type ReadRequest } from './overlay';
+import { paced, type Urgency } from './pace';
 import type { Profile } from './view';
 
 /** Notices come in bursts: one payment changes an invoice, a visit and earnings. */
@@ -34,6 +36,7 @@ export class ReadCache {
         queryFn: ({ queryKey: [name, input] }) => this.load({ name, input } as ReadRequest),
         staleTime: FRESH_MS,
         gcTime: Infinity,
+        structuralSharing: keepUnchanged,
         retry: (failures, error) => isPassing(error) && failures < READ_RETRIES,
       },
     },
@@ -49,6 +52,7 @@ export class ReadCache {
   constructor(
     private readonly call: Call,
     private readonly profile: () => Profile,
+    private readonly urgencyOf: (hash: string) => Urgency,
   ) {
     this.client.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === 'updated' && event.action.type === 'success';
@@ -62,6 +66,10 @@ export class ReadCache {
 
   queries(): Query[] {
     return this.client.getQueryCache().getAll();
+  }
+
+  stateOf(hash: string): QueryState | undefined {
+    return this.client.getQueryCache().get(hash)?.state;
   }
 
   put(request: ReadRequest, answer: unknown, updatedAt?: number): void {
@@ -155,10 +163,14 @@ export class ReadCache {
     this.client.clear();
   }
 
-  private load(request: ReadRequest): Promise<unknown> {
+  private async load(request: ReadRequest): Promise<unknown> {
+    const hash = hashKey(keyOf(request));
+    await paced(() => this.urgencyOf(hash));
+    // Its answer will hold whatever changed while it waited.
+    this.stale.delete(this.client.getQueryCache().get(hash) as Query);
     return this.withLateEffects(request, async () => {
       let answer = await this.call(request.name, request.input);
-      const pages = this.pagesShown.get(hashKey(keyOf(request))) ?? 1;
+      const pages = this.pagesShown.get(hash) ?? 1;
       for (let page = 1; page < pages && (answer as Page<Row>).nextCursor; page++) {
         answer = await this.extend(request, answer as Page<Row>);
       }
@@ -193,7 +205,8 @@ export class ReadCache {
     // A read under way is left to finish, then asked again: cancelling could starve a busy screen.
     const idle = new Set([...this.stale].filter((query) => query.state.fetchStatus !== 'fetching'));
     for (const query of idle) this.stale.delete(query);
-    void this.client.invalidateQueries({ predicate: (query) => idle.has(query) });
+    if (idle.size > 0)
+      void this.client.invalidateQueries({ predicate: (query) => idle.has(query) });
     if (this.stale.size > 0) this.invalidate([]);
   }
 }

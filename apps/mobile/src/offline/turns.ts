@@ -1,8 +1,3 @@
-/** Lets taps and frames through between two pieces of background work. */
-export function breathe(ms = 0): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, ms));
-}
-
 /** Runs steps one after another, in the order they were asked for. */
 export class Turns {
   private last: Promise<unknown> = Promise.resolve();

@@ -2,6 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { limits } from '@salon/core/limits';
 import { Refusal } from '@salon/core/refusal';
+import { afterPaint } from '@/lib/after-paint';
 import type { Device } from './device';
 
 /** A shelf's name carries the version of its format. */
@@ -63,6 +64,7 @@ export class Vault {
 
   /** Resolves with the stored size. When the device is full, the cache gives way first. */
   async set(shelf: Shelf, name: string, value: unknown): Promise<number> {
+    if (shelf !== 'cache') await afterPaint();
     const packed = deflateSync(strToU8(JSON.stringify(value)), { level: 1 });
     const stored = fromByteArray(await this.device.cipher.seal(packed));
     // Android would store a larger value, and then fail to read it back.

@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { CHANGED_EVENT, type ChangeNotice } from '@salon/core/contract/route';
+import { paced } from '@/offline/pace';
 
 const REJOIN_MS = 2_000;
 
@@ -12,8 +13,7 @@ export interface LiveOptions {
   onJoined(): void;
 }
 
-/** Listens for the server's notices until the returned function is called. */
-export function listenLive({ serverUrl, token, onNotices, onJoined }: LiveOptions): () => void {
+function join({ serverUrl, token, onNotices, onJoined }: LiveOptions): () => void {
   const { origin, pathname } = new URL(serverUrl);
   const socket = io(origin, {
     path: `${pathname.replace(/\/$/, '')}/socket.io`,
@@ -39,5 +39,18 @@ export function listenLive({ serverUrl, token, onNotices, onJoined }: LiveOption
   return () => {
     socket.off().disconnect();
     clearTimeout(timer);
+  };
+}
+
+/** Listens for the server's notices, once the screen is drawn, until the returned function is called. */
+export function listenLive(options: LiveOptions): () => void {
+  let stopped = false;
+  let leave: (() => void) | undefined;
+  void paced('soon').then(() => {
+    if (!stopped) leave = join(options);
+  });
+  return () => {
+    stopped = true;
+    leave?.();
   };
 }

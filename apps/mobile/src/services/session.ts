@@ -199,7 +199,7 @@ export class Session {
   private async enter({ profile, centerId }: SavedUser): Promise<void> {
     this.call = this.callAs(profile.employee.id);
     const account = new Account(this.device, this.call, this.connection, profile);
-    await account.open();
+    await account.open(centerId);
     this.state.setState({ user: { account, profile, centerId }, notice: null });
   }
 

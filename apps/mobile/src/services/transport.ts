@@ -3,6 +3,7 @@ import { pathOf, type Route } from '@salon/core/contract/route';
 import { routes, type RouteName } from '@salon/core/contract/routes';
 import { errorSchema } from '@salon/core/contract/shapes';
 import { Refusal, type RefusalStatus } from '@salon/core/refusal';
+import { afterPaint } from '@/lib/after-paint';
 import { NoAnswer } from './errors';
 import { multipartOf } from './multipart';
 import type { AnyInput } from './route-types';
@@ -22,6 +23,7 @@ export type Call = (name: RouteName, input?: AnyInput, options?: CallOptions) =>
 
 export function createTransport(serverUrl: () => string): Call {
   return async (name, input = {}, options = {}) => {
+    await afterPaint();
     const route: Route = routes[name];
     const response = await axios
       .request({ baseURL: serverUrl(), ...requestOf(route, input, options) })

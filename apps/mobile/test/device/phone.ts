@@ -3,7 +3,6 @@ import { Refusal } from '@salon/core/refusal';
 import { TEST_PASSWORD } from '@salon/sandbox/small-salon';
 import { onTestFinished } from 'vitest';
 import type { Device } from '@/offline/device';
-import { answerFrom, overlay, viewOf } from '@/offline/overlay';
 import { keyOf } from '@/offline/read-cache';
 import { NoAnswer } from '@/services/errors';
 import { Session } from '@/services/session';
@@ -94,14 +93,7 @@ export class Phone {
 
   /** What a screen would show now, without asking the server. */
   shown(name, input = {}) {
-    const { cache, outbox, profile } = this.account;
-    const request = { name, input };
-    const view = viewOf(name);
-    const canBorrow = view && (!view.list || view.list.answerOffline);
-    const answer =
-      cache.client.getQueryData(keyOf(request)) ??
-      (canBorrow ? answerFrom(request, cache.knownRows(view.entity), profile) : undefined);
-    return overlay(request, answer, outbox.state.getState().effects, profile);
+    return this.account.shown.of(name, input).current().data;
   }
 
   keysOn(shelf: string) {

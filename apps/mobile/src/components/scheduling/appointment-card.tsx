@@ -1,10 +1,14 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { formatTimeSpan } from '@salon/core/time/display';
+import { Icon } from '@/components/ui/icon';
+import { Touch } from '@/components/ui/touch';
 import { colors, tones } from '@/constants/theme';
-import { useRowState } from '@/hooks/use-outbox';
-import { BareButton, BareIcon, BareText, BareView } from '@/lib/bare-views';
+import type { RowState } from '@/hooks/use-outbox';
+import { placedAt } from '@/lib/placement';
 import type { Box } from './grid-geometry';
+import { GridText } from './grid-text';
 import { marksOf } from './marks';
 import { statusLooks } from './status-badge';
 
@@ -13,8 +17,8 @@ const ICON_SIZE = 12;
 /** A narrower card drops AM and PM, and the status word when several marks share its line. */
 const ROOMY_WIDTH = 130;
 
-const NAME = 'text-[13px] font-bold leading-[15px] text-ink';
-const LINE = 'text-xs leading-[15px] text-ink';
+const NAME = 'text-[0.8125rem] font-bold leading-[0.9375rem] text-ink';
+const LINE = 'text-xs leading-[0.9375rem] text-ink';
 
 /** Leaves a hairline of the grid between neighbours. */
 export function inset({ left, top, width, height }: Box): Box {
@@ -23,6 +27,7 @@ export function inset({ left, top, width, height }: Box): Box {
 
 interface AppointmentCardProps extends Box {
   appointment: Appointment;
+  unsent: RowState;
   zone: string;
   textScale: number;
   onOpen: (appointmentId: string) => void;
@@ -32,9 +37,9 @@ interface AppointmentCardProps extends Box {
 export const AppointmentCard = memo(function AppointmentCard(
   props: AppointmentCardProps,
 ): ReactElement {
-  const { appointment, zone, textScale, onOpen, ...box } = props;
+  const { appointment, unsent, zone, textScale, onOpen, ...box } = props;
   const { id, guestName, serviceName, providerName, status } = appointment;
-  const marks = marksOf(appointment, useRowState('appointment', id));
+  const marks = marksOf(appointment, unsent);
   const { label, tone, icon } = statusLooks[status];
   const { color, tint } = tones[tone];
   const time = formatTimeSpan(appointment, zone);
@@ -43,45 +48,49 @@ export const AppointmentCard = memo(function AppointmentCard(
   const wordFits = roomy || marks.length < 2;
 
   return (
-    <BareButton
+    <Touch
       label={[guestName, serviceName, `${time} with ${providerName}`, label]
         .concat(marks.map((mark) => mark.label))
         .join(', ')}
       onPress={() => onOpen(id)}
-      className="absolute rounded-lg border-l-[3px] px-1 pt-[3px]"
-      style={{ ...inset(box), backgroundColor: colors[tint], borderLeftColor: colors[color] }}
+      className="rounded-lg border-l-[3px] px-1 pt-[3px]"
+      style={{
+        ...placedAt(inset(box)),
+        backgroundColor: colors[tint],
+        borderLeftColor: colors[color],
+      }}
     >
       {lines >= 2 && (
-        <BareText lines={lines >= 5 ? 2 : 1} className={NAME}>
+        <GridText numberOfLines={lines >= 5 ? 2 : 1} className={NAME}>
           {guestName}
-        </BareText>
+        </GridText>
       )}
       {lines >= 3 && (
-        <BareText lines={lines >= 6 ? 2 : 1} className={LINE}>
+        <GridText numberOfLines={lines >= 6 ? 2 : 1} className={LINE}>
           {serviceName}
-        </BareText>
+        </GridText>
       )}
       {lines >= 4 && (
-        <BareText lines={1} className={LINE}>
+        <GridText numberOfLines={1} className={LINE}>
           {roomy ? time : time.replace(/ [AP]M/g, '')}
-        </BareText>
+        </GridText>
       )}
       {lines >= 1 && (
-        <BareView className="flex-row items-center gap-[3px]">
-          <BareIcon name={icon} size={ICON_SIZE} color={color} />
-          <BareText lines={1} className={`flex-1 ${lines < 2 ? NAME : LINE}`}>
+        <View className="flex-row items-center gap-[3px] web:static web:z-auto">
+          <Icon name={icon} size={ICON_SIZE} color={color} />
+          <GridText numberOfLines={1} className={`flex-1 ${lines < 2 ? NAME : LINE}`}>
             {lines < 2 ? guestName : lines < 3 ? serviceName : wordFits ? label : ''}
-          </BareText>
+          </GridText>
           {marks.map((mark) => (
-            <BareIcon
+            <Icon
               key={mark.label}
               name={mark.icon}
               size={ICON_SIZE}
               color={tones[mark.tone].color}
             />
           ))}
-        </BareView>
+        </View>
       )}
-    </BareButton>
+    </Touch>
   );
 });

@@ -5,12 +5,12 @@ import { formatTimeSpan } from '@salon/core/time/display';
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { useCenterZone } from '@/hooks/use-center-zone';
-import { useRowState } from '@/hooks/use-outbox';
+import { useUnsentRows } from '@/hooks/use-outbox';
 import { marksOf } from './marks';
 import { StatusBadge } from './status-badge';
 
 export function AppointmentBadges({ appointment }: { appointment: Appointment }): ReactElement {
-  const marks = marksOf(appointment, useRowState('appointment', appointment.id));
+  const marks = marksOf(appointment, useUnsentRows('appointment')[appointment.id] ?? null);
   return (
     <View className="mt-1 flex-row flex-wrap gap-1.5">
       <StatusBadge status={appointment.status} />

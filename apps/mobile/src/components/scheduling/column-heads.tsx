@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
-import { BareButton, BareText, BareView } from '@/lib/bare-views';
+import { Touch } from '@/components/ui/touch';
 import type { Geometry } from './grid-geometry';
+import { GridText } from './grid-text';
 
 const AVATAR_FROM_WIDTH = 140;
 
@@ -16,20 +18,20 @@ const ColumnHead = memo(function ColumnHead(props: ColumnHeadProps): ReactElemen
   const { id, name, width, onPress } = props;
   const roomy = width >= AVATAR_FROM_WIDTH;
   return (
-    <BareButton
+    <Touch
       label={`${name}: book, week and hours`}
       className="flex-row items-center justify-center gap-2 border-b border-ink-pale px-1"
       style={{ width }}
       onPress={() => onPress(id)}
     >
       {roomy && <Avatar name={name} size={32} />}
-      <BareText
-        lines={2}
+      <GridText
+        numberOfLines={2}
         className={`shrink text-sm font-semibold text-ink ${roomy ? '' : 'text-center'}`}
       >
         {name}
-      </BareText>
-    </BareButton>
+      </GridText>
+    </Touch>
   );
 });
 
@@ -40,10 +42,10 @@ interface ColumnHeadsProps {
 
 export function ColumnHeads({ geometry, onPress }: ColumnHeadsProps): ReactElement {
   return (
-    <BareView className="flex-1 flex-row">
+    <View className="flex-1 flex-row">
       {geometry.columns.map(({ id, name }) => (
         <ColumnHead key={id} id={id} name={name} width={geometry.columnWidth} onPress={onPress} />
       ))}
-    </BareView>
+    </View>
   );
 }

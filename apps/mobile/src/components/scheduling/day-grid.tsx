@@ -9,8 +9,8 @@ import type { Span } from '@salon/core/time/zone';
 import type { MoveVisit } from '@/hooks/use-move';
 import { PinnedScroll, type DragListener, type Scroller } from '@/lib/pinned-scroll';
 import type { Stage } from './card-drag';
-import { CardStrips } from './card-strips';
 import { ColumnHeads } from './column-heads';
+import { DayCards } from './day-cards';
 import { workingDay } from './day-layout';
 import { DragLayer, type DragControl } from './drag-layer';
 import { GridBackdrop } from './grid-backdrop';
@@ -97,7 +97,7 @@ export function DayGrid(props: DayGridProps): ReactElement {
         }}
       >
         <SlotHover ref={showSlot} geometry={geometry} />
-        <CardStrips geometry={geometry} cards={cards.filter(isDrawn)} onOpen={onOpen} />
+        {area && <DayCards geometry={geometry} cards={cards} area={area} onOpen={onOpen} />}
         <NowLine geometry={geometry} />
         <DragLayer
           ref={dragControl}

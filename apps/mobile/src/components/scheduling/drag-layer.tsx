@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import type { FreeStart } from '@salon/core/contract/availability';
 import type { Point } from '@salon/core/drawing/geometry';
@@ -33,6 +33,13 @@ import { hoursWarningFor } from './hours-warning';
 const LABEL_WIDTH = 200;
 /** Room for the label above the card, where a finger does not hide it. */
 const LABEL_ROOM = 80;
+
+/** What a drag carries has a layer of its own, so that the grid is not painted again as it moves. */
+const CARRIED = 'absolute left-0 top-0 web:will-change-transform web:[contain:size_layout]';
+
+function carriedTo({ left, top, width, height }: Box): ViewStyle {
+  return { width, height, transform: [{ translateX: left }, { translateY: top }] };
+}
 
 export type DragControl = Omit<DragListener, 'holdMs'>;
 
@@ -140,10 +147,11 @@ function Ghost({
   return (
     <View
       className={classNames(
-        'absolute overflow-hidden rounded-lg border-2 px-1',
+        CARRIED,
+        'overflow-hidden rounded-lg border-2 px-1',
         clashes ? 'border-bad bg-bad-tint opacity-90' : 'border-ink bg-card',
       )}
-      style={{ ...inset(box), boxShadow: shadows.floating }}
+      style={{ ...carriedTo(inset(box)), boxShadow: shadows.floating }}
     >
       <Text variant="caption" color="ink" numberOfLines={1}>
         {row.guestName}
@@ -168,13 +176,13 @@ function DropLabel({ anchor, view, title, problem, clashes }: DropLabelProps): R
   const fitsAbove = anchor.top - LABEL_ROOM >= view.top;
   return (
     <View
-      className={classNames('absolute items-center py-1.5', fitsAbove && 'justify-end')}
-      style={{
+      className={classNames(CARRIED, 'items-center py-1.5', fitsAbove && 'justify-end')}
+      style={carriedTo({
         left: clamp(centered, view.left, view.left + view.width - LABEL_WIDTH),
         top: fitsAbove ? anchor.top - LABEL_ROOM : anchor.top + anchor.height,
         width: LABEL_WIDTH,
         height: LABEL_ROOM,
-      }}
+      })}
     >
       <View
         role="status"

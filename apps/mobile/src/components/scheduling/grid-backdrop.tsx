@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { BareText, BareView } from '@/lib/bare-views';
+import { View } from 'react-native';
+import { placedAt } from '@/lib/placement';
 import type { Shade } from './day-layout';
 import type { Box, Geometry } from './grid-geometry';
+import { GridText } from './grid-text';
 
 const SHADES: Record<Shade['kind'], string> = {
   off_hours: 'bg-page',
@@ -19,13 +21,16 @@ const ShadeBlock = memo(function ShadeBlock(
 ): ReactElement {
   const { kind, label, ...box } = props;
   return (
-    <BareView className={`absolute px-2 pt-1 ${SHADES[kind]}`} style={box}>
+    <View className={`px-2 pt-1 ${SHADES[kind]}`} style={placedAt(box)}>
       {box.height >= LABEL_HEIGHT && (
-        <BareText lines={box.height < 2 * LABEL_HEIGHT ? 1 : 2} className="text-xs text-ink-soft">
+        <GridText
+          numberOfLines={box.height < 2 * LABEL_HEIGHT ? 1 : 2}
+          className="text-xs text-ink-soft"
+        >
           {label}
-        </BareText>
+        </GridText>
       )}
-    </BareView>
+    </View>
   );
 });
 
@@ -35,23 +40,24 @@ interface RulesProps {
   halfHour: number;
   columnCount: number;
   columnWidth: number;
+  height: number;
 }
 
-function Rules({ hourTops, halfHour, columnCount, columnWidth }: RulesProps): ReactElement {
+function Rules({ hourTops, halfHour, columnCount, columnWidth, height }: RulesProps): ReactElement {
   return (
     <>
       {hourTops.split(',').map((top) => (
-        <BareView
+        <View
           key={top}
-          className="absolute inset-x-0 border-y border-b-line border-t-ink-pale"
-          style={{ top: Number(top), height: halfHour + 1 }}
+          className="border-y border-b-line border-t-ink-pale"
+          style={placedAt({ top: Number(top), height: halfHour + 1 })}
         />
       ))}
       {Array.from({ length: columnCount }, (_, column) => (
-        <BareView
+        <View
           key={column}
-          className="absolute inset-y-0 w-px bg-line"
-          style={{ left: column * columnWidth }}
+          className="bg-line"
+          style={placedAt({ left: column * columnWidth, top: 0, width: 1, height })}
         />
       ))}
     </>
@@ -67,7 +73,7 @@ interface GridBackdropProps {
 /** The ruled paper under the cards. An empty slot has no view: a tap's position names it. */
 export function GridBackdrop({ geometry, hourTops, shades }: GridBackdropProps): ReactElement {
   return (
-    <BareView className="absolute inset-0 bg-card">
+    <View className="absolute inset-0 bg-card">
       {shades.map(({ key, kind, label, box }) => (
         <ShadeBlock key={key} kind={kind} label={label} {...box} />
       ))}
@@ -76,7 +82,8 @@ export function GridBackdrop({ geometry, hourTops, shades }: GridBackdropProps):
         halfHour={30 * geometry.minuteHeight}
         columnCount={geometry.columns.length}
         columnWidth={geometry.columnWidth}
+        height={geometry.content.height}
       />
-    </BareView>
+    </View>
   );
 }

@@ -4,8 +4,8 @@ import { addMinutes, minutesBetween } from '@salon/core/time/calendar';
 import { formatHour, formatTime } from '@salon/core/time/display';
 import { wallTimeOf } from '@salon/core/time/zone';
 import { useNow } from '@/hooks/use-now';
-import { BareText } from '@/lib/bare-views';
 import { heightAt, type Geometry } from './grid-geometry';
+import { GridText } from './grid-text';
 
 const LABEL_HEIGHT = 18;
 
@@ -30,12 +30,12 @@ const GutterLabel = memo(function GutterLabel(
   const { top, label, textScale, isNow } = props;
   const centered = { top: Math.max(0, top - (LABEL_HEIGHT * textScale) / 2) };
   return (
-    <BareText
-      className={`absolute text-xs font-semibold leading-[18px] ${isNow ? 'left-1 right-0 overflow-hidden rounded-full bg-accent-deep text-center text-card' : 'right-1 text-ink-soft'}`}
+    <GridText
+      className={`absolute text-xs font-semibold leading-[1.125rem] ${isNow ? 'left-1 right-0 overflow-hidden rounded-full bg-accent-deep text-center text-card' : 'right-1 text-ink-soft'}`}
       style={centered}
     >
       {label}
-    </BareText>
+    </GridText>
   );
 });
 

@@ -4,6 +4,7 @@ import type { Point } from '@salon/core/drawing/geometry';
 import { toInstant } from '@salon/core/time/calendar';
 import type { Span } from '@salon/core/time/zone';
 import type { Scroller } from '@/lib/pinned-scroll';
+import { paced } from '@/offline/pace';
 import { clamp, contains, heightAt, type Box, type Geometry } from './grid-geometry';
 
 /** How much of what comes before stays in view above the time that the grid opens at. */
@@ -41,6 +42,12 @@ function openingOffset({ geometry, working, reveal }: GridViewOptions, view: Box
   return { x, y: showsWork ? y : first - LEAD_PX / 4 };
 }
 
+function areaAfter(steps: number, view: Box, { columnWidth, content }: Geometry): Box {
+  if (steps === 0) return view;
+  const reach = (steps - 1) * columnWidth;
+  return { left: view.left - reach, top: 0, width: view.width + 2 * reach, height: content.height };
+}
+
 /**
  * Scrolls to where a day should open, and gives the area to draw. That is what is in view at
  * first, and then grows a column at a time, so that a full day neither delays the first frame nor
@@ -70,23 +77,19 @@ export function useGridView(options: GridViewOptions): Box | null {
   // eslint-disable-next-line react-hooks/set-state-in-effect -- It measures the scroller before the paint.
   useLayoutEffect(() => open(), [date, ready, reveal?.request]);
 
-  const growing = ready && drawn !== null && drawn.steps <= geometry.columns.length;
+  const area = drawn?.date === date ? areaAfter(drawn.steps, drawn.view, geometry) : null;
+  const isWhole =
+    area !== null &&
+    area.left <= 0 &&
+    area.left + area.width >= content.width &&
+    area.height === content.height;
   useEffect(() => {
-    if (!growing) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    if (!ready || !drawn || isWhole) return;
+    const next = { ...drawn, steps: drawn.steps + 1 };
     const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setDrawn({ ...drawn, steps: drawn.steps + 1 }));
+      void paced('soon').then(() => setDrawn((last) => (last === drawn ? next : last)));
     });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [growing, drawn]);
-
-  if (drawn?.date !== date) return null;
-  const { view, steps } = drawn;
-  if (steps === 0) return view;
-  if (!growing) return { left: 0, top: 0, ...content };
-  const reach = (steps - 1) * columnWidth;
-  return { left: view.left - reach, top: 0, width: view.width + 2 * reach, height: content.height };
+    return () => cancelAnimationFrame(frame);
+  }, [ready, drawn, isWhole]);
+  return area;
 }

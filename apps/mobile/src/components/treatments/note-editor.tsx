@@ -79,7 +79,10 @@ export default function NoteEditor({ html, onChange }: NoteEditorProps): ReactEl
 
   return (
     <div className="note-editor">
-      <style>{noteEditorCss}</style>
+      {/* With these two, React adds it to the page once, and not at each opening. */}
+      <style href="note-editor" precedence="editor">
+        {noteEditorCss}
+      </style>
       <div role="toolbar" aria-label="Formatting">
         {FORMATS.map(({ label, sign, name, toggle }, index) => (
           <button

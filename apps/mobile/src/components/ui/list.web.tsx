@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -37,8 +38,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   }, [startIndex]);
 
   const extend = useEffectEvent(() => {
-    if (drawn.count < items.length) setDrawn({ topKey, count: drawn.count + BATCH });
-    else onEndReached?.();
+    if (drawn.count >= items.length) return onEndReached?.();
+    startTransition(() => setDrawn((last) => ({ ...last, count: last.count + BATCH })));
   });
   // A new observer always reports, so the list keeps growing while its end stays near.
   useEffect(() => {

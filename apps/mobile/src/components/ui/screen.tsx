@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { sizes } from '@/constants/theme';
 import type { Unsaved } from '@/hooks/use-form';
+import { useSecondFrame } from '@/hooks/use-second-frame';
 import { KeyboardScroll, KeyboardSticky } from '@/lib/keyboard';
 import { BackLock } from '@/navigation/back-lock';
 import { GuestLock } from '@/navigation/guest-lock';
@@ -47,8 +48,7 @@ export function Screen(props: ScreenProps): ReactElement {
   } = props;
   const insets = useSafeAreaInsets();
   const column = fullWidth ? widths.full : widths.column;
-  // The header answers the tap at once, and the body follows a frame later.
-  const body = useDeferredValue(true, false) ? children : null;
+  const body = useSecondFrame() ? children : null;
   const bottom = footer ? 0 : insets.bottom;
 
   return (

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/constants/theme';
 import type { Unsaved } from '@/hooks/use-form';
+import { useSecondFrame } from '@/hooks/use-second-frame';
 import { GestureRoot } from '@/lib/gesture-root';
 import { SheetPanel } from '@/lib/sheet-panel';
 import { DiscardDialog } from './confirm-dialog';
@@ -36,6 +37,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
+  const filled = useSecondFrame();
   const close = (): void => (unsaved ? setAsking(true) : onClose());
 
   const top = (
@@ -55,6 +57,7 @@ export function Sheet({
       <GestureRoot style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden
+          role="none"
           tabIndex={-1}
           className="absolute inset-0 bg-scrim"
           onPress={close}
@@ -67,7 +70,7 @@ export function Sheet({
         >
           {top}
           {tall ? (
-            children
+            filled && children
           ) : (
             <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + sizes.gutter }}>
               {children}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, type ColorName } from '@/constants/theme';
 import { classNames } from '@/lib/class-names';
 
@@ -15,8 +15,10 @@ const VARIANTS = {
   caption: 'text-xs font-semibold',
 } as const;
 
-/** Made once, so that a browser works out each colour's style once. */
-const INKS = Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]));
+/** In a browser each becomes a class, which costs less to apply than an inline style. */
+const INKS = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 export type TextVariant = keyof typeof VARIANTS;
 

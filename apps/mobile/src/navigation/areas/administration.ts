@@ -16,24 +16,24 @@ export const administrationScreens: ScreenTable<AdministrationParams> = {
     title: 'Employees',
     path: 'employees',
     permission: 'manage',
-    component: EmployeesScreen,
+    component: () => EmployeesScreen,
   },
   EmployeeForm: {
     title: 'Employee',
     path: 'employee',
     permission: 'manage',
-    component: EmployeeFormScreen,
+    component: () => EmployeeFormScreen,
   },
   Catalog: {
     title: 'Catalog',
     path: 'catalog',
     permission: 'manage',
-    component: CatalogScreen,
+    component: () => CatalogScreen,
   },
   CatalogItemForm: {
     title: 'Catalog item',
     path: 'catalog-item',
     permission: 'manage',
-    component: CatalogItemFormScreen,
+    component: () => CatalogItemFormScreen,
   },
 };

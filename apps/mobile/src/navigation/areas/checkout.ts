@@ -25,18 +25,26 @@ export const checkoutScreens: ScreenTable<CheckoutParams> = {
   CheckoutQueue: {
     title: 'Checkout queue',
     path: 'checkout',
-    component: CheckoutQueueScreen,
+    component: () => CheckoutQueueScreen,
     badge: QueueBadge,
   },
-  Invoice: { title: 'Invoice', path: 'invoices/:invoiceId', component: InvoiceScreen },
-  Tip: { title: 'Tip', path: 'invoices/:invoiceId/tip', component: TipScreen },
-  Payment: { title: 'Payment', path: 'invoices/:invoiceId/payment', component: PaymentScreen },
+  Invoice: { title: 'Invoice', path: 'invoices/:invoiceId', component: () => InvoiceScreen },
+  Tip: { title: 'Tip', path: 'invoices/:invoiceId/tip', component: () => TipScreen },
+  Payment: {
+    title: 'Payment',
+    path: 'invoices/:invoiceId/payment',
+    component: () => PaymentScreen,
+  },
   Signature: {
     title: 'Signature',
     path: 'invoices/:invoiceId/signature/:paymentId',
-    component: SignatureScreen,
+    component: () => SignatureScreen,
   },
-  Receipt: { title: 'Receipt', path: 'invoices/:invoiceId/receipt', component: ReceiptScreen },
+  Receipt: {
+    title: 'Receipt',
+    path: 'invoices/:invoiceId/receipt',
+    component: () => ReceiptScreen,
+  },
   Readers: {
     title: 'Card readers',
     path: 'readers',

@@ -15,23 +15,23 @@ export const formScreens: ScreenTable<FormParams> = {
   FormFill: {
     title: 'Form',
     path: 'guests/:guestId/forms/:templateId',
-    component: FormFillScreen,
+    component: () => FormFillScreen,
   },
   SignedForm: {
     title: 'Signed form',
     path: 'signed-forms/:submissionId',
-    component: SignedFormScreen,
+    component: () => SignedFormScreen,
   },
   FormTemplates: {
     title: 'Forms',
     path: 'forms',
     permission: 'manage',
-    component: FormTemplatesScreen,
+    component: () => FormTemplatesScreen,
   },
   FormTemplateForm: {
     title: 'Form template',
     path: 'form-template',
     permission: 'manage',
-    component: FormTemplateScreen,
+    component: () => FormTemplateScreen,
   },
 };

@@ -10,7 +10,7 @@ export type GeneralParams = {
 };
 
 export const generalScreens: ScreenTable<GeneralParams> = {
-  Home: { title: 'Home', path: 'home', component: HomeScreen },
-  Earnings: { title: 'My earnings', path: 'earnings', component: EarningsScreen },
-  Settings: { title: 'Settings', path: 'settings', component: SettingsScreen },
+  Home: { title: 'Home', path: 'home', component: () => HomeScreen },
+  Earnings: { title: 'My earnings', path: 'earnings', component: () => EarningsScreen },
+  Settings: { title: 'Settings', path: 'settings', component: () => SettingsScreen },
 };

@@ -13,16 +13,16 @@ export const guestScreens: ScreenTable<GuestParams> = {
   Guests: {
     title: 'Guests',
     path: 'guests',
-    component: GuestsScreen,
+    component: () => GuestsScreen,
   },
   GuestProfile: {
     title: 'Guest profile',
     path: 'guests/:guestId',
-    component: GuestProfileScreen,
+    component: () => GuestProfileScreen,
   },
   GuestForm: {
     title: 'Guest details',
     path: 'guest-details',
-    component: GuestFormScreen,
+    component: () => GuestFormScreen,
   },
 };

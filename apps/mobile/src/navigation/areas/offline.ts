@@ -10,7 +10,7 @@ export const offlineScreens: ScreenTable<OfflineParams> = {
   NeedsReview: {
     title: 'Needs review',
     path: 'needs-review',
-    component: NeedsReviewScreen,
+    component: () => NeedsReviewScreen,
     badge: ReviewBadge,
   },
 };

@@ -9,6 +9,6 @@ export const rebookingScreens: ScreenTable<RebookingParams> = {
   DueBack: {
     title: 'Due back',
     path: 'due-back',
-    component: DueBackScreen,
+    component: () => DueBackScreen,
   },
 };

@@ -37,26 +37,26 @@ export const schedulingScreens: ScreenTable<SchedulingParams> = {
   Schedule: {
     title: 'Schedule',
     path: 'schedule',
-    component: ScheduleScreen,
+    component: () => ScheduleScreen,
   },
   NewAppointment: {
     title: 'New appointment',
     path: 'new-appointment',
-    component: NewAppointmentScreen,
+    component: () => NewAppointmentScreen,
   },
   AppointmentDetail: {
     title: 'Appointment',
     path: 'appointments/:appointmentId',
-    component: AppointmentDetailScreen,
+    component: () => AppointmentDetailScreen,
   },
   MoveAppointment: {
     title: 'Move appointment',
     path: 'appointments/:appointmentId/move',
-    component: MoveAppointmentScreen,
+    component: () => MoveAppointmentScreen,
   },
   WorkingHours: {
     title: 'Working hours',
     path: 'working-hours/:providerId',
-    component: WorkingHoursScreen,
+    component: () => WorkingHoursScreen,
   },
 };

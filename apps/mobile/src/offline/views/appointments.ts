@@ -1,7 +1,7 @@
 import type { Appointment } from '@salon/core/contract/appointments';
 import { can } from '@salon/core/access/permissions';
-import { toInstant, type LocalDate } from '@salon/core/time/calendar';
 import { daySpan, localDateOf } from '@salon/core/time/zone';
+import { todayIn } from '@/lib/today';
 import { ascending, descending, listOf, one, type Profile, type Views } from '../view';
 
 const byStart = ascending((appointment: Appointment) => appointment.start);
@@ -9,8 +9,6 @@ const byStart = ascending((appointment: Appointment) => appointment.start);
 function zoneOf({ centers }: Profile, centerId: string): string {
   return centers.find((center) => center.id === centerId)?.timezone ?? 'UTC';
 }
-
-const todayIn = (zone: string): LocalDate => localDateOf(toInstant(Date.now()), zone);
 
 function onDay(zone: string, date = todayIn(zone)): (appointment: Appointment) => boolean {
   const day = daySpan(date, zone);

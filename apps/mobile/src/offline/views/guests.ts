@@ -1,7 +1,7 @@
 import type { Guest } from '@salon/core/contract/guests';
 import { sortName } from '@salon/core/guests/name';
 import { matchesSearch, parseSearch, searchTerms } from '@salon/core/guests/search';
-import { breathe } from '../turns';
+import { breathe } from '../pace';
 import { ascending, descending, fixedListOf, listOf, one, type Views } from '../view';
 
 /** Folding names and parsing phone numbers is too slow to repeat for each guest at each key. */

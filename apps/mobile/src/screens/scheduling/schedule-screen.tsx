@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { localDate } from '@salon/core/contract/fields';
 import type { LocalDate } from '@salon/core/time/calendar';
@@ -38,7 +38,7 @@ function useScheduleDate({
     }, ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [chosen, pending, navigation]);
-  const date = pending ?? localDate.safeParse(params?.date).data ?? today;
+  const date = pending || (params?.date && localDate.safeParse(params.date).data) || today;
   return [date, (next) => setChosen({ date: next, over: params?.date })];
 }
 
@@ -48,7 +48,10 @@ export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>): 
   const wide = useWideLayout();
   const weekFor = route.params?.weekFor;
   const [date, goTo] = useScheduleDate({ route, navigation });
-  const day = useDayAppointments(date);
+  // The header answers a tap at once, and the book follows.
+  const drawnDate = useDeferredValue(date);
+  const drawnWeekFor = useDeferredValue(weekFor);
+  const day = useDayAppointments(drawnDate);
   const columns = useColumns(day.data?.items);
   const [listingCancelled, setListingCancelled] = useState(false);
 
@@ -57,6 +60,7 @@ export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>): 
     ({ status, kind }) => status !== 'cancelled' && kind !== 'extra_time',
   ).length;
   const weekColumn = columns.data?.find(({ id }) => id === weekFor);
+  const drawnWeek = columns.data?.find(({ id }) => id === drawnWeekFor);
   const ownColumn = columns.data?.find(({ id }) => id === employee.id) ?? columns.data?.[0];
 
   return (
@@ -124,15 +128,15 @@ export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>): 
     >
       <LoadState read={columns}>
         {(shown) =>
-          weekColumn ? (
+          drawnWeek ? (
             <WeekAgenda
-              date={date}
-              provider={weekColumn}
+              date={drawnDate}
+              provider={drawnWeek}
               providers={shown}
               onProvider={(id) => navigation.setParams({ weekFor: id })}
             />
           ) : (
-            <DayView date={date} day={day} columns={shown} reveal={route.params} />
+            <DayView date={drawnDate} day={day} columns={shown} reveal={route.params} />
           )
         }
       </LoadState>

@@ -1,4 +1,6 @@
-// The entry of the treatment screens' download.
+// The entry of the treatment screens' download. The editor's code runs with it, ahead of any tap.
+import '@/components/treatments/note-editor';
+
 export { AnnotateScreen } from './annotate-screen';
 export { CameraScreen } from './camera-screen';
 export { CompareScreen } from './compare-screen';

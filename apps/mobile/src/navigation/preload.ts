@@ -1,3 +1,6 @@
+import { preparePdf } from '@/lib/print';
+import { paced } from '@/offline/pace';
+
 const loaders: (() => Promise<unknown>)[] = [];
 
 /** Marks a download that the desk makes apart from the first load, and will need offline too. */
@@ -6,7 +9,10 @@ export function preloaded<Loaded>(load: () => Promise<Loaded>): () => Promise<Lo
   return load;
 }
 
-/** Fetches each in turn, those that others bring along too. One that fails is fetched on use. */
+/** Fetches each in a lull, and then what makes PDFs. One that fails is fetched on use. */
 export async function preloadAll(): Promise<void> {
-  for (const load of loaders) await Promise.allSettled([load()]);
+  for (const load of [...loaders, preparePdf]) {
+    await paced('later');
+    await Promise.allSettled([load()]);
+  }
 }

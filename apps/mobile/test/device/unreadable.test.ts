@@ -109,6 +109,21 @@ test('discarding takes only what still cannot be read, with its files', async ()
   expect(phone.keysOn('outbox')).toEqual([]);
 });
 
+test('a damaged photo is kept, and once set aside holds up nothing', async () => {
+  const { phone, edit, takePhoto, storedGuest } = await offlineAtTheChair();
+  const logged = vi.spyOn(console, 'error').mockImplementation(() => {});
+  await takePhoto();
+  await edit({ notes: 'Behind it' });
+  for (const bytes of phone.files.values()) bytes[20] ^= 1;
+  await phone.reconnect();
+  expect(logged).toHaveBeenCalledWith('Sending failed', expect.any(Error));
+
+  await phone.account.outbox.setAside(phone.changes[0]);
+  await phone.reconnect();
+  expect((await storedGuest()).notes).toBe('Behind it');
+  expect([phone.changes.length, phone.files.size]).toEqual([1, 1]);
+});
+
 test('an unreadable kept value hides no other, and is not written over until someone chooses', async () => {
   const { phone, spoil } = await offlineAtTheChair();
   for (const name of ['reader', 'payment', 'draft']) await phone.account.kept.set(name, 'first');

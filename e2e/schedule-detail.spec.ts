@@ -166,7 +166,11 @@ test('hours, a break and time off shade the grid and warn, but do not block', as
   await page.getByRole('switch', { name: 'All day' }).tap();
   await choose(page, 'From', '9:00 AM');
   await expectAccessible(page);
-  await choose(page, 'To', '10:00 AM');
+  await button(page, /^To:/).tap();
+  await expect(page.getByRole('radio', { name: '9:00 AM' })).toBeDisabled();
+  await expect(page.getByRole('radio', { name: '6:00 PM' })).toBeInViewport();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: '10:00 AM' }).tap();
   await button(page, 'Save').tap();
   await expect(page.getByText(/, 9:00–10:00 AM/)).toBeVisible();
   await expectAccessible(page);

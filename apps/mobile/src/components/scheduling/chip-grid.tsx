@@ -3,16 +3,20 @@ import { View } from 'react-native';
 import { Chip, type Option } from '@/components/ui/chips';
 import { isTextLarge } from '@/lib/large-text';
 
+const WIDTHS = { 2: 'grow basis-[45%]', 3: 'grow basis-[30%]', 4: 'grow basis-[22%] !px-0' };
+
 interface ChipGridProps<Value> {
   label: string;
   options: readonly Option<Value>[];
+  /** Two when text is large. */
+  columns?: 3 | 4;
   value: Value | null;
   onChange: (value: Value) => void;
 }
 
-/** One of about six short options, in columns of equal width. */
+/** One of several short options, in columns of equal width. */
 export function ChipGrid<Value extends string | number>(props: ChipGridProps<Value>): ReactElement {
-  const { label, options, value, onChange } = props;
+  const { label, options, columns = 3, value, onChange } = props;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map(({ value: own, ...option }) => (
@@ -22,7 +26,7 @@ export function ChipGrid<Value extends string | number>(props: ChipGridProps<Val
           tight
           role="radio"
           selected={own === value}
-          className={isTextLarge() ? 'grow basis-[45%]' : 'grow basis-[30%]'}
+          className={WIDTHS[isTextLarge() ? 2 : columns]}
           onPress={() => onChange(own)}
         />
       ))}

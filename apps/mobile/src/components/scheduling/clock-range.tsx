@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatClock } from '@salon/core/time/display';
-import type { Option } from '@/components/ui/chips';
-import { Select } from '@/components/ui/select';
+import { PickerField } from '@/components/ui/select';
+import { Sheet } from '@/components/ui/sheet';
+import { ChipGrid } from './chip-grid';
 import { FieldPair } from './field-pair';
 import type { Stretch } from './shift-plan';
 
@@ -12,11 +13,50 @@ const STEP_MINUTES = 15;
 const MORNING = 6 * 60;
 const STEPS = Array.from({ length: DAY_MINUTES / STEP_MINUTES }, (_, step) => step * STEP_MINUTES);
 
-function optionsOf(minutes: readonly number[], chosen: number): Option<number>[] {
-  return (minutes.includes(chosen) ? minutes : [chosen, ...minutes]).map((value) => ({
-    value,
-    label: value === DAY_MINUTES ? 'Midnight' : formatClock(value),
-  }));
+const inWords = (minute: number): string =>
+  minute === DAY_MINUTES ? 'Midnight' : formatClock(minute);
+
+interface ClockFieldProps {
+  label: string;
+  /** Whole hours of them, so that each hour has a row. */
+  minutes: readonly number[];
+  /** Only a later time can be chosen. */
+  after?: number;
+  value: number;
+  onChange: (minute: number) => void;
+}
+
+function ClockField({
+  label,
+  minutes,
+  after = -1,
+  value,
+  onChange,
+}: ClockFieldProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <PickerField label={label} chosen={inWords(value)} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <ChipGrid
+            label={label}
+            columns={4}
+            options={minutes.map((minute) => ({
+              value: minute,
+              label: inWords(minute),
+              disabled: minute <= after,
+            }))}
+            value={value}
+            onChange={(minute) => {
+              setOpen(false);
+              onChange(minute);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
 }
 
 interface ClockRangeProps {
@@ -39,15 +79,16 @@ export function ClockRange({
 }: ClockRangeProps): ReactElement {
   const { fromMinute, toMinute } = value;
   const starts = STEPS.map((minute) => (minute + MORNING) % DAY_MINUTES);
-  const ends = [...STEPS, DAY_MINUTES].filter((minute) => minute > (overnight ? 0 : fromMinute));
+  const earliest = overnight ? 0 : fromMinute;
+  const ends = [...STEPS, DAY_MINUTES].filter((minute) => minute >= earliest - (earliest % 60));
   const length = Math.max(STEP_MINUTES, toMinute - fromMinute);
   return (
     <View className="flex-row items-end gap-2">
       <View className="flex-1">
         <FieldPair>
-          <Select
+          <ClockField
             label={labels[0]}
-            options={optionsOf(starts, fromMinute)}
+            minutes={starts}
             value={fromMinute}
             onChange={(from) =>
               onChange({
@@ -57,9 +98,10 @@ export function ClockRange({
               })
             }
           />
-          <Select
+          <ClockField
             label={labels[1]}
-            options={optionsOf(ends, toMinute)}
+            minutes={ends}
+            after={earliest}
             value={toMinute}
             onChange={(to) => onChange({ fromMinute, toMinute: to })}
           />

@@ -1,4 +1,3 @@
-import '@/lib/intl-polyfills';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app';

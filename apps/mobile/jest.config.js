@@ -9,7 +9,6 @@ const untranspiled = [
   '@gorhom',
   '@gluestack-ui',
   '@shopify',
-  '@formatjs',
 ];
 
 /** The tests beside the source run once as iOS and once as Android. */

@@ -1,6 +1,7 @@
+import { currentZones } from '@salon/core/time/zone';
 import type { Option } from '@/components/ui/chips';
 
-// A phone's engine cannot list zones or currencies, so there the lists hold the common ones.
+// These head their lists.
 const COMMON_ZONES = `America/New_York America/Chicago America/Denver America/Phoenix
   America/Los_Angeles America/Anchorage Pacific/Honolulu America/Toronto America/Vancouver
   America/Halifax America/Mexico_City America/Bogota America/Sao_Paulo Europe/London Europe/Dublin
@@ -24,10 +25,6 @@ const ZONE_CURRENCIES: [RegExp, string][] = [
   [/Tokyo/, 'JPY'],
 ];
 
-function known(kind: 'timeZone' | 'currency', first: string[]): string[] {
-  return [...new Set([...first, ...(Intl.supportedValuesOf?.(kind) ?? [])])];
-}
-
 export function deviceZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
@@ -38,16 +35,17 @@ export function likelyCurrency(zone: string): string {
 
 /** Every time zone, starting with `current`. */
 export function zoneOptions(current: string): Option<string>[] {
-  return known('timeZone', [current, ...COMMON_ZONES]).map((zone) => ({
+  return [...new Set([current, ...COMMON_ZONES, ...currentZones()])].map((zone) => ({
     value: zone,
     label: zone.replaceAll('_', ' '),
   }));
 }
 
-/** Every currency, starting with `current`. */
+/** Every currency, starting with `current`. A phone's engine lists none, so it has the common ones. */
 export function currencyOptions(current: string): Option<string>[] {
   const names = Intl.DisplayNames && new Intl.DisplayNames('en', { type: 'currency' });
-  return known('currency', [current, ...COMMON_CURRENCIES]).map((code) => ({
+  const all = Intl.supportedValuesOf?.('currency') ?? [];
+  return [...new Set([current, ...COMMON_CURRENCIES, ...all])].map((code) => ({
     value: code,
     label: code,
     detail: names?.of(code),

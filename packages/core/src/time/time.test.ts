@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { toInstant, weekOf } from './calendar';
 import { formatDate, formatDateTime, formatDuration } from './display';
-import { canonicalZone, daySpan, instantAt, localDateOf } from './zone';
+import { canonicalZone, currentZones, daySpan, instantAt, localDateOf } from './zone';
 
 describe('instantAt', () => {
   it.each([
@@ -11,6 +11,15 @@ describe('instantAt', () => {
     ['America/New_York', '2027-11-07', 90, '2027-11-07T05:30:00.000Z'],
     ['America/New_York', '2027-11-07', 600, '2027-11-07T15:00:00.000Z'],
     ['Asia/Kathmandu', '2027-01-15', 0, '2027-01-14T18:15:00.000Z'],
+    // Rules that changed in 2026, which Node 20 lacks.
+    ['America/Vancouver', '2027-01-15', 600, '2027-01-15T17:00:00.000Z'],
+    ['America/Edmonton', '2027-01-15', 600, '2027-01-15T16:00:00.000Z'],
+    ['Africa/Casablanca', '2027-01-15', 600, '2027-01-15T10:00:00.000Z'],
+    ['America/Havana', '2027-01-15', 600, '2027-01-15T14:00:00.000Z'],
+    ['America/New_York', '2060-07-15', 600, '2060-07-15T14:00:00.000Z'],
+    // Spellings that a center can have been stored with.
+    ['asia/kolkata', '2027-01-15', 600, '2027-01-15T04:30:00.000Z'],
+    ['PST', '2027-07-15', 600, '2027-07-15T17:00:00.000Z'],
     ['Australia/Lord_Howe', '2027-10-03', 600, '2027-10-02T23:00:00.000Z'],
   ])('in %s on %s at minute %i', (zone, date, minute, instant) => {
     expect(instantAt({ date, minute }, zone)).toBe(instant);
@@ -31,7 +40,15 @@ it('starts a day whose midnight is skipped at its first moment', () => {
 it('reads zone names as people type them', () => {
   expect(canonicalZone(' america/new york ')).toBe('America/New_York');
   expect(canonicalZone('Asia/Kolkata')).toBe('Asia/Kolkata');
-  expect(canonicalZone('Mars/Olympus')).toBeNull();
+  expect(canonicalZone('asia/calcutta')).toBe('Asia/Calcutta');
+  expect(canonicalZone('utc')).toBe('UTC');
+  // To a runtime, "BST" means Bangladesh.
+  for (const name of ['Mars/Olympus', 'BST', 'constructor']) expect(canonicalZone(name)).toBeNull();
+});
+
+it('offers each zone once, by its present name', () => {
+  expect(currentZones().filter((zone) => /Kolkata|Calcutta/.test(zone))).toEqual(['Asia/Kolkata']);
+  expect(currentZones().filter((zone) => canonicalZone(zone) !== zone)).toEqual([]);
 });
 
 it('writes any whole minute as Date does', () => {

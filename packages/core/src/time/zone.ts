@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
+import moment from 'moment-timezone';
 import {
   addDays,
   DAY_MS,
@@ -22,43 +23,27 @@ export interface Span {
   end: Instant;
 }
 
-const CACHED_DAYS_PER_ZONE = 5_000;
-const midnightOffsets = new Map<string, Map<number, number>>();
+// The clock rules travel with the code. Each runtime has its own copy, of its own age, so where a
+// country has changed its rules, the server, the desk and the phones would be an hour apart.
+const rulesByZone = new Map<string, moment.MomentZone | null>();
 
-function offsetAtUtcMidnight(day: number, zone: string): number {
-  let days = midnightOffsets.get(zone);
-  if (!days || days.size > CACHED_DAYS_PER_ZONE) {
-    days = new Map();
-    midnightOffsets.set(zone, days);
-  }
-  let offset = days.get(day);
-  if (offset === undefined) {
-    offset = tzOffset(zone, new Date(day * DAY_MS));
-    days.set(day, offset);
-  }
-  return offset;
-}
-
-/** Asking `Intl` is slow, so only the days on which the clocks change ask for each moment. */
 function offsetMs(ms: number, zone: string): number {
-  const day = Math.floor(ms / DAY_MS);
-  const offset = offsetAtUtcMidnight(day, zone);
-  const steady = offset === offsetAtUtcMidnight(day + 1, zone);
-  return Math.round((steady ? offset : tzOffset(zone, new Date(ms))) * MINUTE_MS);
+  if (!rulesByZone.has(zone)) rulesByZone.set(zone, moment.tz.zone(zone));
+  const rules = rulesByZone.get(zone);
+  // A stored zone can be one that only the runtime knows, such as "PST".
+  return Math.round((rules ? -rules.utcOffset(ms) : tzOffset(zone, new Date(ms))) * MINUTE_MS);
 }
 
 /** The zone's name as the tz database spells it, or null when there is no such zone. */
 export function canonicalZone(name: string): string | null {
-  const spelled = name.trim().replaceAll(' ', '_');
-  try {
-    const resolved = new Intl.DateTimeFormat('en-US', { timeZone: spelled }).resolvedOptions()
-      .timeZone;
-    // `Intl` answers some current names with a retired alias (Asia/Kolkata → Asia/Calcutta).
-    return resolved.toLowerCase() === spelled.toLowerCase() ? resolved : spelled;
-  } catch (error) {
-    if (error instanceof RangeError) return null;
-    throw error;
-  }
+  const spelled = name.trim().replaceAll(' ', '_').toLowerCase();
+  return moment.tz.names().find((zone) => zone.toLowerCase() === spelled) ?? null;
+}
+
+/** The zones that countries use today, without their retired names. */
+export function currentZones(): string[] {
+  const zones = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
+  return [...new Set(zones)].sort();
 }
 
 export function wallTimeOf(instant: Instant, zone: string): WallTime {

@@ -57,7 +57,7 @@ function compress(folder) {
     writeFileSync(`${file}.gz`, gzipSync(bytes));
     writeFileSync(
       `${file}.br`,
-      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
     );
   }
 }

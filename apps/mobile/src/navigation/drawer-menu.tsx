@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { useWorkplace } from '@/context/workplace';
 import { classNames } from '@/lib/class-names';
+import { pinnedText } from '@/lib/large-text';
 import { hubIcons, type HubScreen } from './hub';
 import { screens } from './screens';
 
@@ -50,16 +51,16 @@ function Account(): ReactElement {
   const { employee, business, center } = useWorkplace();
   return (
     <View className="gap-4 bg-ink px-5 pb-5" style={{ paddingTop: useSafeAreaInsets().top + 20 }}>
-      <Text variant="figure" color="accent" numberOfLines={2}>
+      <Text variant="figure" color="accent" numberOfLines={2} {...pinnedText()}>
         {business.name}
       </Text>
       <View className="flex-row items-center gap-3">
         <Avatar name={employee.name} size={44} />
         <View className="flex-1">
-          <Text variant="strong" color="card" numberOfLines={1}>
+          <Text variant="strong" color="card" numberOfLines={2} {...pinnedText()}>
             {employee.name}
           </Text>
-          <Text variant="secondary" color="ink-pale" numberOfLines={2}>
+          <Text variant="secondary" color="ink-pale" numberOfLines={2} {...pinnedText()}>
             {roleLabels[employee.role]} · {center.name}
           </Text>
         </View>

@@ -32,27 +32,32 @@ function dayReads(id: string, date: LocalDate, patienceMs: number): Planned[] {
   return names.map((name) => ({ name, input, patienceMs }));
 }
 
-/** What Home and today's Schedule show. */
-export function firstReads({ id, timezone }: Center): ReadRequest[] {
-  const today = { params: { id }, query: { date: todayIn(timezone) } };
+/** Who works at a center and when, and what it offers. */
+function centerReads(id: string): ReadRequest[] {
   return [
     { name: 'listEmployees', input: {} },
     { name: 'listHours', input: { params: { id } } },
-    { name: 'listDayAppointments', input: today },
-    { name: 'listBusyTimes', input: today },
+    { name: 'listCatalog', input: { params: { id }, query: { archived: 'include' } } },
+    { name: 'listFormTemplates', input: {} },
+  ];
+}
+
+/** What today's Schedule reads. */
+export function firstReads({ id, timezone }: Center): ReadRequest[] {
+  const input = { params: { id }, query: { date: todayIn(timezone) } };
+  return [
+    ...centerReads(id),
+    { name: 'listDayAppointments', input },
+    { name: 'listBusyTimes', input },
   ];
 }
 
 /** What a device needs without a connection, most urgent first. The guest directory follows it. */
 export function aheadPlan(centerId: string, today: LocalDate): Planned[] {
-  const params = { id: centerId };
   const coming = Array.from({ length: DAYS_AHEAD }, (_, index) => addDays(today, index + 1));
   return [
-    { name: 'listEmployees', input: {}, patienceMs: 0 },
-    { name: 'listCatalog', input: { params, query: {} }, patienceMs: 0 },
-    { name: 'listCatalog', input: { params, query: { archived: 'include' } }, patienceMs: 0 },
-    { name: 'listFormTemplates', input: {}, patienceMs: 0 },
-    { name: 'listHours', input: { params }, patienceMs: 0 },
+    ...centerReads(centerId).map((read) => ({ ...read, patienceMs: 0 })),
+    { name: 'listCatalog', input: { params: { id: centerId }, query: {} }, patienceMs: 0 },
     // Every changed guest comes to the top of this short list, which keeps the directory current.
     { name: 'listRecentGuests', input: { query: { limit: 100 } }, patienceMs: 0 },
     ...dayReads(centerId, today, 5 * MINUTE_MS),

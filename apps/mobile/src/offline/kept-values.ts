@@ -5,7 +5,7 @@ import { Turns } from './turns';
 import type { Vault } from './vault';
 
 /** The session shares the shelf. It reads its value itself, and each sign-in writes it anew. */
-const SESSION_NAME = 'session';
+export const SESSION_KEY = 'session';
 
 const IN_THE_WAY = 'Something saved earlier on this device cannot be read. See Needs review first.';
 
@@ -22,7 +22,7 @@ export class KeptValues {
   }
 
   async load(): Promise<void> {
-    await this.read((await this.vault.names('kept')).filter((name) => name !== SESSION_NAME));
+    await this.read((await this.vault.names('kept')).filter((name) => name !== SESSION_KEY));
   }
 
   readAgain(): Promise<void> {

@@ -158,16 +158,11 @@ export class Outbox {
       ...Object.values(values),
     ];
     const named = fileIdsOf(changes);
-    const stored = unreadable.length > 0 ? await this.storedFileIds() : [];
+    const stored = unreadable.length > 0 ? await this.vault.fileIds() : [];
     this.spared = stored.filter((id) => !named.includes(id));
     this.state.setState({ unreadable });
     this.show(changes);
     await this.sweepFiles();
-  }
-
-  private async storedFileIds(): Promise<string[]> {
-    const names = await this.device.privateFiles.names();
-    return names.flatMap((name) => name.split(`${this.vault.userId}.`).slice(1));
   }
 
   private pendingOf(change: NewChange, author: PendingChange['author']): PendingChange {

@@ -35,6 +35,10 @@ export async function wipeCaches(device: Device, spared?: string): Promise<void>
   await device.storage.remove(cached.map(({ key }) => key));
 }
 
+function namesUnder(prefix: string, keys: readonly string[]): string[] {
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}
+
 /** One user's encrypted values and files. */
 export class Vault {
   constructor(
@@ -43,9 +47,7 @@ export class Vault {
   ) {}
 
   async names(shelf: Shelf): Promise<string[]> {
-    const prefix = this.keyOf(shelf, '');
-    const keys = await this.device.storage.keys();
-    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    return namesUnder(this.keyOf(shelf, ''), await this.device.storage.keys());
   }
 
   async get<Value>(shelf: Shelf, name: string): Promise<Value | null> {
@@ -81,23 +83,28 @@ export class Vault {
   }
 
   async readFile(id: string): Promise<Uint8Array | null> {
-    const sealed = await this.device.privateFiles.read(`${this.userId}.${id}`);
+    const sealed = await this.device.privateFiles.read(this.fileNameOf(id));
     return sealed && this.device.cipher.open(sealed);
   }
 
   async writeFile(id: string, bytes: Uint8Array): Promise<void> {
     const sealed = await this.device.cipher.seal(bytes);
-    await this.withRoom(() => this.device.privateFiles.write(`${this.userId}.${id}`, sealed));
+    await this.withRoom(() => this.device.privateFiles.write(this.fileNameOf(id), sealed));
+  }
+
+  async fileIds(): Promise<string[]> {
+    return namesUnder(this.fileNameOf(''), await this.device.privateFiles.names());
   }
 
   /** Deletes each of this user's files that is not named. */
   async keepOnlyFiles(ids: readonly string[]): Promise<void> {
-    const prefix = `${this.userId}.`;
-    for (const name of await this.device.privateFiles.names()) {
-      if (name.startsWith(prefix) && !ids.includes(name.slice(prefix.length))) {
-        await this.device.privateFiles.remove(name);
-      }
+    for (const id of await this.fileIds()) {
+      if (!ids.includes(id)) await this.device.privateFiles.remove(this.fileNameOf(id));
     }
+  }
+
+  private fileNameOf(id: string): string {
+    return `${this.userId}.${id}`;
   }
 
   private keyOf(shelf: Shelf, name: string): string {

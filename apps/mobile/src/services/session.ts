@@ -3,6 +3,7 @@ import { Refusal } from '@salon/core/refusal';
 import type { Tokens } from '@salon/core/contract/auth';
 import { Account } from '@/offline/account';
 import type { Device } from '@/offline/device';
+import { SESSION_KEY } from '@/offline/kept-values';
 import { KEY_MISSING, startAfresh, unlock } from '@/offline/unlock';
 import { shelves, Vault, wipeCaches } from '@/offline/vault';
 import type { Profile } from '@/offline/view';
@@ -13,7 +14,6 @@ import type { Output } from './route-types';
 import { parseServerAddress } from './server-address';
 import type { Call } from './transport';
 
-const SESSION_KEY = 'session';
 const SERVER_KEY = 'server-url';
 const SIGN_OUT_PATIENCE_MS = 5_000;
 

@@ -68,7 +68,7 @@ function outline(name: string, prompts: string[]): { name: string; html: string 
 }
 
 export const noteOutlines = [
-  outline('Colour', ['Patch test', 'Roots', 'Lengths', 'Developer', 'Timing', 'Toner', 'Result']),
+  outline('Color', ['Patch test', 'Roots', 'Lengths', 'Developer', 'Timing', 'Toner', 'Result']),
   outline('Facial', ['Skin today', 'Products', 'Treatment', 'Reaction', 'Home care']),
   outline('Injectable', ['Product', 'Lot and expiry', 'Sites and units', 'Reaction', 'Aftercare']),
 ];

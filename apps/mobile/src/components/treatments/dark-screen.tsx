@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useSecondFrame } from '@/hooks/use-second-frame';
 import { classNames } from '@/lib/class-names';
 import { pinnedText } from '@/lib/large-text';
 import { useAppNavigation } from '@/navigation/params';
@@ -21,6 +22,7 @@ export function DarkScreen(props: DarkScreenProps): ReactElement {
   const { title, subtitle, actions, footer, children } = props;
   const navigation = useAppNavigation();
   const { width, height } = useWindowDimensions();
+  const filled = useSecondFrame();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
@@ -50,8 +52,8 @@ export function DarkScreen(props: DarkScreenProps): ReactElement {
         {actions}
       </View>
       <View className={width > height ? 'flex-1 flex-row' : 'flex-1'}>
-        <View className="flex-1">{children}</View>
-        {footer ? (
+        <View className="flex-1">{filled && children}</View>
+        {filled && footer ? (
           <View
             className={classNames(
               'gap-3 self-center px-4 py-3',

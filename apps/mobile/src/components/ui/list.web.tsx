@@ -21,8 +21,11 @@ const BATCH = 10;
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, header, footer, empty, onEndReached, topKey } = props;
   const [startIndex] = useState(Math.max(0, props.startIndex ?? 0));
-  const [drawn, setDrawn] = useState({ topKey, count: startIndex + BATCH });
-  if (drawn.topKey !== topKey) setDrawn({ topKey, count: BATCH });
+  const keys = items.slice(0, BATCH).map(keyOf).join();
+  const [drawn, setDrawn] = useState({ topKey, keys, count: startIndex + BATCH });
+  // The results of the last search stay as they are until those of the new one come.
+  if (keys !== drawn.keys)
+    setDrawn({ topKey, keys, count: topKey === drawn.topKey ? drawn.count : BATCH });
   const scroller = useRef<HTMLDivElement>(null);
   const rows = useRef<HTMLDivElement>(null);
   const end = useRef<HTMLDivElement>(null);

@@ -5,6 +5,7 @@ import { sizes } from '@/constants/theme';
 import type { Unsaved } from '@/hooks/use-form';
 import { useSecondFrame } from '@/hooks/use-second-frame';
 import { GestureRoot } from '@/lib/gesture-root';
+import { pinnedText } from '@/lib/large-text';
 import { SheetPanel } from '@/lib/sheet-panel';
 import { DiscardDialog } from './confirm-dialog';
 import { IconButton } from './icon-button';
@@ -43,7 +44,7 @@ export function Sheet({
   const top = (
     <View className="gap-2 px-5 pb-2">
       <View className="-mr-2 flex-row items-center gap-2">
-        <Text role="heading" aria-level={2} variant="title" className="flex-1">
+        <Text role="heading" aria-level={2} variant="title" className="flex-1" {...pinnedText()}>
           {title}
         </Text>
         <IconButton icon="close" label="Close" onPress={close} />

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows, tones } from '@/constants/theme';
+import { pinnedText } from '@/lib/large-text';
 import { Button } from './button';
 import { Icon } from './icon';
 import { toneIcons } from './notice';
@@ -40,7 +41,7 @@ function ToastCard({
     >
       <View pointerEvents="none" className="shrink flex-row items-center gap-2 py-1 pr-3">
         <Icon name={toneIcons[tone]} size={22} color={tones[tone].color} />
-        <Text variant="label" className="shrink">
+        <Text variant="label" className="shrink" {...pinnedText()}>
           {message}
         </Text>
       </View>

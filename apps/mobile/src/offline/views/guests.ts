@@ -13,9 +13,10 @@ function remembered<Value>(compute: (guest: Guest) => Value): (guest: Guest) => 
   };
 }
 
-const termsOf = remembered(searchTerms);
+// Named only inside functions, so that a launch does not load the search code.
+const termsOf = remembered((guest) => searchTerms(guest));
 const nameTermsOf = remembered((guest) => searchTerms({ ...guest, phone: '' }));
-const sortNameOf = remembered(sortName);
+const sortNameOf = remembered((guest) => sortName(guest));
 
 const GUESTS_PER_BREATH = 40;
 

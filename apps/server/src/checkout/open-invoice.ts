@@ -35,10 +35,18 @@ const lastNumberAt = statement((db, { centerId }: { centerId: string }) =>
     .limit(sql.lit(1)),
 );
 
-async function nextNumber(scope: WriteScope, centerId: string): Promise<number> {
+/** Every other new sale of the center waits from here until the commit, so it is read last. */
+async function numberAndTerms(
+  scope: WriteScope,
+  centerId: string,
+): Promise<Pick<StoredInvoice, 'number' | 'currency' | 'taxRate'>> {
+  const { db } = scope;
   await scope.lock('center', centerId);
-  const [last] = await scope.db.rows(lastNumberAt, { centerId });
-  return (last?.number ?? 0) + 1;
+  const [[last], business] = await together([db.rows(lastNumberAt, { centerId }), db.business()]);
+  if (last) return { ...business, number: last.number + 1 };
+  // The first invoice fixes the currency, so it waits out a change that saw none.
+  await scope.lock('business', db.businessId);
+  return { ...(await db.business()), number: 1 };
 }
 
 async function createInvoice(
@@ -52,10 +60,7 @@ async function createInvoice(
     getOwnCenter(scope, sale.centerId),
   ]);
   const guestName = guest && fullName(guest);
-  const number = await nextNumber(scope, sale.centerId);
-  // The first invoice fixes the currency, so it waits out a change that saw none.
-  if (number === 1) await scope.lock('business', db.businessId);
-  const { currency, taxRate } = await db.business();
+  const { number, currency, taxRate } = await numberAndTerms(scope, sale.centerId);
   const row = {
     ...sale,
     ...bill,

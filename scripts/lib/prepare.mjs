@@ -63,7 +63,7 @@ function compress(folder) {
 }
 
 /** @returns {Promise<void>} */
-export function buildWeb() {
+function buildWeb() {
   return whenStale('dist/web', [...SHARED_INPUTS, 'apps/mobile'], () => {
     console.log('Building the app…');
     const output = path.join(root, 'dist/web');

@@ -22,10 +22,6 @@ export function useWorkplace(): Workplace {
   return { ...user.profile, center };
 }
 
-export function useProfile(): Profile {
-  return useUser().profile;
-}
-
 /** For the generic hooks. Screens use those instead. */
 export function useAccount(): Account {
   return useUser().account;

@@ -15,7 +15,7 @@ export function editOf({ payload }: PendingChange): { values: Values; base: Valu
   return { values, base: base as Values };
 }
 
-export function withBase(change: PendingChange, base: Values): PendingChange {
+function withBase(change: PendingChange, base: Values): PendingChange {
   return { ...change, payload: { ...change.payload, body: { ...change.payload.body, base } } };
 }
 

@@ -23,6 +23,18 @@ export const dayInput = (salon, daysOn: number) => ({
   query: { date: dayOf(salon, daysOn) },
 });
 
+/** As another device would: straight on the server. */
+export const bookElsewhere = (salon, start: string, { guest, provider } = salon) =>
+  salon.manager.api.createAppointment({
+    body: {
+      centerId: salon.center.id,
+      guestId: guest.id,
+      providerId: provider.id,
+      serviceId: salon.service.id,
+      start,
+    },
+  });
+
 export function booking({ center, service, provider }, guest, start: string) {
   const placements = layOutVisit([stepFor(service, provider.id, [service])], start, center);
   const [record] = draftVisit(

@@ -5,7 +5,7 @@ import { smallSalon } from '@salon/sandbox/small-salon';
 import { startTestServer } from '@salon/sandbox/test-server';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { listenLive } from '@/services/live';
-import { dayInput, timeOf } from './changes';
+import { bookElsewhere, dayInput, timeOf } from './changes';
 import { gate, Phone } from './phone';
 
 const server = await startTestServer();
@@ -15,18 +15,10 @@ afterEach(() => Object.assign(limits, { deviceCacheBytes: usualBudget }));
 
 async function salonWithPhone(role = 'desk') {
   const salon = await smallSalon(server);
-  const { center, service, manager } = salon;
+  const { center } = salon;
   const phone = await Phone.signedIn(server.url, salon[role]);
   const book = (guest, daysOn, provider = salon.provider) =>
-    manager.api.createAppointment({
-      body: {
-        centerId: center.id,
-        guestId: guest.id,
-        providerId: provider.id,
-        serviceId: service.id,
-        start: timeOf(salon, daysOn, 10),
-      },
-    });
+    bookElsewhere(salon, timeOf(salon, daysOn, 10), { guest, provider });
   const round = () => phone.account.ahead.round(center, new AbortController().signal);
   const coldStartOffline = async () => {
     await phone.account.disk.flush();

@@ -2,7 +2,7 @@ import { smallSalon } from '@salon/sandbox/small-salon';
 import { startTestServer } from '@salon/sandbox/test-server';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { holdBackgroundWork } from '@/offline/pace';
-import { booking, dayInput, timeOf } from './changes';
+import { bookElsewhere, booking, dayInput, timeOf } from './changes';
 import { gate, Phone } from './phone';
 
 const server = await startTestServer();
@@ -13,17 +13,7 @@ const eventually = (check) => vi.waitFor(check, { timeout: 20_000 });
 /** A desk whose screen shows tomorrow, which has one appointment at noon. */
 async function watchingTomorrow({ covered = false } = {}) {
   const salon = await smallSalon(server);
-  const { center, guest, provider, service, manager } = salon;
-  const book = (hour) =>
-    manager.api.createAppointment({
-      body: {
-        centerId: center.id,
-        guestId: guest.id,
-        providerId: provider.id,
-        serviceId: service.id,
-        start: timeOf(salon, 1, hour),
-      },
-    });
+  const book = (hour) => bookElsewhere(salon, timeOf(salon, 1, hour));
   await book(12);
   const phone = await Phone.signedIn(server.url, salon.desk);
   const day = phone.account.shown.of('listDayAppointments', dayInput(salon, 1));

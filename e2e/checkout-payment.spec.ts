@@ -295,14 +295,20 @@ test.describe('on the desk', () => {
     }
 
     await press(button(page, /Zoë/));
+    await expect(page.locator(':focus')).toContainText('Add item');
     await press(button(page, 'Add item'));
     await expect(button(page, /^Argan oil/)).toBeVisible();
     await expect(page.getByRole('searchbox')).toBeFocused();
     await page.keyboard.type('arg');
     await page.keyboard.press('Enter');
     await page.keyboard.press('Escape');
+    await expect(button(page, 'Add item')).toBeFocused();
     await press(page.getByRole('radio', { name: /^20%/ }));
     await press(button(page, 'Take payment · $87.00'));
+    await expect(method(page, 'Card')).toBeVisible();
+    await press(button(page, 'Back'));
+    await expect(button(page, 'Take payment · $87.00')).toBeFocused();
+    await page.keyboard.press('Enter');
     await press(method(page, 'Card'));
     await press(button(page, 'Done'));
     await expect(shown(page, 'Nobody is waiting to pay')).toBeVisible();

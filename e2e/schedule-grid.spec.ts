@@ -56,6 +56,8 @@ test('a held card moves to another time and provider, and Undo puts it back', as
     .poll(() => storedDay(salon))
     .toMatchObject([{ start: at(salon, '11:15'), providerId: salon.otherProvider.id }]);
 
+  // The toast lies over the header, and lets a tap through to it.
+  await button(page, 'Menu').tap({ trial: true });
   await button(page, 'Undo').tap();
   await expect(card(page, /10:00–11:00 AM with Ana Reyes/)).toBeVisible();
   await expect

@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { useFocusReturn } from '@/lib/focus-return';
 import { ModalWindow } from '@/lib/modal-window';
 
 const CoverContext = createContext<((change: 1 | -1) => void) | null>(null);
@@ -20,6 +21,7 @@ interface LayerProps {
 /** Lies over the screen and keeps focus inside. Screen readers get only the topmost layer. */
 export function Layer({ label, onClose, children }: LayerProps): ReactElement {
   const [covers, cover] = useReducer((count: number, change: 1 | -1) => count + change, 0);
+  useFocusReturn();
   const coverParent = use(CoverContext);
   useEffect(() => {
     coverParent?.(1);

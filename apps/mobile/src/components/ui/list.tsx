@@ -29,8 +29,10 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, header, footer, empty, onEndReached, topKey, startIndex } =
     props;
   const list = useRef<FlashListRef<Item>>(null);
+  const lastTopKey = useRef(topKey);
   useEffect(() => {
-    if (topKey !== undefined) list.current?.scrollToOffset({ offset: 0 });
+    if (lastTopKey.current !== topKey) list.current?.scrollToOffset({ offset: 0 });
+    lastTopKey.current = topKey;
   }, [topKey]);
   return (
     <FlashList

@@ -14,6 +14,8 @@ import { Touch } from './touch';
 
 /** A longer list than this gets a search field. */
 const SHORT_LIST = 8;
+/** A long list opens with the chosen option in view, under this many others. */
+const ROWS_ABOVE = 4;
 
 interface OptionSheetProps<Value> {
   title: string;
@@ -64,6 +66,7 @@ export function OptionSheet<Value extends string | number | null>(
         keyOf={(option) => String(option.value)}
         renderItem={row}
         topKey={query}
+        startIndex={Math.max(0, options.findIndex((option) => option.value === value) - ROWS_ABOVE)}
         empty={<EmptyState icon="search" message="Nothing matches" />}
       />
     </Sheet>

@@ -67,10 +67,13 @@ function Toaster({ toast }: { toast: Toast }): null {
 /** Shows a toast over whatever comes before it, each time that it is given another. */
 export function ToastHost({ toast }: { toast: Toast }): ReactElement {
   return (
-    <OverlayProvider>
-      <ToastProvider>
-        <Toaster toast={toast} />
-      </ToastProvider>
-    </OverlayProvider>
+    // In a browser, the library's wrappers would take the taps that are meant for the header.
+    <View pointerEvents="box-none" className="absolute inset-0 web:[&_div]:!pointer-events-none">
+      <OverlayProvider>
+        <ToastProvider>
+          <Toaster toast={toast} />
+        </ToastProvider>
+      </OverlayProvider>
+    </View>
   );
 }

@@ -111,8 +111,9 @@ export class Session {
     await this.keep({ accessToken, refreshToken, userId: employee.id });
     // An only center counts as chosen, so that joining a second does not interrupt the work.
     const [first, second] = profile.centers;
-    await this.enter({ profile, centerId: first && !second ? first.id : null });
-    await this.updateUser({});
+    const user = { profile, centerId: first && !second ? first.id : null };
+    await new Vault(this.device, employee.id).set('kept', SESSION_KEY, user);
+    await this.enter(user);
   };
 
   readonly chooseCenter = (centerId: string): Promise<void> => this.updateUser({ centerId });

@@ -194,3 +194,18 @@ test('changes whose key is gone are erased only when a person chooses so', async
   await phone.signIn(provider);
   expect(phone.changes).toEqual([]);
 });
+
+test('a restart at the moment that a sign-in shows finds its user still signed in', async () => {
+  const { desk } = await smallSalon(server);
+  const phone = new Phone(server.url);
+  await phone.launch();
+  await new Promise((resolve) => {
+    const stop = phone.session.state.subscribe(({ user }) => {
+      if (!user) return;
+      stop();
+      resolve(phone.launch());
+    });
+    void phone.signIn(desk);
+  });
+  expect(phone.account.profile.employee.id).toBe(desk.id);
+});

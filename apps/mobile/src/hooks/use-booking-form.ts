@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { can } from '@salon/core/access/permissions';
 import type { Appointment } from '@salon/core/contract/appointments';
@@ -110,10 +110,11 @@ export function useBookingForm({ params, offer, rebooking }: BookingStart): Book
     },
     onSubmit: save,
   });
-  const [guestId, chosen, start] = useWatch({
-    control: form.control,
-    name: ['guestId', 'services', 'start'],
-  });
+  const { control, setValue } = form;
+  const guestId = useWatch({ control, name: 'guestId' });
+  const chosen = useWatch({ control, name: 'services' });
+  const start = useWatch({ control, name: 'start' });
+  const { isSubmitted } = useFormState({ control });
   const guest = useGuest(guestId).data;
   const historyRead = useHistoryRead(guestId);
   const history = historyRead.data?.items ?? NO_HISTORY;
@@ -122,11 +123,10 @@ export function useBookingForm({ params, offer, rebooking }: BookingStart): Book
   const steps = stepsOf(services, offer);
   const date = start ? localDateOf(start, center.timezone) : day;
   const diary = useDiary(date);
-  const { setValue } = form;
   // The same at each render, so that a choice redraws two of the day's slots and not all.
   const setStart = useCallback(
-    (next: Instant) => setValue('start', next, { shouldValidate: true }),
-    [setValue],
+    (next: Instant) => setValue('start', next, { shouldValidate: isSubmitted }),
+    [setValue, isSubmitted],
   );
 
   async function save(values: z.output<typeof schema>): Promise<void> {

@@ -77,6 +77,17 @@ export function answerFrom(
   return { id, nextCursor: null, [fieldOf(view)]: rows };
 }
 
+/** A list of nothing but what these effects put in it, or undefined if that is nothing. */
+export function answerOfEffects(
+  request: ReadRequest,
+  effects: readonly Effect[],
+  profile: Profile,
+): unknown {
+  const empty = answerFrom(request, new Map(), profile);
+  const answer = overlay(request, empty, effects, profile);
+  return answer === empty ? undefined : answer;
+}
+
 /** The records in a write's answer, recognised by the schema that it shares with a read. */
 export function effectsOfAnswer(name: RouteName, answer: unknown): Effect[] {
   const schema: unknown = routes[name].response;

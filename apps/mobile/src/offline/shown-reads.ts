@@ -5,7 +5,7 @@ import type { AnyInput, ReadName } from '@/services/route-types';
 import type { Account } from './account';
 import { isCreation } from './effect';
 import { keepUnchanged } from './keep-unchanged';
-import { answerFrom, overlay, viewOf, type ReadRequest } from './overlay';
+import { answerFrom, answerOfEffects, overlay, viewOf, type ReadRequest } from './overlay';
 import type { Urgency } from './pace';
 import { keyOf, requestOf } from './read-cache';
 
@@ -112,12 +112,16 @@ export class ShownRead {
     const known = view && subject.asked && borrows ? cache.knownRows(view.entity) : null;
     const effects = outbox.state.getState().effects.filter(({ entity }) => entity === view?.entity);
 
+    const unsentOnly = view?.list?.showsUnsent && unanswered && !isOnline && !restoring;
+
     let data = last?.data;
-    const sources = [known, answer, profile, ...effects];
+    const sources = [known, answer, unsentOnly, profile, ...effects];
     if (!sameItems(sources, this.sources)) {
       this.sources = sources;
       const base = (known && answerFrom(subject, known, profile)) ?? answer;
-      const laid = overlay(subject, base, effects, profile);
+      const laid = unsentOnly
+        ? answerOfEffects(subject, effects, profile)
+        : overlay(subject, base, effects, profile);
       // A change comes back as a waiting one, a confirmed one and in a fresh answer, and is drawn once.
       data = keepUnchanged(data, laid);
     }

@@ -18,6 +18,8 @@ interface ListShape<In, Item> {
   order(a: Item, b: Item): number;
   /** Without a connection, answer from all the records of this kind that the device holds. */
   answerOffline?: boolean;
+  /** Without a connection or an answer, show what this device has waiting for the list. */
+  showsUnsent?: boolean;
   /** The list holds only some fields of each record, so it is no source for other reads. */
   abridged?: boolean;
 }

@@ -101,3 +101,18 @@ test('a record that waits to be created is shown, and asked for only once the se
     expect(phone.sent.map(({ name }) => name)).toEqual(['health', change.route, 'getAppointment']),
   );
 });
+
+test('offline, a day that is not on the device shows the bookings that wait for it, as partial', async () => {
+  const { salon, phone } = await watchingTomorrow();
+  const { appointment, change } = booking(salon, salon.guest, timeOf(salon, 28, 9));
+  phone.goOffline();
+  await phone.account.disk.whenRestored();
+  await phone.account.save(change);
+  const read = (name, daysOn) => phone.account.shown.of(name, dayInput(salon, daysOn)).current();
+  expect(read('listDayAppointments', 28)).toMatchObject({
+    partial: true,
+    data: { items: [{ id: appointment.id }] },
+  });
+  expect(read('listDayAppointments', 29).status).toBe('offline');
+  expect(read('listBusyTimes', 28).status).toBe('offline');
+});

@@ -15,7 +15,17 @@ import {
   retimed,
   unplacedOf,
 } from '@/offline/review';
-import { booking, dayInput, dayOf, jpeg, noteEdit, now, photoAddition, timeOf } from './changes';
+import {
+  bookElsewhere,
+  booking,
+  dayInput,
+  dayOf,
+  jpeg,
+  noteEdit,
+  now,
+  photoAddition,
+  timeOf,
+} from './changes';
 import { firstOf, Phone } from './phone';
 
 const server = await startTestServer();
@@ -25,18 +35,8 @@ async function atWork() {
   const salon = await smallSalon(server);
   const phone = await Phone.signedIn(server.url, salon.provider);
   const day = dayInput(salon, 1);
-  const { center, guest, provider, service, desk } = salon;
-  const bookAtDesk = (hour) =>
-    desk.api.createAppointment({
-      body: {
-        centerId: center.id,
-        guestId: guest.id,
-        providerId: provider.id,
-        serviceId: service.id,
-        start: timeOf(salon, 1, hour),
-      },
-    });
-  const stored = async () => (await desk.api.listDayAppointments(day)).items;
+  const bookAtDesk = (hour) => bookElsewhere(salon, timeOf(salon, 1, hour));
+  const stored = async () => (await salon.desk.api.listDayAppointments(day)).items;
   await phone.read('listDayAppointments', day);
   phone.goOffline();
   const newGuest = () =>

@@ -8,6 +8,7 @@ import type { LocalDate } from '@salon/core/time/calendar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconCircle } from '@/components/ui/icon';
 import { LoadState } from '@/components/ui/load-state';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { shadows } from '@/constants/theme';
 import { useWorkplace } from '@/context/workplace';
@@ -18,6 +19,8 @@ import { useAppNavigation } from '@/navigation/params';
 import { DayGrid, type Reveal } from './day-grid';
 import type { Column } from './grid-geometry';
 import { ProviderSheet } from './provider-sheet';
+
+const ONLY_UNSENT = 'Only your unsent bookings show. The rest of this day needs a connection.';
 
 /** Floats over the grid and lets taps through, so that an empty day can still be booked. */
 function EmptyDay(): ReactElement {
@@ -70,6 +73,11 @@ export function DayView({ date, day, columns, reveal }: DayViewProps): ReactElem
   if (day.status === 'failed' || day.status === 'offline') return <LoadState read={day} />;
   return (
     <>
+      {day.partial && (
+        <View className="px-5 pt-2">
+          <Notice tone="neutral" message={ONLY_UNSENT} />
+        </View>
+      )}
       <DayGrid
         date={date}
         columns={columns}

@@ -26,6 +26,7 @@ export const appointmentViews: Views = {
         can(profile.employee, 'appointments', [row.providerId]);
     },
     order: byStart,
+    showsUnsent: true,
   }),
   listBusyTimes: listOf('appointment', {
     belongs: ({ params, query }, profile) => {

@@ -178,7 +178,9 @@ it.runIf(process.env.TEST_DATABASE_URL)(
     const { engine } = target.services.database;
     const { tables } = await contentsOf(target.services);
     const estimate = sql`select reltuples from pg_class where relname = 'invoices'`;
-    expect((await estimate.execute(engine.root)).rows).toEqual([{ reltuples: tables.invoices.length }]);
+    expect((await estimate.execute(engine.root)).rows).toEqual([
+      { reltuples: tables.invoices.length },
+    ]);
 
     // Each search for the rows that refer to a deleted one starts from a delete.
     const deletes = sql`select sum(n_tup_del) as count from pg_stat_xact_user_tables`;

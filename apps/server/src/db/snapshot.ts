@@ -35,7 +35,10 @@ async function copyPages(source: string, target: string): Promise<void> {
 export function writeSnapshot(engine: Engine, file: string): Promise<void> {
   return writeWhole(file, async (partial) => {
     if (engine.kind === 'sqlite') await copyPages(engine.filePath, partial);
-    else await withSqlite(partial, async (copy) => copyTables(engine, copy, await layoutOf(copy.root)));
+    else
+      await withSqlite(partial, async (copy) =>
+        copyTables(engine, copy, await layoutOf(copy.root)),
+      );
     await chmod(partial, 0o600);
   });
 }
@@ -68,5 +71,7 @@ export function isSoundSnapshot(file: string): boolean {
 
 /** Replaces all that a database holds with the rows of a SQLite file, in one transaction. */
 export function loadSnapshot(engine: Engine, file: string): Promise<void> {
-  return withSqlite(file, async (source) => copyTables(source, engine, await layoutOf(source.root)));
+  return withSqlite(file, async (source) =>
+    copyTables(source, engine, await layoutOf(source.root)),
+  );
 }

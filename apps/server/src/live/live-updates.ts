@@ -39,7 +39,8 @@ export async function serveLiveUpdates(
     maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
   });
   await shareAcrossProcesses(sockets, database.engine, (error) =>
- services.log.warn({ reason: error.message }, 'live updates interrupted'));
+    services.log.warn({ reason: error.message }, 'live updates interrupted'),
+  );
   sockets.use((socket, next) => {
     authenticate(database, String(socket.handshake.auth.token)).then((actor) => {
       socket.data.actor = actor;

@@ -35,4 +35,3 @@ export async function backUp(database: Database, config: Config, folder: string)
     await rm(partial, { recursive: true, force: true });
   }
 }
-

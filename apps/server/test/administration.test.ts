@@ -86,6 +86,15 @@ describe('centers', () => {
     await expectRefusal(desk.api.listCatalog({ params: added }), 403);
   });
 
+  it.each(['PST', 'asia/kolkata'])('can leave a zone that was stored as %s', async (stored) => {
+    const { manager, business, center } = await emptySalon(server);
+    await server.services.database.write(business.id, ({ db }) =>
+      db.change('centers', center.id, { timezone: stored }),
+    );
+    const body = { timezone: 'America/Denver', base: { timezone: stored } };
+    expect((await manager.api.updateCenter({ params: center, body })).timezone).toBe(body.timezone);
+  });
+
   it('have a default provider only while that person takes bookings', async () => {
     const { manager, desk, provider, center } = await smallSalon(server);
     await expectRefusal(

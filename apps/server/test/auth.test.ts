@@ -2,7 +2,8 @@ import { addMinutes } from '@salon/core/time/calendar';
 import { apiClient } from '@salon/sandbox/api-client';
 import { emptySalon, signInAs, smallSalon, TEST_PASSWORD } from '@salon/sandbox/small-salon';
 import { startTestServer } from '@salon/sandbox/test-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { GuessGuard } from '../src/auth/guess-guard';
 import { issueSetupCode } from '../src/auth/set-up';
 import { resetPassword, setBusinessEnabled } from '../src/cli/accounts';
 import { expectRefusal, serverForFile } from './harness';
@@ -118,6 +119,17 @@ describe('sign-in', () => {
     await expectRefusal(signIn(desk.username), 429, 'too_many_attempts');
     expect((await signIn(provider.username)).employee.id).toBe(provider.id);
     expect((await desk.api.getWorkplace()).employee.id).toBe(desk.id);
+  });
+
+  it('checks no more of a burst than its allowance, and others meanwhile', async () => {
+    const guard = new GuessGuard();
+    const isRight = vi.fn(async () => false);
+    const burst = Array.from({ length: 50 }, () => guard.attempt('one', 'user ana', isRight));
+    const settled = Promise.allSettled(burst);
+    await guard.attempt('another', 'user ana', async () => true);
+    expect(isRight.mock.calls.length).toBeLessThan(10);
+    await settled;
+    expect(isRight).toHaveBeenCalledTimes(10);
   });
 });
 

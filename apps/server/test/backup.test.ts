@@ -1,4 +1,11 @@
-import { existsSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { addDays } from '@salon/core/time/calendar';
 import { scratchStorage } from '@salon/sandbox/scratch-storage';
@@ -167,6 +174,30 @@ it.runIf(process.env.TEST_DATABASE_URL)(
     const { services } = await serverWith({ DATA_DIR: await backupOf(source) });
     await moveToPostgres(services.database, services.config, false);
     expect(await contentsOf(services)).toEqual(await contentsOf(source.services));
+  },
+);
+
+it.runIf(process.env.TEST_DATABASE_URL)(
+  'moves the file of an earlier release without changing it',
+  async () => {
+    const { DATA_DIR } = await scratch();
+    cpSync(path.join(import.meta.dirname, 'released/0.1.0'), DATA_DIR, { recursive: true });
+    const file = () => readFileSync(path.join(DATA_DIR, 'salon.sqlite'));
+    const before = file();
+    const { services } = await serverWith({ DATA_DIR });
+    await moveToPostgres(services.database, services.config, false);
+    expect((await contentsOf(services)).tables.photos).toHaveLength(1);
+    expect(file().equals(before)).toBe(true);
+  },
+);
+
+it.runIf(process.env.TEST_DATABASE_URL)(
+  'lets go of PostgreSQL when it is closed after nothing but writes',
+  async () => {
+    const config = readConfig(await scratch(process.env.TEST_DATABASE_URL));
+    const database = await openDatabase(config, { onConnectionLost: expect.unreachable });
+    await database.close();
+    expect(database.engine.pool.ended).toBe(true);
   },
 );
 

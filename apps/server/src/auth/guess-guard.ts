@@ -1,10 +1,12 @@
 import { Refusal } from '@salon/core/refusal';
 import { MINUTE_MS } from '@salon/core/time/calendar';
 import { LRUCache } from 'lru-cache';
+import { oneAtATime, type Queue } from '../one-at-a-time';
 
 const WINDOW_MS = 5 * MINUTE_MS;
 const FAILURES_PER_TARGET = 10;
 const FAILURES_PER_ADDRESS = 100;
+const MOST_REMEMBERED = 50_000;
 
 /**
  * Slows the guessing of passwords and set-up codes. Only failures count, and only against the
@@ -12,12 +14,21 @@ const FAILURES_PER_ADDRESS = 100;
  */
 export class GuessGuard {
   private readonly failures = new LRUCache<string, number>({
-    max: 50_000,
+    max: MOST_REMEMBERED,
     ttl: WINDOW_MS,
     noUpdateTTL: true,
   });
+  private readonly queues = new LRUCache<string, Queue>({
+    max: MOST_REMEMBERED,
+    memoMethod: oneAtATime,
+  });
 
-  async attempt(
+  /** An address's attempts take turns, so a burst neither outruns the count nor holds others up. */
+  attempt(address: string, target: string, isRight: () => Promise<boolean>): Promise<boolean> {
+    return this.queues.memo(address)(() => this.judge(address, target, isRight));
+  }
+
+  private async judge(
     address: string,
     target: string,
     isRight: () => Promise<boolean>,
@@ -28,8 +39,6 @@ export class GuessGuard {
     ]);
     this.assertAllowed(allowances);
     const right = await isRight();
-    // Again, or a burst of guesses sent at once would all have passed the first check.
-    this.assertAllowed(allowances);
     if (!right)
       for (const key of allowances.keys())
         this.failures.set(key, (this.failures.get(key) ?? 0) + 1);

@@ -1,4 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import type { ChangeNotice, EntityKind } from '@salon/core/contract/route';
 import type { Instant } from '@salon/core/time/calendar';
 import { BusinessDb } from './business-db';
@@ -6,7 +5,10 @@ import type { Connection, Engine } from './engine';
 import { refusalFor } from './failures';
 import type { Statement } from './statement';
 
-/** Locks are taken in this order, so that two writes do not wait for each other. */
+/**
+ * Locks are taken in this order, so that two writes do not wait for each other. Only a center's first
+ * invoice takes `business` last; if that ever deadlocks, the write runs again.
+ */
 export type LockKind =
   | 'request'
   | 'business'
@@ -127,11 +129,8 @@ export class Database {
     this.listeners.add(listener);
   }
 
-  async close(): Promise<void> {
-    const { engine } = this;
-    // A closing pool never serves its queue, where the last live updates may still be.
-    while (engine.kind === 'postgres' && engine.pool.waitingCount > 0) await delay(10);
-    await engine.root.destroy();
+  close(): Promise<void> {
+    return this.engine.close();
   }
 
   private async explained<T>(work: () => Promise<T>): Promise<T> {

@@ -26,6 +26,7 @@ interface Operations {
   /** Holds a named lock from before the next query until the write ends. */
   lock(connection: Connection, name: string): Promise<void>;
   failureOf(error: unknown): Failure | null;
+  close(): Promise<void>;
 }
 
 export type Failure = 'duplicate' | 'deadlock' | 'full' | 'unavailable';

@@ -36,7 +36,7 @@ export async function openDatabase(
     });
     return new Database(opened, now);
   } catch (error) {
-    await engine?.root.destroy();
+    await engine?.close();
     if (error instanceof StartupError) throw error;
     const { message, code } = error as NodeJS.ErrnoException;
     const place = config.DATABASE_URL ? 'at DATABASE_URL' : `in ${config.DATA_DIR}`;

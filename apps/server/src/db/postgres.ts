@@ -1,10 +1,11 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import {
   Kysely,
   PostgresDialect,
   PostgresQueryCompiler,
   sql,
   type BinaryOperationNode,
-  type PostgresPoolClient,
+  type PostgresPool,
   type QueryCompiler,
 } from 'kysely';
 import pg from 'pg';
@@ -39,8 +40,8 @@ interface Client {
   release(): void;
 }
 
-function connectionThrough(connect: () => Promise<Client>, end = async () => {}): Connection {
-  const pool = { connect: connect as unknown as () => Promise<PostgresPoolClient>, end };
+function connectionThrough(connect: () => Promise<Client>): Connection {
+  const pool = { connect } as unknown as PostgresPool;
   return new Kysely({ dialect: new Dialect({ pool }) });
 }
 
@@ -117,7 +118,7 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
   return {
     kind: 'postgres',
     pool,
-    root: connectionThrough(connect, () => pool.end()),
+    root: connectionThrough(connect),
     columnTypes: {
       // Byte order, as in SQLite: prefix ranges and page cursors depend on it.
       text: sql`text collate "C"`,
@@ -136,5 +137,10 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
         await sql`analyze ${all}`.execute(connection);
       }),
     failureOf,
+    async close() {
+      // A closing pool never serves its queue, where the last live updates may still be.
+      while (pool.waitingCount > 0) await delay(10);
+      if (!pool.ending) await pool.end();
+    },
   };
 }

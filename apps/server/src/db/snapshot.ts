@@ -16,11 +16,12 @@ export async function withSqlite<T>(
     await migrate(engine);
     return await work(engine);
   } finally {
-    await engine.root.destroy();
+    await engine.close();
   }
 }
 
-async function copyPages(source: string, target: string): Promise<void> {
+/** Copies a SQLite file with what its log holds, and changes nothing in it. */
+export async function copyPages(source: string, target: string): Promise<void> {
   const reader = new Sqlite(source, { readonly: true });
   try {
     // Without a snapshot of its own, the copy would start over after each write of the server.

@@ -107,5 +107,6 @@ export function openSqlite(filePath: string): Engine {
     // A write already has the whole database to itself.
     lock: () => Promise.resolve(),
     failureOf,
+    close: () => root.destroy(),
   };
 }

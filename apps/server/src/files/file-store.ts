@@ -67,7 +67,7 @@ export class FileStore {
     return { contentType, content: handle.createReadStream() };
   }
 
-  /** For files that no row has ever named. Any other goes by way of `markReplaced`. */
+  /** For files that no row, backup or daily copy names. Any other goes by way of `markReplaced`. */
   async remove(businessId: string, names: readonly string[]): Promise<void> {
     await Promise.all(names.map((name) => rm(this.locate(businessId, name), { force: true })));
   }

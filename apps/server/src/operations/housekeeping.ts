@@ -20,15 +20,18 @@ const BLANK_SALES_KEPT_MS = 7 * DAY_MS;
 /** Far longer than a backup takes. One that a daily copy may name stays as long as that copy. */
 const REPLACED_FILES_KEPT_MS = 14 * DAY_MS;
 
-/** Gives the date of the oldest copy that is kept. */
-async function keepDailyCopy({ database, config }: Services): Promise<string> {
-  const folder = copiesFolder(config);
-  const copyOf = (date: string): string => path.join(folder, `daily-${date}.sqlite`);
-  const today = database.now().slice(0, 10);
-  if (!existsSync(copyOf(today))) await writeSnapshot(database.engine, copyOf(today));
-  const names = await readdir(folder);
-  const dates = names.flatMap((name) => /^daily-(.*)\.sqlite$/.exec(name)?.[1] ?? []).sort();
-  for (const date of dates.slice(0, -DAILY_COPIES_KEPT)) await rm(copyOf(date));
+function dailyCopy({ config }: Services, date: string): string {
+  return path.join(copiesFolder(config), `daily-${date}.sqlite`);
+}
+
+/** Leaves room for today's copy. Gives the date of the oldest one that is kept. */
+async function pruneDailyCopies(services: Services, today: string): Promise<string> {
+  const folder = copiesFolder(services.config);
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  const stored = names.flatMap((name) => /^daily-(.*)\.sqlite$/.exec(name)?.[1] ?? []);
+  const dates = [...new Set([...stored, today])].sort();
+  for (const date of dates.slice(0, -DAILY_COPIES_KEPT))
+    await rm(dailyCopy(services, date), { force: true });
   return dates.slice(-DAILY_COPIES_KEPT)[0] ?? today;
 }
 
@@ -44,8 +47,14 @@ export async function keepHouse(services: Services): Promise<void> {
   });
   await discardBlankSales(database, ago(BLANK_SALES_KEPT_MS));
   const expired = ago(REPLACED_FILES_KEPT_MS);
-  const oldestCopy = database.engine.kind === 'sqlite' ? await keepDailyCopy(services) : expired;
+  if (database.engine.kind !== 'sqlite') return removeReplacedFiles(services, expired);
+
+  // What is old goes first, so that a disk too full for today's copy still gains room.
+  const today = database.now().slice(0, 10);
+  const oldestCopy = await pruneDailyCopies(services, today);
   await removeReplacedFiles(services, oldestCopy < expired ? oldestCopy : expired);
+  const copy = dailyCopy(services, today);
+  if (!existsSync(copy)) await writeSnapshot(database.engine, copy);
 }
 
 /** Keeps house a minute after the start and then every hour. Gives the way to stop. */

@@ -5,7 +5,7 @@ import { toInstant } from '@salon/core/time/calendar';
 import { hasBusiness } from '../auth/set-up';
 import { StartupError, type Config } from '../config';
 import type { Database } from '../db/database';
-import { isDamaged, isSoundSnapshot, loadSnapshot, writeSnapshot } from '../db/snapshot';
+import { copyPages, isDamaged, isSoundSnapshot, loadSnapshot, writeSnapshot } from '../db/snapshot';
 import { copyKey, copyStoredFiles, copyWhole } from './copy-files';
 import { DATABASE_FILE, databaseFile, safetyCopy } from './data-folder';
 
@@ -46,6 +46,19 @@ export async function setAsideDamaged(
     await rename(part, path.join(kept, path.basename(part)));
 }
 
+/** A database of an earlier release is migrated as it is opened, so it is opened through a copy. */
+async function withScratchFile(
+  config: Config,
+  work: (file: string) => Promise<void>,
+): Promise<void> {
+  const scratch = await mkdtemp(path.join(config.DATA_DIR, 'restoring-'));
+  try {
+    await work(path.join(scratch, DATABASE_FILE));
+  } finally {
+    await rm(scratch, { recursive: true });
+  }
+}
+
 /** `source` is a backup's folder, or one of the server's own copies of the database. */
 export async function restore(
   database: Database,
@@ -57,10 +70,7 @@ export async function restore(
   const isFolder = snapshot !== source;
   await assertMayReplace(database, config, overwrite);
 
-  // A backup from an earlier release is migrated, so it is opened through a copy.
-  const scratch = await mkdtemp(path.join(config.DATA_DIR, 'restoring-'));
-  try {
-    const copy = path.join(scratch, DATABASE_FILE);
+  await withScratchFile(config, async (copy) => {
     await copyWhole(snapshot, copy);
     if (!isSoundSnapshot(copy))
       throw new StartupError(`${source} is damaged, or is not a Salon POS backup`);
@@ -68,9 +78,7 @@ export async function restore(
     await loadSnapshot(database.engine, copy);
     // Last, so that a restore which fails leaves the present credentials readable.
     if (isFolder) await copyKey(source, config.DATA_DIR);
-  } finally {
-    await rm(scratch, { recursive: true });
-  }
+  });
 }
 
 /** Fills the database at DATABASE_URL from the SQLite file in DATA_DIR, which stays as it is. */
@@ -84,5 +92,8 @@ export async function moveToPostgres(
   if (!existsSync(databaseFile(config)))
     throw new StartupError(`There is no SQLite database in ${config.DATA_DIR}`);
   await assertMayReplace(database, config, overwrite);
-  await loadSnapshot(database.engine, databaseFile(config));
+  await withScratchFile(config, async (copy) => {
+    await copyPages(databaseFile(config), copy);
+    await loadSnapshot(database.engine, copy);
+  });
 }

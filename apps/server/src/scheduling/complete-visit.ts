@@ -4,10 +4,7 @@ import { recordVisit } from '../guests/guests';
 import { refreshExpectedReturn } from './expected-return';
 import { appointmentsOfVisit, changeAppointments } from './visits';
 
-/**
- * Completes what is still open of a visit whose invoice is paid; a second time it does nothing.
- * To keep the order of locks, take the visit's before the invoice's.
- */
+/** Completes what is still open of a visit whose invoice is paid; a second time it does nothing. */
 export async function completeVisit(scope: Writing, visitId: string): Promise<void> {
   await scope.lock('visit', visitId);
   const open = (await appointmentsOfVisit(scope, visitId)).filter(isOpen);

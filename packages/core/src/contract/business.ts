@@ -102,7 +102,13 @@ export const businessRoutes = {
     access: 'manage',
     entities: ['center'],
     params: byId,
-    body: editOf(centerFields),
+    // The stored zone is compared as it is spelled, which need not be as a new one must be.
+    body: editOf(centerFields).extend({
+      base: z
+        .object({ ...centerFields, timezone: line(100) })
+        .partial()
+        .optional(),
+    }),
     response: centerSchema,
   },
 } as const satisfies RouteTable;

@@ -65,6 +65,23 @@ test('a held card moves to another time and provider, and Undo puts it back', as
     .toMatchObject([{ start: at(salon, '10:00'), providerId: salon.provider.id }]);
 });
 
+test('Undo does not outlive the tab’s turn with the outbox', async ({ page, context, salon }) => {
+  await book(salon, '10:00');
+  await openSchedule(page, salon);
+  const finger = await hold(page, 'Ana Reyes', '10:00');
+  await finger.slide(await slotPoint(page, 'Ben Okafor', '11:17'));
+  await finger.lift();
+  await expect(button(page, 'Undo')).toBeVisible();
+
+  const second = await context.newPage();
+  await second.goto('/app/');
+  await button(second, 'Use it here').click();
+  await expect(button(second, 'Menu')).toBeVisible();
+  await second.close();
+  await expect(card(page, /with Ben Okafor/)).toBeVisible();
+  expect(await button(page, 'Undo').count()).toBe(0);
+});
+
 test('a conflict shows while dragging, and dropping on it moves nothing', async ({
   page,
   salon,

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { MINUTE_MS } from '@salon/core/time/calendar';
 import { OtherTab } from '@/components/offline/other-tab';
+import { forgetToast } from '@/components/ui/toast';
 import { watchNetwork } from '@/lib/network';
 import { claimOutbox } from '@/lib/sole-tab';
 import { TouchWatch } from '@/lib/touch-watch';
@@ -62,6 +63,8 @@ export function DataProvider({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() => watchDevice(), []);
   useEffect(() => account && stayCurrent(session, account), [account]);
+  // Its words and its Undo belong to the account that is closing.
+  useEffect(() => account && forgetToast, [account]);
   useEffect(
     () => (account && center ? keepFetchingAhead(account, center) : undefined),
     [account, center],

@@ -14,7 +14,6 @@ export interface SessionControls {
   serverUrl: string;
   /** Whether Sign-in asks for the server address: on a phone, not in a browser. */
   asksForServer: boolean;
-  setServerUrl(typed: string): Promise<void>;
   signIn(request: SignInRequest): Promise<void>;
   /** First tries briefly to send what waits. */
   signOut(): Promise<void>;
@@ -36,7 +35,6 @@ export function useSession(): SessionControls {
     locked: state.locked,
     serverUrl: state.serverUrl,
     asksForServer: session.server.editable,
-    setServerUrl: session.setServerUrl,
     signIn: session.signIn,
     signOut: session.signOut,
     eraseDevice: session.eraseDevice,

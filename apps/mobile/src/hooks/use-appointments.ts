@@ -4,13 +4,19 @@ import type { Diary } from '@salon/core/scheduling/free-times';
 import type { LocalDate } from '@salon/core/time/calendar';
 import { useWorkplace } from '@/context/workplace';
 import { withRows } from '@/offline/effect';
-import { useRead, type Read } from './use-read';
+import { usePagedRead, useRead, type PagedRead, type Read } from './use-read';
 
 const NONE: never[] = [];
 
 export function useDayAppointments(date: LocalDate): Read<Page<Appointment>> {
   const { center } = useWorkplace();
   return useRead('listDayAppointments', { params: { id: center.id }, query: { date } });
+}
+
+/** The appointments that count towards a day. Undefined unless the whole day is known. */
+export function countedIn({ data, partial }: Read<Page<Appointment>>): Appointment[] | undefined {
+  if (partial) return undefined;
+  return data?.items.filter(({ status, kind }) => status !== 'cancelled' && kind !== 'extra_time');
 }
 
 /** The appointments linked to one, itself included, by start. */
@@ -21,8 +27,11 @@ export function useVisit(appointment: Appointment | undefined): Read<Appointment
 }
 
 /** A guest's latest appointments, past and future: enough to tell their habits. */
-export function useHistoryRead(guestId: string | null | undefined): Read<Page<Appointment>> {
-  return useRead('listGuestAppointments', guestId ? { params: { id: guestId }, query: {} } : null);
+export function useHistoryRead(guestId: string | null | undefined): PagedRead<Page<Appointment>> {
+  return usePagedRead(
+    'listGuestAppointments',
+    guestId ? { params: { id: guestId }, query: {} } : null,
+  );
 }
 
 /** Empty until it has loaded. */

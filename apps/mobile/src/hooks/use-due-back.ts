@@ -3,7 +3,7 @@ import type { Page } from '@salon/core/contract/shapes';
 import { isOpen } from '@salon/core/scheduling/status';
 import { useWorkplace } from '@/context/workplace';
 import { usePagedRead, type PagedRead } from './use-read';
-import { useWaitingAppointments } from './use-rebook-options';
+import { useWaitingAppointments } from './use-outbox';
 
 /** A guest whose booking still waits on this device is no longer due. */
 export function useDueBack(): PagedRead<Page<DueGuest>> {

@@ -3,6 +3,7 @@ import { showFailure, showToast } from '@/components/ui/toast';
 import { useAccount, useWorkplace } from '@/context/workplace';
 import { newId } from '@/lib/ids';
 import { useAppNavigation } from '@/navigation/params';
+import { VERDICT_MS } from '@/offline/account';
 import type { Input } from '@/services/route-types';
 import { NEEDS_CONNECTION } from '@/services/payment-run';
 import { useOnline } from './use-online';
@@ -29,7 +30,7 @@ export function useOpenCheckout(): CheckoutOpener {
   async function create(body: Input<'openInvoice'>['body'], providerId?: string): Promise<void> {
     // The guest, the booking or its check-in may still be on their way.
     if (outbox.changes.some(({ entity }) => entity === 'guest' || entity === 'appointment')) {
-      await sender.flush();
+      await sender.flushWithin(VERDICT_MS);
     }
     const invoice = await write('openInvoice', { body: { id: newId(), ...body } });
     putAnswer('getInvoice', { params: { id: invoice.id } }, invoice);

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { Appointment } from '@salon/core/contract/appointments';
 import { useAccount } from '@/context/workplace';
 import { newId } from '@/lib/ids';
 import type { Account } from '@/offline/account';
@@ -7,6 +8,7 @@ import type { RowKind } from '@/offline/effect';
 import {
   filePathsOf,
   LOCAL_PATH,
+  sendable,
   type LocalFile,
   type PendingChange,
 } from '@/offline/pending-change';
@@ -32,13 +34,22 @@ export function usePendingChanges(): readonly PendingChange[] {
   return useStore(useAccount().outbox.state, (state) => state.changes);
 }
 
+/** The appointments that this device has made or changed and the server has not yet taken. */
+export function useWaitingAppointments(): Appointment[] {
+  return usePendingChanges()
+    .flatMap(({ effects, refusal }) => (refusal ? [] : effects))
+    .filter(({ entity }) => entity === 'appointment')
+    .map(({ row }) => row as Appointment);
+}
+
 /** Whether changes have to wait, as opposed to going at their first attempt. */
 export function useHeldUp(): boolean {
   const online = useOnline();
-  const failed = useStore(useAccount().outbox.state, ({ changes }) =>
-    changes.some(({ attempts }) => attempts > 0),
-  );
-  return failed || !online;
+  const waits = useStore(useAccount().outbox.state, ({ changes }) => {
+    const going = sendable(changes).filter(({ attempts }) => attempts === 0);
+    return changes.some((change) => !change.refusal && !going.includes(change));
+  });
+  return waits || !online;
 }
 
 export type RowState = 'waiting' | 'review' | null;

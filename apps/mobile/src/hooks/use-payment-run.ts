@@ -49,6 +49,11 @@ export function usePaymentRun(invoice: Invoice): PaymentState & { run: PaymentRu
   const [run] = useState(() => runFor(account, invoice.id));
   const state = useStore(run.state);
   const { payments } = invoice;
+  const kept = useKeptAttempt(invoice.id);
+
+  useEffect(() => {
+    if (kept) run.recall(kept);
+  }, [run, kept]);
 
   useEffect(() => {
     const pending = payments.find(({ status }) => status === 'pending');

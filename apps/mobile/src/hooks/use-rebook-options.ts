@@ -13,20 +13,12 @@ import { useAccount, useWorkplace } from '@/context/workplace';
 import { withRows } from '@/offline/effect';
 import { useNow } from './use-now';
 import { useOnline } from './use-online';
-import { usePendingChanges } from './use-outbox';
+import { useWaitingAppointments } from './use-outbox';
 import { useRead, type Read } from './use-read';
 import type { Rebooking } from './use-rebooking';
 
 /** A year's search would stall a phone, and the device holds no bookings that far out. */
 const [, DEVICE_SEARCH_DAYS] = REBOOK_SEARCH_DAYS;
-
-/** The appointments that this device has made or changed and the server has not yet taken. */
-export function useWaitingAppointments(): Appointment[] {
-  return usePendingChanges()
-    .flatMap(({ effects, refusal }) => (refusal ? [] : effects))
-    .filter(({ entity }) => entity === 'appointment')
-    .map(({ row }) => row as Appointment);
-}
 
 type Search = (target: Instant, days: number) => FreeStart[];
 

@@ -10,6 +10,8 @@ export function textScale(): number {
   return scale;
 }
 
+export const useTextScale = textScale;
+
 export function growingSize(size: number): number {
   return size * textScale();
 }

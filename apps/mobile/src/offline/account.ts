@@ -19,7 +19,7 @@ import { Vault } from './vault';
 import type { Profile } from './view';
 
 /** How long a screen waits for the server's verdict before it treats a change as queued. */
-const VERDICT_MS = 4_000;
+export const VERDICT_MS = 4_000;
 
 export interface SaveOptions {
   /** When online, wait briefly: a refusal then withdraws the change and is thrown to the screen. */
@@ -64,7 +64,7 @@ export class Account {
       call,
       isOnline: () => connection.state.getState().online,
       onConfirmed: async ({ route, effects }, answer) => {
-        await this.disk.whenRestored();
+        await this.disk.whenRestored('now');
         this.cache.confirm(confirmedEffects(route, effects, answer));
         this.cache.invalidate(routes[route].entities);
         await this.disk.flush();

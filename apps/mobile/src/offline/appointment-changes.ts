@@ -14,7 +14,7 @@ import type { Instant } from '@salon/core/time/calendar';
 import { formatDateTime, formatDuration } from '@salon/core/time/display';
 import type { Input } from '@/services/route-types';
 import { changed, created } from './effect';
-import type { NewChange } from './pending-change';
+import type { NewChange, PendingChange } from './pending-change';
 
 export type Some<Item> = readonly [Item, ...Item[]];
 
@@ -36,12 +36,25 @@ function requestFor(row: Appointment): Input<'createAppointment'>['body'] {
   return { id, centerId, guestId, providerId, serviceId, start, notes, rebookedFromId };
 }
 
+function bookingLabel({ guestName, serviceName, start }: Appointment, zone: string): string {
+  return `Book ${guestName} for ${serviceName}, ${formatDateTime(start, zone, 'short')}`;
+}
+
+function moveLabel({ guestName, providerName, start }: Appointment, zone: string): string {
+  return `Move ${guestName} to ${formatDateTime(start, zone, 'short')} with ${providerName}`;
+}
+
+/** The label of a refused booking or move, once its first appointment has another time. */
+export function retimedLabel(change: PendingChange, first: Appointment, zone: string): string {
+  return (change.op === 'create' ? bookingLabel : moveLabel)(first, zone);
+}
+
 export function visitBooking(
   visit: Some<Appointment>,
   zone: string,
 ): NewChange<'createAppointment'> | NewChange<'createVisit'> {
   const [first, ...rest] = visit;
-  const label = `Book ${first.guestName} for ${first.serviceName}, ${formatDateTime(first.start, zone, 'short')}`;
+  const label = bookingLabel(first, zone);
   const effects: NewChange['effects'] = [
     created('appointment', first),
     ...rest.map((row) => created('appointment', row)),
@@ -65,7 +78,7 @@ export function visitMove(moved: Some<Appointment>, zone: string): NewChange<'mo
   return {
     route: 'moveVisit',
     input: { params: { id: first.visitId }, body: { moves } },
-    label: `Move ${first.guestName} to ${formatDateTime(first.start, zone, 'short')} with ${first.providerName}`,
+    label: moveLabel(first, zone),
     effects: [effectOf(first), ...rest.map(effectOf)],
   };
 }

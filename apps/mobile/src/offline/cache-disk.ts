@@ -5,7 +5,7 @@ import { routes } from '@salon/core/contract/routes';
 import { limits } from '@salon/core/limits';
 import type { AnyInput, ReadName } from '@/services/route-types';
 import type { ReadRequest } from './overlay';
-import { paced } from './pace';
+import { paced, type Urgency } from './pace';
 import { keyOf, requestOf, type ReadCache } from './read-cache';
 import { Turns } from './turns';
 import type { Vault } from './vault';
@@ -33,6 +33,7 @@ export class CacheDisk {
   private readonly stored = new Map<string, Entry & { size: number }>();
   private readonly turns = new Turns();
   private restored?: Promise<void>;
+  private urgency: Urgency = 'soon';
   private closed = false;
   private timer?: ReturnType<typeof setTimeout>;
 
@@ -58,7 +59,8 @@ export class CacheDisk {
   }
 
   /** The other answers wait for the first call of this, so that they do not delay the first screen. */
-  whenRestored(): Promise<void> {
+  whenRestored(urgency?: 'now'): Promise<void> {
+    this.urgency = urgency ?? this.urgency;
     return (this.restored ??= this.restoreAll());
   }
 
@@ -79,7 +81,7 @@ export class CacheDisk {
 
   private async restoreAll(): Promise<void> {
     for (const name of this.unread) {
-      await paced('soon');
+      await paced(() => this.urgency);
       await this.restore(name, (route) => route in routes);
     }
     this.state.setState({ restoring: false });

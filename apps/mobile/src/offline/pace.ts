@@ -6,9 +6,9 @@ export type Urgency = 'now' | 'soon' | 'later';
 
 /** How long a touch holds `later` work back, so that its answer is drawn first. */
 const TOUCH_MS = 400;
-/** A thread that never rests holds work back no longer than this. */
+/** In a browser, a thread that never rests holds work back no longer than this. */
 const BUSY_PATIENCE_MS = 500;
-/** Nor does a finger that never stops. */
+/** A finger that never stops holds it back no longer than this. */
 const TOUCH_PATIENCE_MS = 2_000;
 const RECHECK_MS = 50;
 

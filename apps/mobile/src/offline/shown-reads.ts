@@ -56,6 +56,10 @@ export class ShownRead {
     this.current();
     this.watchers.add(watcher);
     this.all.watched.add(this);
+    // A first watcher's new observer does this by itself.
+    if (this.observer?.getCurrentQuery().isStale()) {
+      void this.observer.refetch({ cancelRefetch: false });
+    }
     this.keepAsking();
     return () => {
       this.watchers.delete(watcher);

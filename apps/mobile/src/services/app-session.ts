@@ -7,7 +7,7 @@ import { storage } from '@/lib/storage';
 import { Session } from './session';
 import { createTransport } from './transport';
 
-/** The one place where the data layer meets this device. */
+/** Gives the data layer this device's storage, keys and clock. */
 export const session = new Session(
   { storage, secureStore, cipher, privateFiles, newId, now: Date.now },
   serverDefaults,

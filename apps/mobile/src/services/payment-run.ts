@@ -88,6 +88,11 @@ export class PaymentRun {
     await this.ask('cancel', (id) => this.ports.cancel(id));
   }
 
+  /** Takes up an attempt that was on the disk, but could not be read until now. */
+  recall(attempt: Attempt): void {
+    if (this.isFree) this.enter({ name: 'unknown', attempt });
+  }
+
   /** Follows a payment that another device, or an earlier launch, has started. */
   pickUp(payment: Payment): void {
     const { step } = this;

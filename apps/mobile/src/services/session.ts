@@ -91,12 +91,12 @@ export class Session {
     }
   }
 
-  readonly setServerUrl = async (typed: string): Promise<void> => {
+  private async setServerUrl(typed: string): Promise<void> {
     if (!this.server.editable) return;
     const serverUrl = parseServerAddress(typed, this.server.allowHttp);
     this.state.setState({ serverUrl });
     await this.device.storage.set(SERVER_KEY, serverUrl);
-  };
+  }
 
   readonly signIn = async ({ serverUrl, ...body }: SignInRequest): Promise<void> => {
     await this.setServerUrl(serverUrl ?? this.state.getState().serverUrl);
@@ -112,7 +112,10 @@ export class Session {
     // An only center counts as chosen, so that joining a second does not interrupt the work.
     const [first, second] = profile.centers;
     const user = { profile, centerId: first && !second ? first.id : null };
-    await new Vault(this.device, employee.id).set('kept', SESSION_KEY, user);
+    // A full device must still let its user in, to send what waits and so make room.
+    await new Vault(this.device, employee.id)
+      .set('kept', SESSION_KEY, user)
+      .catch((error: unknown) => console.warn('The sign-in will not outlast a restart', error));
     await this.enter(user);
   };
 

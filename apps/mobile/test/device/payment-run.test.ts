@@ -38,6 +38,14 @@ test('a payment whose id cannot be stored is never sent', async () => {
   expect(step()).toBe('choosing');
 });
 
+test('an attempt that could be read only later is settled before another is sent', async () => {
+  const { run, ports, step } = till();
+  run.recall(attempt);
+  await run.start({ ...attempt, id: 'second' });
+  expect(step()).toBe('unknown');
+  expect(ports.send).not.toHaveBeenCalled();
+});
+
 test('two taps in one instant send one payment', async () => {
   const { run, ports } = till();
   await Promise.all([run.start(attempt), run.start({ ...attempt, id: 'second' })]);

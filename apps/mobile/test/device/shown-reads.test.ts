@@ -34,6 +34,15 @@ test('screens that show the same request share one answer and one fetch', async 
   expect(requests()).toBe(1);
 });
 
+test('a screen that opens refreshes an old answer that another already shows', async () => {
+  const { salon, phone, book, day, rows } = await watchingTomorrow({ covered: true });
+  await book(9);
+  const request = { name: 'listDayAppointments', input: dayInput(salon, 1) };
+  phone.account.cache.put(request, day.current().data, Date.now() - 60_000);
+  onTestFinished(day.watch({ onChange() {}, isCovered: () => false }));
+  await eventually(() => expect(rows()).toHaveLength(2));
+});
+
 test('a fresh answer that says nothing new redraws nothing', async () => {
   const { day, onChange, requests } = await watchingTomorrow();
   await day.current().refetch();

@@ -22,7 +22,7 @@ export interface Opening extends FreeStart {
 }
 
 const SHORTEST_USEFUL_GAP_MINUTES = 30;
-const DAYTIME = { fromMinute: 8 * 60, toMinute: 20 * 60 };
+export const DAYTIME = { fromMinute: 8 * 60, toMinute: 20 * 60 };
 
 export function isNight(minuteOfDay: number): boolean {
   return minuteOfDay < DAYTIME.fromMinute || minuteOfDay >= DAYTIME.toMinute;

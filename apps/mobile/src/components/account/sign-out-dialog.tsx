@@ -21,8 +21,10 @@ function whatStays(waiting: number, toReview: number): string {
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { signOut } = useSession();
   const { sender } = useAccount();
-  const waiting = sendable(usePendingChanges()).length;
-  const toReview = useReviewCount();
+  const changes = usePendingChanges();
+  const waiting = sendable(changes).length;
+  const heldBehind = changes.filter(({ refusal }) => !refusal).length - waiting;
+  const toReview = useReviewCount() + heldBehind;
   // Sent while the question is read, so that the count is of what will really stay behind.
   useEffect(() => void sender.flush(), [sender]);
   return (

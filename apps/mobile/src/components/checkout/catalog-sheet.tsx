@@ -11,6 +11,7 @@ import { List } from '@/components/ui/list';
 import { LoadState } from '@/components/ui/load-state';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { Touch } from '@/components/ui/touch';
 import { useMoney } from '@/hooks/use-money';
@@ -21,7 +22,6 @@ import { classNames } from '@/lib/class-names';
 import { isTextLarge } from '@/lib/large-text';
 import { kindLooks } from './catalog-kinds';
 import { NameAndAmount } from './name-and-amount';
-import { SheetFooter } from './sheet-footer';
 
 interface CatalogSheetProps {
   title: string;

@@ -27,10 +27,6 @@ export function buyerName({ guestName }: Pick<Invoice, 'guestName'>): string {
   return guestName ?? 'Walk-in';
 }
 
-export function givenName(name: string): string {
-  return name.split(' ')[0] ?? name;
-}
-
 export function invoiceCaption(invoice: Invoice): string {
   return `No. ${invoice.number} · ${buyerName(invoice)}`;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { EarningLine } from '@salon/core/contract/earnings';
+import { buyerName } from '@/components/checkout/wording';
 import { Badge } from '@/components/ui/badge';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -8,9 +9,9 @@ import { Text } from '@/components/ui/text';
 import { useMoney } from '@/hooks/use-money';
 
 function EarningRow({ line }: { line: EarningLine }): ReactElement {
-  const { serviceName, guestName, soldFor, commissionRate, amount, reversalReason } = line;
+  const { serviceName, soldFor, commissionRate, amount, reversalReason } = line;
   const money = useMoney();
-  const guest = guestName ?? 'Walk-in';
+  const guest = buyerName(line);
   return (
     <ListRow
       title={serviceName ?? guest}

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowSection } from '@/components/ui/row-section';
 import { OptionSheet } from '@/components/ui/select';
 import { useWorkplace } from '@/context/workplace';
+import { useHistoryRead } from '@/hooks/use-appointments';
 import { useToday } from '@/hooks/use-now';
 import { usePagedRead, useRead } from '@/hooks/use-read';
 import { useAppNavigation } from '@/navigation/params';
@@ -35,11 +36,10 @@ function SignedFormRow({ form }: { form: FormSubmission }): ReactElement {
 export function GuestForms({ guestId }: { guestId: string }): ReactElement {
   const navigation = useAppNavigation();
   const { timezone } = useWorkplace().center;
-  const ofGuest = { params: { id: guestId }, query: {} };
-  const signed = usePagedRead('listGuestForms', ofGuest);
+  const signed = usePagedRead('listGuestForms', { params: { id: guestId }, query: {} });
   const dayStart = daySpan(useToday(), timezone).start;
   // A booking that nobody closed stays open, however long ago it was.
-  const next = usePagedRead('listGuestAppointments', ofGuest).data?.items.findLast(
+  const next = useHistoryRead(guestId).data?.items.findLast(
     (appointment) => isOpen(appointment) && appointment.end > dayStart,
   );
   const templates =

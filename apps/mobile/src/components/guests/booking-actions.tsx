@@ -4,7 +4,7 @@ import type { Guest } from '@salon/core/contract/guests';
 import { fullName } from '@salon/core/guests/name';
 import { RebookSheet } from '@/components/rebooking/rebook-sheet';
 import { Button } from '@/components/ui/button';
-import { useRead } from '@/hooks/use-read';
+import { useHistoryRead } from '@/hooks/use-appointments';
 import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation } from '@/navigation/params';
 
@@ -13,7 +13,7 @@ export function BookingActions({ guest }: { guest: Guest }): ReactElement {
   const navigation = useAppNavigation();
   const [rebooking, setRebooking] = useState(false);
   const guestId = guest.id;
-  const history = useRead('listGuestAppointments', { params: { id: guestId }, query: {} });
+  const history = useHistoryRead(guestId);
   const last = history.data?.items.find(
     ({ status, kind }) => status === 'completed' && kind === 'service',
   );

@@ -7,6 +7,7 @@ import { localDateOf } from '@salon/core/time/zone';
 import { ListRow } from '@/components/ui/list-row';
 import { RowSection } from '@/components/ui/row-section';
 import { useWorkplace } from '@/context/workplace';
+import { useHistoryRead } from '@/hooks/use-appointments';
 import { useCenterZone } from '@/hooks/use-center-zone';
 import { useMoney } from '@/hooks/use-money';
 import { usePagedRead } from '@/hooks/use-read';
@@ -14,7 +15,7 @@ import { useAppNavigation } from '@/navigation/params';
 import { AppointmentRow } from './appointment-row';
 
 export function GuestVisits({ guestId }: { guestId: string }): ReactElement {
-  const visits = usePagedRead('listGuestAppointments', { params: { id: guestId }, query: {} });
+  const visits = useHistoryRead(guestId);
   return (
     <RowSection
       title="Visits"

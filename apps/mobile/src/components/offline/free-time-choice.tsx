@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { later } from '@salon/core/scheduling/spans';
 import { addDays, minutesBetween, type Instant } from '@salon/core/time/calendar';
-import { formatDate, formatDateTime, formatTime } from '@salon/core/time/display';
+import { formatDate, formatTime } from '@salon/core/time/display';
 import { daySpan, localDateOf } from '@salon/core/time/zone';
 import { Chip } from '@/components/ui/chips';
 import { LoadState } from '@/components/ui/load-state';
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
 import { useNow } from '@/hooks/use-now';
 import { useRead } from '@/hooks/use-read';
+import { retimedLabel } from '@/offline/appointment-changes';
 import type { PendingChange } from '@/offline/pending-change';
 import { nearestFreeStarts, retimed } from '@/offline/review';
 
@@ -59,7 +60,7 @@ export function FreeTimeChoice({ daysOn = 0, ...props }: FreeTimeChoiceProps): R
   }
 
   function choose(start: Instant): void {
-    const label = `Book ${first.guestName} for ${first.serviceName}, ${formatDateTime(start, zone, 'short')}`;
+    const label = retimedLabel(change, { ...first, start }, zone);
     onChoose(retimed(change, minutesBetween(first.start, start), label));
   }
 

@@ -11,7 +11,7 @@ import { useTask } from '@/hooks/use-task';
 import { changeCount } from './change-count';
 
 const ABOUT_CHANGES =
-  'Some of your work may not have reached the server. Check your latest bookings, notes and photos, and enter again what is missing.';
+  'Some of your work may not have reached the server. Restart the device and try again. If you enter what is missing by hand instead, discard this, or it may be sent twice.';
 const ABOUT_VALUES =
   'This device may have lost track of a payment under way, its paired reader or an annotated copy. Check an invoice’s payments before you charge it again.';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ContactButtons } from '@/components/scheduling/contact-buttons';
+import { ContactButtons } from '@/components/ui/contact-buttons';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { RebookingSource } from '@/hooks/use-rebooking';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { clashWithin } from '@salon/core/scheduling/free-times';
 import { upcomingVisits } from '@salon/core/scheduling/habits';
@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { SaveBar } from '@/components/ui/save-bar';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
+import { TwoPanes } from '@/components/ui/two-panes';
 import { useWorkplace } from '@/context/workplace';
 import { useAttempt } from '@/hooks/use-attempt';
 import { INCOMPLETE, useBookingForm, type BookingStart } from '@/hooks/use-booking-form';
@@ -22,7 +23,9 @@ import { FirstAvailable } from './first-available';
 import { RebookWeeks } from './rebook-weeks';
 import { ServiceFields, ServiceSheet, SHORT_MENU } from './service-fields';
 import { TimeChoice } from './time-choice';
-import { TwoPanes } from './two-panes';
+
+/** A guest's history that comes later than this finds the form in use, and raises no sheet. */
+const ASKS_WITHIN_MS = 1_500;
 
 export function BookingForm(props: BookingStart): ReactElement {
   const { params, offer, rebooking } = props;
@@ -34,6 +37,12 @@ export function BookingForm(props: BookingStart): ReactElement {
   // After a tap on a slot, what is still open is asked at once: who it is for, and then for what.
   const [askingWho, setAskingWho] = useState(start !== null && booking.guestId === null);
   const [askingWhat, setAskingWhat] = useState(askingWho && offer.services.length > SHORT_MENU);
+  const isUnasked = askingWhat && booking.guestId !== null && !booking.needsService;
+  useEffect(() => {
+    if (!isUnasked) return;
+    const timer = setTimeout(() => setAskingWhat(false), ASKS_WITHIN_MS);
+    return () => clearTimeout(timer);
+  }, [isUnasked]);
   const providerId = services[0]?.providerId ?? '';
   const upcoming = upcomingVisits(
     booking.history.filter((row) => !form.busy || row.start !== start),

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatClock } from '@salon/core/time/display';
+import { FieldPair } from '@/components/ui/field-pair';
 import { PickerField } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { ChipGrid } from './chip-grid';
-import { FieldPair } from './field-pair';
 import type { Stretch } from './shift-plan';
 
 export const DAY_MINUTES = 24 * 60;

@@ -1,6 +1,7 @@
 import type { Appointment } from '@salon/core/contract/appointments';
+import { givenName } from '@salon/core/guests/name';
 import { holdsSlot } from '@salon/core/scheduling/conflict';
-import type { Diary } from '@salon/core/scheduling/free-times';
+import { DAYTIME, type Diary } from '@salon/core/scheduling/free-times';
 import { closedSpansOn, openSpansOn, type ClosedSpan } from '@salon/core/scheduling/hours';
 import { byStart, extentOf, later, subtractSpans } from '@salon/core/scheduling/spans';
 import { isOpen } from '@salon/core/scheduling/status';
@@ -63,7 +64,7 @@ function processingGaps(day: readonly Appointment[]): Stretch[] {
           ...gap,
           providerId,
           kind: 'processing',
-          label: `Free while ${guestName.split(' ')[0]} processes`,
+          label: `Free while ${givenName(guestName)} processes`,
         }),
       );
     });
@@ -92,8 +93,6 @@ export function placeShades(
   });
 }
 
-const USUAL_DAY = { fromMinute: 8 * 60, toMinute: 20 * 60 };
-
 /** The part of a day that is worth showing first: the hours that some providers have set. */
 export function workingDay(
   { hours, grid }: Diary,
@@ -105,7 +104,7 @@ export function workingDay(
     .flatMap((own) => openSpansOn(own, date, grid.timezone));
   if (open.length > 0) return extentOf(open);
   return {
-    start: instantAt({ date, minute: USUAL_DAY.fromMinute }, grid.timezone),
-    end: instantAt({ date, minute: USUAL_DAY.toMinute }, grid.timezone),
+    start: instantAt({ date, minute: DAYTIME.fromMinute }, grid.timezone),
+    end: instantAt({ date, minute: DAYTIME.toMinute }, grid.timezone),
   };
 }

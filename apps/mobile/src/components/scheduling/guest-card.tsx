@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import type { Appointment } from '@salon/core/contract/appointments';
 import { GuestLink } from '@/components/guests/guest-link';
 import { Card } from '@/components/ui/card';
+import { ContactButtons } from '@/components/ui/contact-buttons';
 import { SectionTitle } from '@/components/ui/section-title';
 import { isTextLarge } from '@/lib/large-text';
-import { ContactButtons } from './contact-buttons';
 
 interface GuestProps extends Pick<Appointment, 'guestId' | 'guestName'> {
   phone: string | undefined;

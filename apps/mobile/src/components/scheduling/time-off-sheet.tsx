@@ -9,6 +9,7 @@ import { isOpen } from '@salon/core/scheduling/status';
 import { formatDateTime } from '@salon/core/time/display';
 import { instantAt, type Span } from '@salon/core/time/zone';
 import { DateField } from '@/components/ui/date-field';
+import { FieldPair } from '@/components/ui/field-pair';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { SaveBar } from '@/components/ui/save-bar';
@@ -23,7 +24,6 @@ import { useWrite } from '@/hooks/use-write';
 import { newId } from '@/lib/ids';
 import { plural } from '@/lib/plural';
 import { ClockRange, DAY_MINUTES } from './clock-range';
-import { FieldPair } from './field-pair';
 
 const BOOKINGS_NAMED = 3;
 

@@ -6,7 +6,7 @@ import type { Diary } from '@salon/core/scheduling/free-times';
 import type { LocalDate } from '@salon/core/time/calendar';
 import { sizes } from '@/constants/theme';
 import { useWideLayout } from '@/hooks/use-wide-layout';
-import { textScale } from '@/lib/text-scale';
+import { useTextScale } from '@/lib/text-scale';
 import { placeCards, placeShades, type PlacedCard, type Shade } from './day-layout';
 import { geometryOf, type Column, type Geometry } from './grid-geometry';
 import { hourMarksOf, type HourMark } from './time-gutter';
@@ -30,7 +30,7 @@ interface DayLayout {
 /** Where everything of a day goes. It is kept by hand, since the grid renders once a column. */
 export function useDayLayout({ date, columns, appointments, diary }: Day): DayLayout {
   const { width: windowWidth } = useWindowDimensions();
-  const fontScale = textScale();
+  const fontScale = useTextScale();
   const { left, right } = useSafeAreaInsets();
   const wide = useWideLayout();
   // Worked out, not measured, so that the first frame is already the right one.

@@ -11,14 +11,13 @@ interface StepperProps {
   onChange: (value: number) => void;
   min: number;
   max: number;
-  step?: number;
   /** Shown in place of the bare number: "4 weeks". */
   valueText?: string;
   disabled?: boolean;
 }
 
 export function Stepper(props: StepperProps): ReactElement {
-  const { label, value, onChange, min, max, step = 1, valueText, disabled } = props;
+  const { label, value, onChange, min, max, valueText, disabled } = props;
   return (
     <View role="group" aria-label={label} className="flex-row items-center gap-1">
       <IconButton
@@ -26,7 +25,7 @@ export function Stepper(props: StepperProps): ReactElement {
         variant="tinted"
         label={`Decrease ${label}`}
         disabled={disabled || value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(Math.max(min, value - 1))}
       />
       <Text
         aria-live="polite"
@@ -40,7 +39,7 @@ export function Stepper(props: StepperProps): ReactElement {
         variant="tinted"
         label={`Increase ${label}`}
         disabled={disabled || value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => onChange(Math.min(max, value + 1))}
       />
     </View>
   );

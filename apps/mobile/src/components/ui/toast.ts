@@ -19,6 +19,10 @@ export function showToast(message: string, options?: Partial<Omit<Toast, 'messag
   useLatestToast.setState({ ...options, message, tone: options?.tone ?? 'good' }, true);
 }
 
+export function forgetToast(): void {
+  useLatestToast.setState(null, true);
+}
+
 export function showFailure(error: unknown): void {
   showToast(messageOf(error), { tone: 'bad' });
 }

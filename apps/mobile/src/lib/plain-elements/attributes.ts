@@ -7,12 +7,7 @@ import { StyleSheet } from 'react-native';
 
 type Resolved = [className: string, inline: CSSProperties | null];
 
-const PHONE_ONLY = new Set([
-  'adjustsFontSizeToFit',
-  'allowFontScaling',
-  'keyboardShouldPersistTaps',
-  'maxFontSizeMultiplier',
-]);
+const PHONE_ONLY = new Set(['keyboardShouldPersistTaps', 'maxFontSizeMultiplier']);
 const resolvedStyles = new WeakMap<object, Resolved>();
 
 function resolve(style: object): Resolved {

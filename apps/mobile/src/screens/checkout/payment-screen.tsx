@@ -23,13 +23,13 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { useMoney } from '@/hooks/use-money';
-import { usePaymentRun } from '@/hooks/use-payment-run';
+import { useKeptAttempt, usePaymentRun } from '@/hooks/use-payment-run';
 import { useTillExit } from '@/hooks/use-till-exit';
 import { useVisitUnstarted } from '@/hooks/use-visit-unstarted';
 import { useScreenAwake } from '@/lib/keep-awake';
 import { isTextLarge } from '@/lib/large-text';
 import { useAppNavigation, type ScreenProps } from '@/navigation/params';
-import type { Attempt, PaymentStep } from '@/services/payment-run';
+import type { PaymentStep } from '@/services/payment-run';
 
 const ENDS_THE_VISIT = {
   full: 'This visit has not started. Paying ends it, and anything added later is a new sale.',
@@ -70,7 +70,7 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
   const money = useMoney();
   const [split, setSplit] = useState<Split | null>(null);
   const [splitting, setSplitting] = useState(false);
-  const [sent, setSent] = useState<Attempt | null>(null);
+  const [sent, setSent] = useState(useKeptAttempt(invoice.id));
   const success = step.name === 'finished' && step.payment.status === 'succeeded' ? step : null;
   const paidCount = invoice.payments.filter(({ status }) => status === 'succeeded').length;
   const part = nextPart(invoice.balance, paidCount, split);
@@ -143,7 +143,7 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
     return { amount: part.amount, body, footer };
   }
 
-  const { label = part.name ?? 'Amount due', amount, body, footer } = face();
+  const { label, amount, body, footer } = face();
   const tipNote = invoice.tip > 0 ? `Includes ${money(invoice.tip)} tip` : undefined;
   const progress = `${money(invoice.amountPaid)} of ${money(invoice.total)} paid`;
   return (
@@ -154,7 +154,7 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
       header={
         <BigFigure
           onDark
-          label={label}
+          label={label ?? part.name ?? 'Amount due'}
           value={money(amount)}
           note={amount === invoice.total ? tipNote : progress}
         />

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { serviceProviders } from '@salon/core/checkout/lines';
 import type { Invoice } from '@salon/core/contract/invoices';
+import { givenName } from '@salon/core/guests/name';
 import { BigFigure } from '@/components/checkout/big-figure';
 import { InvoiceFrame } from '@/components/checkout/invoice-frame';
 import { TipChoices } from '@/components/checkout/tip-card';
-import { givenName } from '@/components/checkout/wording';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';

@@ -11,9 +11,10 @@ import { PendingScreen } from '@/components/ui/pending-screen';
 import { SaveBar } from '@/components/ui/save-bar';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useHistoryRead } from '@/hooks/use-appointments';
 import { useFormSigning } from '@/hooks/use-form-signing';
 import { useGuest } from '@/hooks/use-guests';
-import { usePagedRead, useRead } from '@/hooks/use-read';
+import { useRead } from '@/hooks/use-read';
 import { useTask } from '@/hooks/use-task';
 import { useScreenAwake } from '@/lib/keep-awake';
 import type { ScreenProps } from '@/navigation/params';
@@ -112,10 +113,7 @@ export function FormFillScreen({ route }: ScreenProps<'FormFill'>): ReactElement
   );
   // A provider cannot open a colleague's appointment, but finds it in the guest's history.
   const isColleagues = hasStatus(direct.error, 403);
-  const history = usePagedRead(
-    'listGuestAppointments',
-    isColleagues ? { params: { id: guestId }, query: {} } : null,
-  );
+  const history = useHistoryRead(isColleagues ? guestId : null);
   const appointment = direct.data ?? history.data?.items.find(({ id }) => id === appointmentId);
   const template = templates.data?.items.find(({ id }) => id === templateId);
 

@@ -5,12 +5,12 @@ import { GuestForms } from '@/components/forms/guest-forms';
 import { GuestPurchases, GuestVisits } from '@/components/guests/guest-history';
 import { GuestMemberships } from '@/components/guests/guest-memberships';
 import { GuestSummary } from '@/components/guests/guest-summary';
-import { TwoPanes } from '@/components/scheduling/two-panes';
 import { TreatmentHistory } from '@/components/treatments/treatment-history';
 import { Button } from '@/components/ui/button';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
+import { TwoPanes } from '@/components/ui/two-panes';
 import { useGuest } from '@/hooks/use-guests';
 import type { ScreenProps } from '@/navigation/params';
 

@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useWorkplace } from '@/context/workplace';
-import { useDayAppointments } from '@/hooks/use-appointments';
+import { countedIn, useDayAppointments } from '@/hooks/use-appointments';
 import { useNow, useToday } from '@/hooks/use-now';
 import { pinnedText } from '@/lib/large-text';
 import type { ScreenProps } from '@/navigation/params';
@@ -35,9 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const date = useToday();
   const now = useNow();
   const day = useDayAppointments(date);
-  const appointments = day.data?.items.filter(
-    ({ status, kind }) => status !== 'cancelled' && kind !== 'extra_time',
-  );
+  const appointments = countedIn(day);
 
   return (
     <Screen
@@ -64,7 +62,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         }
       />
       <LoadState
-        read={{ ...day, data: appointments && nextUp(appointments, now, employee.id) }}
+        read={{
+          ...day,
+          status: day.partial ? 'offline' : day.status,
+          data: appointments && nextUp(appointments, now, employee.id),
+        }}
         empty={{
           icon: 'calendar-outline',
           message: appointments?.length ? 'Nobody else is due today' : 'No appointments today',

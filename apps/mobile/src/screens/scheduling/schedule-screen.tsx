@@ -13,7 +13,7 @@ import { LoadState } from '@/components/ui/load-state';
 import { Screen } from '@/components/ui/screen';
 import { WeekStrip } from '@/components/ui/week-strip';
 import { useWorkplace } from '@/context/workplace';
-import { useDayAppointments } from '@/hooks/use-appointments';
+import { countedIn, useDayAppointments } from '@/hooks/use-appointments';
 import { useColumns } from '@/hooks/use-columns';
 import { useToday } from '@/hooks/use-now';
 import { useWideLayout } from '@/hooks/use-wide-layout';
@@ -56,9 +56,7 @@ export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>): 
   const [listingCancelled, setListingCancelled] = useState(false);
 
   const cancelled = day.data?.items.filter(({ status }) => status === 'cancelled') ?? [];
-  const count = day.data?.items.filter(
-    ({ status, kind }) => status !== 'cancelled' && kind !== 'extra_time',
-  ).length;
+  const count = countedIn(day)?.length;
   const weekColumn = columns.data?.find(({ id }) => id === weekFor);
   const drawnWeek = columns.data?.find(({ id }) => id === drawnWeekFor);
   const ownColumn = columns.data?.find(({ id }) => id === employee.id) ?? columns.data?.[0];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/icon-button';
-import { showFailure } from '@/components/ui/toast';
+import { IconButton } from './icon-button';
+import { showFailure } from './toast';
 import { contactBy } from '@/lib/contact';
 
 export function ContactButtons({ name, phone }: { name: string; phone: string }): ReactElement {

@@ -66,7 +66,7 @@ export class Vault {
 
   /** Resolves with the stored size. When the device is full, the cache gives way first. */
   async set(shelf: Shelf, name: string, value: unknown): Promise<number> {
-    if (shelf === 'outbox') await afterPaint();
+    if (shelf !== 'cache') await afterPaint();
     const packed = deflateSync(strToU8(JSON.stringify(value)), { level: 1 });
     const stored = fromByteArray(await this.device.cipher.seal(packed));
     // Android would store a larger value, and then fail to read it back.

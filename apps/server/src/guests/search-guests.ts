@@ -4,6 +4,7 @@ import { sortName } from '@salon/core/guests/name';
 import { parseSearch, searchTerms, type Search } from '@salon/core/guests/search';
 import { brokenRule } from '@salon/core/refusal';
 import type { NewRow } from '../db/business-db';
+import { statement, type BusinessQueries, type Query as Rows } from '../db/business-queries';
 import type { Reading } from '../db/database';
 import { pageFrom, pastCursor } from '../db/paging';
 import type { Args } from '../http/handler';
@@ -27,18 +28,24 @@ export function termRowsOf(guest: Pick<Guest, 'id' | 'firstName' | 'lastName' | 
   return terms.map((term) => ({ ...shared, term }));
 }
 
+interface Range {
+  from: string;
+  to: string;
+  count: number;
+}
+
 /** Reads one range of the index. Terms hold only letters, digits and "<", so none is a wildcard. */
-function hitsUnder(
-  { db }: Reading,
-  prefix: string,
-  others: Search,
-  { cursor, limit }: Query,
-): Promise<Hit[]> {
+function hitsIn(
+  db: BusinessQueries,
+  { from, to, count }: Range,
+  others: Search = [],
+  cursor?: string,
+): Rows<Hit> {
   return db
     .from('guestTerms')
     .select([...ORDER, 'allTerms'])
-    .where('term', '>=', prefix)
-    .where('term', '<', prefix + LAST_CHARACTER)
+    .where('term', '>=', from)
+    .where('term', '<', to)
     .where((is) =>
       is.and(
         others.map((clause) => is.or(clause.map((other) => is('allTerms', 'like', `% ${other}%`)))),
@@ -48,8 +55,22 @@ function hitsUnder(
     .orderBy('term')
     .orderBy('sortName')
     .orderBy('guestId')
-    .limit(limit + 1)
-    .execute();
+    .limit(count);
+}
+
+/** Most searches are for one word or number, and end on their first page. */
+const firstHitsIn = statement((db, range: Range) => hitsIn(db, range));
+
+function hitsUnder(
+  { db }: Reading,
+  prefix: string,
+  others: Search,
+  { cursor, limit }: Query,
+): Promise<Hit[]> {
+  const range = { from: prefix, to: prefix + LAST_CHARACTER, count: limit + 1 };
+  return others.length > 0 || cursor
+    ? hitsIn(db, range, others, cursor).execute()
+    : db.rows(firstHitsIn, range);
 }
 
 /** Guests in the order of the term that matched, so whole words come before longer ones. */

@@ -1,8 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { clashWithin } from '@salon/core/scheduling/free-times';
 import { upcomingVisits } from '@salon/core/scheduling/habits';
-import { layOutVisit, type Placement } from '@salon/core/scheduling/layout';
+import { layOutVisit, type Placement, type VisitStep } from '@salon/core/scheduling/layout';
 import type { Instant } from '@salon/core/time/calendar';
 import { GuestPicker, GuestSheet } from '@/components/guests/guest-picker';
 import { BookedNotice, ElsewhereNotice } from '@/components/rebooking/rebook-notices';
@@ -33,6 +33,8 @@ export function BookingForm(props: BookingStart): ReactElement {
   const now = useNow();
   const booking = useBookingForm(props);
   const { form, services, steps, date, start, diary } = booking;
+  // A chosen service shows at once, and the times that suit it follow.
+  const drawn = useDeferredValue(booking);
   const { errors, isSubmitted } = useFormState({ control: form.control });
   // After a tap on a slot, what is still open is asked at once: who it is for, and then for what.
   const [askingWho, setAskingWho] = useState(start !== null && booking.guestId === null);
@@ -54,9 +56,9 @@ export function BookingForm(props: BookingStart): ReactElement {
   const failure = saving.failure ?? (errors.guestId || errors.start ? INCOMPLETE : null);
 
   /** Before a service is chosen, a start is judged by its first slot alone. */
-  const partsAt = (at: Instant): Placement[] =>
+  const partsOf = (chosen: VisitStep[], at: Instant): Placement[] =>
     layOutVisit(
-      steps.length > 0 ? steps : [{ serviceId: '', providerId, minutes: center.slotMinutes }],
+      chosen.length > 0 ? chosen : [{ serviceId: '', providerId, minutes: center.slotMinutes }],
       at,
       center,
     );
@@ -97,17 +99,17 @@ export function BookingForm(props: BookingStart): ReactElement {
           start ? booking.setStart(onDate(start, day, center)) : booking.setDay(day)
         }
       />
-      {!rebooking && !params.start && <FirstAvailable booking={booking} offer={offer} />}
+      {!rebooking && !params.start && <FirstAvailable booking={drawn} offer={offer} />}
       <TimeChoice
         date={date}
         diary={diary}
         providerId={providerId}
-        partsAt={partsAt}
+        partsAt={(at) => partsOf(drawn.steps, at)}
         value={start}
         error={errors.start?.message}
         onChange={booking.setStart}
       />
-      {!rebooking && params.start && <FirstAvailable booking={booking} offer={offer} />}
+      {!rebooking && params.start && <FirstAvailable booking={drawn} offer={offer} />}
       <FormField form={form} name="notes" as={TextField} label="Notes" multiline />
     </>
   );
@@ -121,7 +123,7 @@ export function BookingForm(props: BookingStart): ReactElement {
         <>
           {start && (
             <BookingSummary
-              parts={partsAt(start)}
+              parts={partsOf(steps, start)}
               startOnly={steps.length === 0}
               diary={diary}
               providers={offer.employees}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { lastRecord } from '@salon/core/treatments/history';
 import { noteOutlines, noteText } from '@salon/core/treatments/note';
@@ -90,7 +90,9 @@ export function NoteSection({ treatment }: { treatment: Treatment }): ReactEleme
   const note = useNoteAutosave(treatment);
   const badge = badgeOf(note, useOnline());
   const [showsVersions, setShowsVersions] = useState(false);
-  const isBlank = noteText(note.html) === '';
+  // The editor takes a frame to lay out an outline, and the badge answers the tap before that.
+  const html = useDeferredValue(note.html);
+  const isBlank = noteText(html) === '';
 
   return (
     <>
@@ -98,9 +100,9 @@ export function NoteSection({ treatment }: { treatment: Treatment }): ReactEleme
       <Card>
         <Trouble note={note} />
         {canWrite ? (
-          <NoteEditor html={note.html} onChange={note.change} dom={WEB_VIEW} />
+          <NoteEditor html={html} onChange={note.change} dom={WEB_VIEW} />
         ) : (
-          <NoteText html={note.html} />
+          <NoteText html={html} />
         )}
         {isBlank && canWrite && <Starters treatment={treatment} note={note} />}
         {isBlank && !canWrite && <Text color="ink-soft">No note for this visit</Text>}

@@ -48,7 +48,8 @@ export function Screen(props: ScreenProps): ReactElement {
   } = props;
   const insets = useSafeAreaInsets();
   const column = fullWidth ? widths.full : widths.column;
-  const body = useSecondFrame() ? children : null;
+  const isDrawn = useSecondFrame();
+  const body = isDrawn ? children : null;
   const bottom = footer ? 0 : insets.bottom;
 
   return (
@@ -84,13 +85,13 @@ export function Screen(props: ScreenProps): ReactElement {
             {body}
           </View>
         )}
-        {floating ? (
+        {isDrawn && floating ? (
           <View className="absolute right-5" style={{ bottom: bottom + sizes.gutter }}>
             {floating}
           </View>
         ) : null}
       </View>
-      {footer ? (
+      {isDrawn && footer ? (
         <KeyboardSticky>
           <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
             <View className="gap-2 px-5 py-3" style={column}>

@@ -60,11 +60,15 @@ export function listenForDrags(
       if (press.byMouse) pickUp();
       else finish(false);
     }
-    if (press?.dragging) current().drag.move(point);
+    if (!press?.dragging) return;
+    event.stopPropagation();
+    current().drag.move(point);
   }
 
   function holdStill(event: Event): void {
-    if (press?.dragging && event.cancelable) event.preventDefault();
+    if (!press?.dragging) return;
+    event.stopPropagation();
+    if (event.cancelable) event.preventDefault();
   }
 
   function onClick(event: MouseEvent): void {
@@ -78,7 +82,8 @@ export function listenForDrags(
   element.addEventListener('touchmove', holdStill, { signal, passive: false });
   element.addEventListener('contextmenu', holdStill, { signal });
   element.addEventListener('click', onClick, { signal, capture: true });
-  window.addEventListener('pointermove', onMove, { signal });
+  // A drag's moves are caught early and go no further, so React spends none of the frame on them.
+  window.addEventListener('pointermove', onMove, { signal, capture: true });
   window.addEventListener('pointerup', () => finish(true), { signal });
   window.addEventListener('pointercancel', () => finish(false), { signal });
   window.addEventListener('keydown', ({ key }) => key === 'Escape' && finish(false), {

@@ -26,6 +26,9 @@ const SEND_LOOKS: Record<ReceiptSend['status'], { tone: Tone; words: string }> =
   failed: { tone: 'bad', words: 'Could not send to' },
 };
 
+/** Makes a phone number wrap at a space, and not between its last digits. */
+const WORD_JOINER = '\u2060';
+
 interface ActionProps {
   icon: IconName;
   label: string;
@@ -51,7 +54,7 @@ function Action({ icon, label, detail, onPress }: ActionProps): ReactElement {
         {label}
       </Text>
       <Text variant="caption" className="max-w-full text-center">
-        {detail}
+        {detail.replaceAll('-', `-${WORD_JOINER}`)}
       </Text>
     </Touch>
   );

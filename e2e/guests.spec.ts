@@ -1,3 +1,4 @@
+import { noonZone } from '@salon/sandbox/noon-zone';
 import { smallSalon } from '@salon/sandbox/small-salon';
 import { openFromMenu } from './support/offline';
 import { button, expectAccessible, field, fillIn, title } from './support/screens';
@@ -6,8 +7,7 @@ import { expect, signIn, test as base } from './support/test';
 // A center where it is about noon, so that a sale and its void fall on one day.
 const test = base.extend({
   salon: async ({ server }, use) => {
-    const behind = new Date().getUTCHours() - 12;
-    await use(await smallSalon(server, { timezone: `Etc/GMT${behind < 0 ? '' : '+'}${behind}` }));
+    await use(await smallSalon(server, { timezone: noonZone() }));
   },
 });
 

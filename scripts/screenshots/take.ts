@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium, expect, type Browser, type Locator, type Page } from '@playwright/test';
+import { noonZone } from '@salon/sandbox/noon-zone';
 import { DEMO_PASSWORD, frontDesk, providers } from '@salon/sandbox/sample/people';
 import { fillSampleSalon } from '@salon/sandbox/sample/sample-salon';
 import { signInAs, type Staff } from '@salon/sandbox/small-salon';
@@ -10,17 +11,10 @@ import { saveStrip, type Size } from './frame';
 
 const PHONE = { width: 390, height: 844 };
 const DESK = { width: 1280, height: 800 };
-const LOCAL_HOUR = 11;
 const SETTLE_MS = 1_000;
 
 const root = path.resolve(import.meta.dirname, '../..');
 const images = path.join(root, 'docs/images');
-
-/** A zone where it is now late morning, so that the pictures show a day under way whenever they are made. */
-function busyZone(): string {
-  const hoursBehind = new Date().getUTCHours() - LOCAL_HOUR;
-  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
-}
 
 async function signedIn(browser: Browser, url: string, user: Staff, size: Size): Promise<Page> {
   const page = await browser.newPage({ baseURL: url, viewport: size, hasTouch: size === PHONE });
@@ -96,7 +90,7 @@ await mkdir(images, { recursive: true });
 const server = await startTestServer({ webDir: path.join(root, 'dist/web') });
 const browser = await chromium.launch({ executablePath: installedBrowser() });
 try {
-  await fillSampleSalon(server.services, busyZone());
+  await fillSampleSalon(server.services, noonZone());
   await takePictures(browser, server.url);
   console.log(`Wrote phone.png and desk.png to ${images}`);
 } finally {

@@ -1,6 +1,7 @@
 import {
   cpSync,
   existsSync,
+  mkdirSync,
   readdirSync,
   readFileSync,
   truncateSync,
@@ -235,6 +236,17 @@ describe('the embedded database', () => {
     }
     const copies = readdirSync(path.join(server.services.config.DATA_DIR, 'copies'));
     expect([copies.length, copies[0]]).toEqual([14, 'daily-2030-01-03.sqlite']);
+  });
+
+  it('takes the day’s copy even when an old one cannot be removed', async () => {
+    const server = await serverWith(onSqlite);
+    const copy = (date) =>
+      path.join(server.services.config.DATA_DIR, 'copies', `daily-${date}.sqlite`);
+    for (let day = 0; day < 14; day += 1)
+      mkdirSync(copy(addDays('2030-01-01', day)), { recursive: true });
+    server.travelTo('2030-02-01T03:00:00Z');
+    await expect(keepHouse(server.services)).rejects.toThrow('directory');
+    expect(existsSync(copy('2030-02-01'))).toBe(true);
   });
 
   it('is copied before a migration, and then refused by the older server', async () => {

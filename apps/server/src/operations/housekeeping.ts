@@ -51,10 +51,13 @@ export async function keepHouse(services: Services): Promise<void> {
 
   // What is old goes first, so that a disk too full for today's copy still gains room.
   const today = database.now().slice(0, 10);
-  const oldestCopy = await pruneDailyCopies(services, today);
-  await removeReplacedFiles(services, oldestCopy < expired ? oldestCopy : expired);
   const copy = dailyCopy(services, today);
-  if (!existsSync(copy)) await writeSnapshot(database.engine, copy);
+  try {
+    const oldestCopy = await pruneDailyCopies(services, today);
+    await removeReplacedFiles(services, oldestCopy < expired ? oldestCopy : expired);
+  } finally {
+    if (!existsSync(copy)) await writeSnapshot(database.engine, copy);
+  }
 }
 
 /** Keeps house a minute after the start and then every hour. Gives the way to stop. */

@@ -1,4 +1,5 @@
 import { addMinutes } from '@salon/core/time/calendar';
+import { addService } from './support/book';
 import { cutOffServer } from './support/offline';
 import { button, expectAccessible, field, title } from './support/screens';
 import { expect } from './support/test';
@@ -49,6 +50,32 @@ test('acceptance 7: a card pays the invoice, completes the visit and earns', asy
   await page.goto('/app/earnings');
   await expect(figure(page, 'Commission $20.00')).toBeVisible();
   await expect(figure(page, 'Tips $10.00')).toBeVisible();
+});
+
+test('payment waits for a change of service that is still being sent', async ({ page, salon }) => {
+  await addService(salon, 'Fringe trim', { price: 1000 });
+  const { id } = await guestInChair(salon, ['checked_in']);
+  await salon.desk.api.openInvoice({ body: { appointmentId: id } });
+  await visit(page, salon.desk, `appointments/${id}`);
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  await page.route(
+    (url) => url.pathname === `/appointments/${id}`,
+    async (route) => {
+      if (route.request().method() === 'PATCH') await held;
+      await route.continue();
+    },
+  );
+  await button(page, 'Change service').click();
+  await page.getByRole('radio', { name: /^Fringe trim/ }).click();
+  await button(page, 'Checkout').click();
+  await button(page, /^Take payment/).click();
+  await expect(shown(page, /still on its way to the invoice/)).toBeVisible();
+  await expect(method(page, 'Cash')).toBeDisabled();
+
+  letThrough();
+  await expect(figure(page, 'Amount due $11.00')).toBeVisible();
+  await expect(method(page, 'Cash')).toBeEnabled();
 });
 
 for (const { tip, taps, total } of [

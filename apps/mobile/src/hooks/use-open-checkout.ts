@@ -1,14 +1,18 @@
 import type { Appointment } from '@salon/core/contract/appointments';
+import { conflict } from '@salon/core/refusal';
 import { showFailure, showToast } from '@/components/ui/toast';
 import { useAccount, useWorkplace } from '@/context/workplace';
 import { newId } from '@/lib/ids';
 import { useAppNavigation } from '@/navigation/params';
 import { VERDICT_MS } from '@/offline/account';
+import { isCreation } from '@/offline/effect';
 import type { Input } from '@/services/route-types';
 import { NEEDS_CONNECTION } from '@/services/payment-run';
 import { useOnline } from './use-online';
 import { useTask } from './use-task';
 import { useWrite } from './use-write';
+
+const NOT_SENT_YET = 'This booking or guest has not reached the server yet. Try again once it has';
 
 export interface CheckoutOpener {
   /** Goes to the invoice of an appointment's visit, and makes it first if there is none. */
@@ -32,6 +36,9 @@ export function useOpenCheckout(): CheckoutOpener {
     if (outbox.changes.some(({ entity }) => entity === 'guest' || entity === 'appointment')) {
       await sender.flushWithin(VERDICT_MS);
     }
+    const named = [body.appointmentId, body.guestId];
+    if (outbox.state.getState().effects.some((each) => named.includes(each.id) && isCreation(each)))
+      throw conflict('unsent', NOT_SENT_YET);
     const invoice = await write('openInvoice', { body: { id: newId(), ...body } });
     putAnswer('getInvoice', { params: { id: invoice.id } }, invoice);
     navigation.navigate('Invoice', { invoiceId: invoice.id, ...(providerId && { providerId }) });

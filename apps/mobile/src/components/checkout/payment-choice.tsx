@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { editsSaved } from '@/hooks/use-invoice';
 import { useOnline } from '@/hooks/use-online';
 import { useReader } from '@/hooks/use-reader';
-import { useWaitingUpgrades } from '@/hooks/use-upgrades';
+import { useUnsentCharges } from '@/hooks/use-unsent-charges';
 import { newId } from '@/lib/ids';
 import type { Attempt } from '@/services/payment-run';
 import { CashSheet } from './cash-sheet';
@@ -33,11 +33,11 @@ export function PaymentChoice(props: PaymentChoiceProps): ReactElement {
   const { invoice, part, refusal, declined, onPay, onSplit } = props;
   const { status, readers, reader } = useReader();
   const online = useOnline();
-  const upgradeWaits = useWaitingUpgrades(invoice.visitId).some(({ refused }) => !refused);
+  const changeWaits = useUnsentCharges(invoice.visitId);
   const [takingCash, setTakingCash] = useState(false);
   const obstacle = obstacleTo('pay', invoice);
   const readerReady = reader?.connected === true;
-  const disabled = !online || upgradeWaits || obstacle !== null;
+  const disabled = !online || changeWaits || obstacle !== null;
   const mustPickReader = !reader && readers.some(({ connected }) => connected);
 
   /** The amount on screen counts unsent edits, so it is charged only once they are all saved. */
@@ -67,8 +67,8 @@ export function PaymentChoice(props: PaymentChoiceProps): ReactElement {
         </Notice>
       )}
       <Notice message={obstacle?.message} />
-      {online && upgradeWaits && (
-        <Notice message="An upgrade is still on its way to this invoice." />
+      {online && changeWaits && (
+        <Notice message="A change to this visit is still on its way to the invoice." />
       )}
       <MethodTiles
         disabled={disabled}

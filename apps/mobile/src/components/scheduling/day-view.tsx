@@ -94,7 +94,7 @@ export function DayView({ date, day, columns, reveal }: DayViewProps): ReactElem
           <LoadState read={day} />
         </View>
       )}
-      {day.data?.items.some(holdsSlot) === false && <EmptyDay />}
+      {!day.partial && day.data?.items.some(holdsSlot) === false && <EmptyDay />}
       {provider && (
         <ProviderSheet provider={provider} date={date} onClose={() => setProviderId(null)} />
       )}

@@ -13,7 +13,12 @@ import { newId } from '@/lib/ids';
 import { zoneOptions } from '@/lib/regions';
 import { SettingsSheet } from './settings-sheet';
 
-const schema = z.object(centerFields).pick({ name: true, address: true, timezone: true });
+// The zone is picked from a list, which also holds the stored one, however that is spelled.
+const schema = z.object({
+  name: centerFields.name,
+  address: centerFields.address,
+  timezone: z.string(),
+});
 
 /** Edits `center`, or adds one. */
 export function CenterSheet({

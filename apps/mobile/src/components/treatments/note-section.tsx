@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { lastRecord } from '@salon/core/treatments/history';
 import { noteOutlines, noteText } from '@salon/core/treatments/note';
@@ -90,9 +90,7 @@ export function NoteSection({ treatment }: { treatment: Treatment }): ReactEleme
   const note = useNoteAutosave(treatment);
   const badge = badgeOf(note, useOnline());
   const [showsVersions, setShowsVersions] = useState(false);
-  // The editor takes a frame to lay out an outline, and the badge answers the tap before that.
-  const html = useDeferredValue(note.html);
-  const isBlank = noteText(html) === '';
+  const isBlank = noteText(note.html) === '';
 
   return (
     <>
@@ -100,9 +98,9 @@ export function NoteSection({ treatment }: { treatment: Treatment }): ReactEleme
       <Card>
         <Trouble note={note} />
         {canWrite ? (
-          <NoteEditor html={html} onChange={note.change} dom={WEB_VIEW} />
+          <NoteEditor html={note.html} onChange={note.change} dom={WEB_VIEW} />
         ) : (
-          <NoteText html={html} />
+          <NoteText html={note.html} />
         )}
         {isBlank && canWrite && <Starters treatment={treatment} note={note} />}
         {isBlank && !canWrite && <Text color="ink-soft">No note for this visit</Text>}

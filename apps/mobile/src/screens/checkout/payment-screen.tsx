@@ -70,7 +70,9 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
   const money = useMoney();
   const [split, setSplit] = useState<Split | null>(null);
   const [splitting, setSplitting] = useState(false);
-  const [sent, setSent] = useState(useKeptAttempt(invoice.id));
+  const kept = useKeptAttempt(invoice.id);
+  const [sent, setSent] = useState(kept);
+  if (kept && kept !== sent) setSent(kept);
   const success = step.name === 'finished' && step.payment.status === 'succeeded' ? step : null;
   const paidCount = invoice.payments.filter(({ status }) => status === 'succeeded').length;
   const part = nextPart(invoice.balance, paidCount, split);
@@ -130,10 +132,7 @@ function Paying({ invoice }: { invoice: Invoice }): ReactElement {
         declined={
           step.name === 'finished' && step.payment.status === 'failed' ? step.payment : undefined
         }
-        onPay={(attempt) => {
-          setSent(attempt);
-          void run.start(attempt);
-        }}
+        onPay={(attempt) => void run.start(attempt)}
         onSplit={() => setSplitting(true)}
       />
     );

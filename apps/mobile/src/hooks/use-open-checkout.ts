@@ -5,7 +5,6 @@ import { useAccount, useWorkplace } from '@/context/workplace';
 import { newId } from '@/lib/ids';
 import { useAppNavigation } from '@/navigation/params';
 import { VERDICT_MS } from '@/offline/account';
-import { isCreation } from '@/offline/effect';
 import type { Input } from '@/services/route-types';
 import { NEEDS_CONNECTION } from '@/services/payment-run';
 import { useOnline } from './use-online';
@@ -36,8 +35,7 @@ export function useOpenCheckout(): CheckoutOpener {
     if (outbox.changes.some(({ entity }) => entity === 'guest' || entity === 'appointment')) {
       await sender.flushWithin(VERDICT_MS);
     }
-    const named = [body.appointmentId, body.guestId];
-    if (outbox.state.getState().effects.some((each) => named.includes(each.id) && isCreation(each)))
+    if (outbox.isUnsent(body.appointmentId) || outbox.isUnsent(body.guestId))
       throw conflict('unsent', NOT_SENT_YET);
     const invoice = await write('openInvoice', { body: { id: newId(), ...body } });
     putAnswer('getInvoice', { params: { id: invoice.id } }, invoice);

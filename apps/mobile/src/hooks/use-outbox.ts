@@ -4,11 +4,11 @@ import type { Appointment } from '@salon/core/contract/appointments';
 import { useAccount } from '@/context/workplace';
 import { newId } from '@/lib/ids';
 import type { Account } from '@/offline/account';
-import type { RowKind } from '@/offline/effect';
+import type { Effect, RowKind } from '@/offline/effect';
 import {
   filePathsOf,
+  heldBack,
   LOCAL_PATH,
-  sendable,
   type LocalFile,
   type PendingChange,
 } from '@/offline/pending-change';
@@ -34,10 +34,14 @@ export function usePendingChanges(): readonly PendingChange[] {
   return useStore(useAccount().outbox.state, (state) => state.changes);
 }
 
+/** What this device has changed, and the server has neither taken nor refused. */
+export function useWaitingEffects(): Effect[] {
+  return usePendingChanges().flatMap(({ effects, refusal }) => (refusal ? [] : effects));
+}
+
 /** The appointments that this device has made or changed and the server has not yet taken. */
 export function useWaitingAppointments(): Appointment[] {
-  return usePendingChanges()
-    .flatMap(({ effects, refusal }) => (refusal ? [] : effects))
+  return useWaitingEffects()
     .filter(({ entity }) => entity === 'appointment')
     .map(({ row }) => row as Appointment);
 }
@@ -45,10 +49,12 @@ export function useWaitingAppointments(): Appointment[] {
 /** Whether changes have to wait, as opposed to going at their first attempt. */
 export function useHeldUp(): boolean {
   const online = useOnline();
-  const waits = useStore(useAccount().outbox.state, ({ changes }) => {
-    const going = sendable(changes).filter(({ attempts }) => attempts === 0);
-    return changes.some((change) => !change.refusal && !going.includes(change));
-  });
+  const waits = useStore(
+    useAccount().outbox.state,
+    ({ changes }) =>
+      changes.some(({ attempts, refusal }) => attempts > 0 && !refusal) ||
+      heldBack(changes).length > 0,
+  );
   return waits || !online;
 }
 

@@ -1,5 +1,5 @@
 import { isCreation, type Effect, type Rows } from '@/offline/effect';
-import { usePendingChanges } from './use-outbox';
+import { useWaitingEffects } from './use-outbox';
 
 /** The fields of an appointment that decide what is charged, or who earns it. */
 const BILLED = ['serviceId', 'providerId', 'cancelReason'];
@@ -13,7 +13,5 @@ function altersBill(effect: Effect, visitId: string | null): boolean {
 
 /** Whether this device still has to send something that changes a visit's invoice. */
 export function useUnsentCharges(visitId: string | null): boolean {
-  return usePendingChanges().some(
-    ({ effects, refusal }) => !refusal && effects.some((effect) => altersBill(effect, visitId)),
-  );
+  return useWaitingEffects().some((effect) => altersBill(effect, visitId));
 }

@@ -59,6 +59,11 @@ export class Outbox {
     return this.state.getState().unreadable;
   }
 
+  /** Whether a record exists on this device alone, so that the server would answer 404 about it. */
+  isUnsent(id: string | null | undefined): boolean {
+    return this.state.getState().effects.some((effect) => effect.id === id && isCreation(effect));
+  }
+
   load(): Promise<void> {
     return this.turns.take(async () => this.read(await this.vault.names('outbox')));
   }

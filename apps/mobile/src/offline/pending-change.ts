@@ -107,6 +107,12 @@ export function sendable(all: readonly PendingChange[]): PendingChange[] {
   });
 }
 
+/** The changes that are not refused themselves, but wait behind one that is. */
+export function heldBack(all: readonly PendingChange[]): PendingChange[] {
+  const going = new Set(sendable(all));
+  return all.filter((change) => !change.refusal && !going.has(change));
+}
+
 /** What screens show. A refused edit gives way to the server's value; a refused addition stays. */
 export function shownEffects(all: readonly PendingChange[]): Effect[] {
   return all.flatMap(({ effects, refusal }) =>

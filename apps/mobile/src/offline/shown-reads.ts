@@ -3,7 +3,6 @@ import type { Connection } from '@/services/connection';
 import { hasStatus } from '@/services/errors';
 import type { AnyInput, ReadName } from '@/services/route-types';
 import type { Account } from './account';
-import { isCreation } from './effect';
 import { keepUnchanged } from './keep-unchanged';
 import { answerFrom, answerOfEffects, overlay, viewOf, type ReadRequest } from './overlay';
 import type { Urgency } from './pace';
@@ -75,11 +74,8 @@ export class ShownRead {
     if (this.read !== last) for (const watcher of this.watchers) watcher.onChange();
   }
 
-  /** The server would answer 404 about a record whose creation is still waiting. */
   private get isUnsent(): boolean {
-    const id = this.subject.input.params?.id;
-    const { effects } = this.all.account.outbox.state.getState();
-    return effects.some((effect) => effect.id === id && isCreation(effect));
+    return this.all.account.outbox.isUnsent(this.subject.input.params?.id);
   }
 
   /** While a query has an observer, TanStack Query fetches it whenever it is stale. */

@@ -5,7 +5,7 @@ import { useSession } from '@/context/session';
 import { useAccount } from '@/context/workplace';
 import { usePendingChanges } from '@/hooks/use-outbox';
 import { useReviewCount } from '@/hooks/use-review';
-import { sendable } from '@/offline/pending-change';
+import { heldBack, sendable } from '@/offline/pending-change';
 
 function whatStays(waiting: number, toReview: number): string {
   return [
@@ -23,8 +23,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   const { sender } = useAccount();
   const changes = usePendingChanges();
   const waiting = sendable(changes).length;
-  const heldBehind = changes.filter(({ refusal }) => !refusal).length - waiting;
-  const toReview = useReviewCount() + heldBehind;
+  const toReview = useReviewCount() + heldBack(changes).length;
   // Sent while the question is read, so that the count is of what will really stay behind.
   useEffect(() => void sender.flush(), [sender]);
   return (

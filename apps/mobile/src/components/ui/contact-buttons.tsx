@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { contactBy } from '@/lib/contact';
 import { IconButton } from './icon-button';
 import { showFailure } from './toast';
-import { contactBy } from '@/lib/contact';
 
 export function ContactButtons({ name, phone }: { name: string; phone: string }): ReactElement {
   return (
